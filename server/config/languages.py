@@ -1,0 +1,2 @@
+EXPLANATION_LANGUAGES = ["vi", "ja", "es", "pt", "th", "id"]
+INTERFACE_LANGUAGES = ["en", *EXPLANATION_LANGUAGES]
