@@ -1,3 +1,13 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from content import views
+
+urlpatterns = [
+    path("content/courses", views.CourseListView.as_view()),
+    path("missions/<slug:id>", views.MissionView.as_view()),
+    path("lessons/<slug:id>", views.LessonView.as_view()),
+    path("roleplays/<slug:id>", views.RoleplayView.as_view()),
+    path("concepts", views.ConceptListView.as_view()),
+    path("tips", views.TipListView.as_view()),
+    path("badges", views.BadgeListView.as_view()),
+]

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from library import views
+
+urlpatterns = [
+    path("reads", views.ReadListView.as_view()),
+    path("reads/<slug:id>", views.ReadView.as_view()),
+    path("templates", views.TemplateListView.as_view()),
+    path("templates/<slug:id>", views.TemplateView.as_view()),
+]

@@ -13,7 +13,11 @@ env = environ.Env()
 
 BASE_DIR = Path(__file__).resolve().parents[2]
 REPOSITORY_DIR = BASE_DIR.parent
-CONTENT_DIR = REPOSITORY_DIR / "content"
+CONTENT_DIR = Path(env.str("CONTENT_DIRECTORY", str(REPOSITORY_DIR / "content")))
+ICON_GLYPH_MAP = REPOSITORY_DIR.joinpath(
+    "node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons",
+    "glyphmaps/MaterialIcons.json",
+)
 
 INSTALLED_APPS = [
     "django.contrib.auth",
@@ -118,6 +122,16 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
+        "BadgeFamily": "content.constants.BADGE_FAMILIES",
+        "BadgeMetric": "content.constants.BADGE_METRICS",
+        "ConceptKind": "content.constants.CONCEPT_KINDS",
+        "Speaker": "content.constants.SPEAKERS",
+        "WordClass": "content.constants.WORD_CLASSES",
+        "PartOfSpeech": "library.constants.PARTS_OF_SPEECH",
+        "ReadKind": "library.constants.READ_KINDS",
+        "ReadLevel": "library.constants.READ_LEVELS",
+        "ReadTopic": "library.constants.READ_TOPICS",
+        "TemplateCategory": "library.constants.TEMPLATE_CATEGORIES",
         "ExplanationLanguage": "config.languages.EXPLANATION_LANGUAGES",
         "InterfaceLanguage": "config.languages.INTERFACE_LANGUAGES",
     },

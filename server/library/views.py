@@ -1,0 +1,39 @@
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from accounts.authentication import get_user
+from content.views import ContentView, describe_reply, get_published, list_published
+from library import models, serializers
+
+
+class ReadListView(ContentView):
+    @describe_reply("listReads", serializers.ReadSummarySerializer(many=True))
+    def get(self, request: Request) -> Response:
+        summaries = list_published(models.Read, "summary")
+        return self.build_response(serializers.ReadSummarySerializer, summaries)
+
+
+class ReadView(ContentView):
+    @describe_reply("getRead", serializers.ReadSerializer())
+    def get(self, request: Request, id: str) -> Response:
+        """Counts toward the free monthly limit; past it, replies 403 `free_limit_reached`."""
+        read = get_published(models.Read, id)
+        entries = models.GlossaryEntry.objects.in_bulk(read.entry_ids)
+        glossary = [entries[entry_id] for entry_id in read.entry_ids]
+        return self.build_response(
+            serializers.ReadSerializer, {**read.document, "glossary": glossary}
+        )
+
+
+class TemplateListView(ContentView):
+    @describe_reply("listTemplates", serializers.TemplateSummarySerializer(many=True))
+    def get(self, request: Request) -> Response:
+        summaries = list_published(models.Template, "summary")
+        return self.build_response(serializers.TemplateSummarySerializer, summaries)
+
+
+class TemplateView(ContentView):
+    @describe_reply("getTemplate", serializers.TemplateSerializer())
+    def get(self, request: Request, id: str) -> Response:
+        template = get_published(models.Template, id)
+        return self.build_response(serializers.TemplateSerializer, template.document)
