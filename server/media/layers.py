@@ -1,5 +1,7 @@
 """Rasterizes the SVG layers in artwork/."""
 
+import hashlib
+from functools import cache
 from io import BytesIO
 from pathlib import Path
 
@@ -28,3 +30,10 @@ def composite_layers(names: list[str], *, scale: float = 1) -> Image.Image:
     for name in names[1:]:
         image.alpha_composite(rasterize_layer(name, scale=scale))
     return image
+
+
+@cache
+def compute_artwork_digest(character: str, backdrop: str) -> str:
+    paths = sorted((ARTWORK_DIRECTORY / "characters" / character).glob("*.svg"))
+    paths += (ARTWORK_DIRECTORY / "backdrops").glob(f"{backdrop}.svg")
+    return hashlib.sha256(b"".join(path.read_bytes() for path in paths)).hexdigest()

@@ -100,6 +100,13 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 # A scoring process loads its models before it reports that it is alive.
 CELERY_WORKER_PROC_ALIVE_TIMEOUT = 120
 
+MEDIA_URL = env.str("MEDIA_URL", "/media/")
+CHARACTER_VOICES = {
+    "maya": env.str("MAYA_VOICE", "flite:slt"),
+    "daniel": env.str("DANIEL_VOICE", "flite:rms"),
+}
+STUDIO_RECORDINGS_DIRECTORY = env.str("STUDIO_RECORDINGS_DIRECTORY", "")
+
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],

@@ -1,0 +1,2 @@
+class RenderError(Exception):
+    """A media file could not be rendered."""

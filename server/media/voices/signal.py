@@ -1,0 +1,96 @@
+"""Operations on mono samples at SAMPLE_RATE."""
+
+from pathlib import Path
+
+import av
+import numpy as np
+import parselmouth
+from parselmouth.praat import call
+
+from media.errors import RenderError
+from media.voices.interface import SAMPLE_RATE, Samples
+
+FRAME_LENGTH = SAMPLE_RATE // 50
+ACTIVE_RANGE_DB = 25
+TARGET_LEVEL_DBFS = -19
+LIMITER_THRESHOLD = 0.6
+PEAK_AMPLITUDE = 0.9
+PITCH_RANGE_HZ = (60, 400)
+PITCH_RISE_SEMITONES = 5
+PITCH_RISE_SECONDS = 0.3
+
+
+def decode_audio(path: Path) -> Samples:
+    resampler = av.AudioResampler(format="flt", layout="mono", rate=SAMPLE_RATE)
+    try:
+        with av.open(str(path)) as container:
+            source_frames = [*container.decode(audio=0), None]
+    except av.FFmpegError as error:
+        raise RenderError(f"path={path} could not be decoded: {error.strerror}.") from error
+    frames = [frame for source in source_frames for frame in resampler.resample(source)]
+    if sum(frame.samples for frame in frames) < FRAME_LENGTH:
+        raise RenderError(f"path={path} contains no audio.")
+    return np.concatenate([frame.to_ndarray()[0] for frame in frames], dtype=np.float32)
+
+
+def find_speech_span(samples: Samples) -> tuple[float, float]:
+    """Return the start and the end, in seconds, of the part between the outer silences."""
+    powers = _compute_frame_powers(samples)
+    active_indices = np.flatnonzero(powers >= _compute_activity_threshold(powers))
+    frame_seconds = FRAME_LENGTH / SAMPLE_RATE
+    return float(active_indices[0] * frame_seconds), float((active_indices[-1] + 1) * frame_seconds)
+
+
+def measure_speech_level(samples: Samples) -> float:
+    """Return the RMS level in dBFS, excluding pauses."""
+    powers = _compute_frame_powers(samples)
+    active_powers = powers[powers >= _compute_activity_threshold(powers)]
+    return float(10 * np.log10(active_powers.mean() + 1e-10))
+
+
+def normalize_loudness(samples: Samples) -> Samples:
+    """Scale `samples` to TARGET_LEVEL_DBFS, and compress peaks so that they do not clip."""
+    scaled = samples * 10 ** ((TARGET_LEVEL_DBFS - measure_speech_level(samples)) / 20)
+    linear_part = np.clip(scaled, -LIMITER_THRESHOLD, LIMITER_THRESHOLD)
+    headroom = PEAK_AMPLITUDE - LIMITER_THRESHOLD
+    limited = linear_part + headroom * np.tanh((scaled - linear_part) / headroom)
+    return np.asarray(limited, dtype=np.float32)
+
+
+def raise_final_pitch(samples: Samples) -> Samples:
+    """Replace the end of the pitch contour with a rise. The duration does not change."""
+    manipulation = call(_create_sound(samples), "To Manipulation", 0.01, *PITCH_RANGE_HZ)
+    pitch_tier = call(manipulation, "Extract pitch tier")
+    point_count = call(pitch_tier, "Get number of points")
+    if point_count == 0:
+        return samples
+
+    last_voiced_time = call(pitch_tier, "Get time from index", point_count)
+    end_time = min(last_voiced_time, find_speech_span(samples)[1])
+    start_time = max(end_time - PITCH_RISE_SECONDS, 0)
+    start_hz = call(pitch_tier, "Get value at time", start_time)
+    call(pitch_tier, "Remove points between", start_time, len(samples) / SAMPLE_RATE)
+    call(pitch_tier, "Add point", start_time, start_hz)
+    call(pitch_tier, "Add point", end_time, start_hz * 2 ** (PITCH_RISE_SEMITONES / 12))
+    call([pitch_tier, manipulation], "Replace pitch tier")
+    sound = call(manipulation, "Get resynthesis (overlap-add)")
+    return np.asarray(sound.values[0], dtype=np.float32)
+
+
+def change_tempo(samples: Samples, rate: float) -> Samples:
+    """Play `samples` at `rate` times their tempo, at the same pitch."""
+    sound = call(_create_sound(samples), "Lengthen (overlap-add)", *PITCH_RANGE_HZ, 1 / rate)
+    return np.asarray(sound.values[0], dtype=np.float32)
+
+
+def _create_sound(samples: Samples) -> parselmouth.Sound:
+    return parselmouth.Sound(samples.astype(np.float64), sampling_frequency=SAMPLE_RATE)
+
+
+def _compute_frame_powers(samples: Samples) -> Samples:
+    frames = samples[: len(samples) // FRAME_LENGTH * FRAME_LENGTH].reshape(-1, FRAME_LENGTH)
+    return np.asarray(np.square(frames).mean(axis=1), dtype=np.float32)
+
+
+def _compute_activity_threshold(powers: Samples) -> float:
+    return float(powers.max() * 10 ** (-ACTIVE_RANGE_DB / 10))
