@@ -12,7 +12,7 @@ levels:
   B1: |
     "How do you deal with difficult customers?" the interviewer asked. "I'm patient, and I always try my best," said Budi. It was true, but the four people before him had said the same thing. He didn't get the job.
 
-    For his next interview, he prepared examples instead of adjectives. When the question came, he said, "Let me tell you about a time last year. A customer received the wrong glasses two days before her wedding. I listened, apologized and called three stores until I found the right ones. I delivered them myself that evening. She has since sent us four new customers."
+    For his next interview, he prepared examples instead of adjectives. When the question came, he said, "Let me tell you about a time last year. A customer received the wrong wine glasses two days before her wedding. I listened, apologized and called three stores until I found the right ones. I delivered them myself that evening. She has since sent us four new customers."
 
     A good answer describes the situation, your actions and the result. Keep the background short, and spend most of your time on what you did. Say "I" when you mean yourself. It may feel more polite to say "we," but the company isn't hiring your whole team.
 
@@ -20,7 +20,7 @@ levels:
   B2: |
     "How do you handle difficult customers?" the interviewer asked. "I'm very patient, and I always put the customer first," said Budi. This was entirely true, but the four candidates before him had said the same, and at least one of them had been lying. With no way of telling which, the interviewer wrote nothing down. Budi didn't get the job.
 
-    For his next interview, he prepared evidence instead of adjectives. "Let me give you an example," he said. "Last year, a customer received the wrong glasses two days before her wedding, and she was furious. I let her finish, apologized, and promised to call back within an hour. I tried three stores until I found the right ones, and delivered them that evening. She has since sent us four new customers." He never used the word "patient," but the interviewer wrote it down.
+    For his next interview, he prepared evidence instead of adjectives. "Let me give you an example," he said. "Last year, a customer received the wrong wine glasses two days before her wedding, and she was furious. I let her finish, apologized, and promised to call back within an hour. I tried three stores until I found the right ones, and delivered them that evening. She has since sent us four new customers." He never used the word "patient," but the interviewer wrote it down.
 
     A convincing answer moves from the situation to your actions and then to the result. Most people spend too long on the background, so limit it to two sentences. Be careful with "we," as well. It may feel more modest, but the company isn't hiring your whole team and needs to know which part was yours. You can be fair to everyone by saying, "There were four of us, and my role was to deal with the supplier."
 
