@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import Any
 
 import av
 from av.container import OutputContainer
@@ -38,7 +39,7 @@ def encode_mp4(samples: Samples, frames: Iterable[Image.Image] | None = None) ->
         return path.read_bytes()
 
 
-def _encode_audio(container: OutputContainer, samples: Samples) -> list[av.Packet]:
+def _encode_audio(container: OutputContainer, samples: Samples) -> list[av.Packet[Any]]:
     stream = container.add_stream(
         "aac", SAMPLE_RATE, {"aac_coder": "twoloop"}, layout="mono", bit_rate=AUDIO_BIT_RATE
     )
@@ -48,9 +49,11 @@ def _encode_audio(container: OutputContainer, samples: Samples) -> list[av.Packe
     return [*stream.encode(frame), *stream.encode(None)]
 
 
-def _encode_video(container: OutputContainer, frames: Iterable[Image.Image]) -> list[av.Packet]:
+def _encode_video(
+    container: OutputContainer, frames: Iterable[Image.Image]
+) -> list[av.Packet[Any]]:
     stream = container.add_stream("h264", FRAME_RATE, H264_OPTIONS, pix_fmt="yuv420p")
-    stream.width, stream.height = SCENE_SIZE
+    stream.cctx.width, stream.cctx.height = SCENE_SIZE
     packets = []
     for frame_index, image in enumerate(frames):
         frame = av.VideoFrame.from_image(image)

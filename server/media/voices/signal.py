@@ -77,6 +77,14 @@ def raise_final_pitch(samples: Samples) -> Samples:
     return np.asarray(sound.values[0], dtype=np.float32)
 
 
+def measure_final_pitch_change(samples: Samples) -> float:
+    """Return the change in semitones across the last 0.3 s of voiced speech."""
+    pitch = _create_sound(samples).to_pitch(0.01, *PITCH_RANGE_HZ)
+    frequencies = pitch.selected_array["frequency"]
+    voiced = frequencies[frequencies > 0]
+    return float(12 * np.log2(np.median(voiced[-10:]) / np.median(voiced[-30:-20])))
+
+
 def change_tempo(samples: Samples, rate: float) -> Samples:
     """Play `samples` at `rate` times their tempo, at the same pitch."""
     sound = call(_create_sound(samples), "Lengthen (overlap-add)", *PITCH_RANGE_HZ, 1 / rate)
