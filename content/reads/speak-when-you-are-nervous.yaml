@@ -8,7 +8,7 @@ levels:
   A2: |
     In five minutes, Mali will speak to forty people. Her heart is beating fast, and her hands are shaking. "Everyone will see that I'm afraid," she thinks.
 
-    She remembers some advice from a friend. She puts both feet flat on the floor. She breathes in, and then she breathes out very slowly. She does this three times. She leaves her paper on the table, because paper shakes when hands do. When she starts, she looks for one friendly face and talks to that person. After a minute, she feels a little better.
+    She remembers some advice from a friend. She puts both feet flat on the floor. She breathes in, and then she breathes out very slowly. She does it two more times. She leaves her paper on the table, because paper shakes when hands do. When she starts, she looks for one friendly face and talks to that person. After a minute, she feels a little better.
 
     Later, Daniel says, "You looked so relaxed!" Mali can't believe it. But people can't see most of what you feel. You don't have to stop being nervous before you speak. Come early, breathe slowly, and begin. The first minute is the hardest.
   B1: |

@@ -2,8 +2,6 @@ kind: skill
 topic: productivity
 icon: low-priority
 title: When everything is urgent
-business_words:
-  - urgent
 levels:
   A2: |
     Budi is working on a price list for Friday. Then his manager, Maya, gives him a new job. "Can you make some slides? They're for Friday, too." He can't do both well. In the past, he always said yes and worked until midnight.

@@ -2,8 +2,6 @@ kind: skill
 topic: writing
 icon: report-problem
 title: How to write bad news
-business_words:
-  - delivery
 levels:
   A2: |
     Mali has bad news for a customer. His fifty chairs will be a week late. She wants to wait until tomorrow to tell him. But he is opening a restaurant, and he needs time to make a new plan.
