@@ -27,7 +27,7 @@ levels:
 
     People often delay an idea because they are waiting for software or a budget. Ask yourself how you could offer the same service tomorrow, by hand, to just a few people. It will not be efficient, but it will show you whether anyone wants it. You will also learn exactly what the software should do.
   B2: |
-    In Jakarta, where traffic can turn a short trip into a long ordeal, motorcycle taxis have always been the fastest way to travel. The founder of Gojek used them regularly, and conversations with his driver revealed a curious situation. Drivers spent much of the day waiting for passengers, while passengers often could not find a driver when they needed one. Both sides were there; they just had no way to reach each other.
+    In Jakarta, where traffic can make a short trip last for hours, motorcycle taxis have always been the fastest way to travel. The founder of Gojek used them regularly, and conversations with his driver revealed a curious situation. Drivers spent much of the day waiting for passengers, while passengers often could not find a driver when they needed one. Both sides were there; they just had no way to reach each other.
 
     The obvious solution today would be an app, but Gojek started in 2010 as a call center with 20 drivers. Everything was done by hand. When a customer ordered, employees phoned the drivers one after another until somebody accepted the job. The business remained so small that its founder had to work for other companies in order to keep it alive.
 

@@ -25,7 +25,7 @@ levels:
 
     The companies behind the brand worked on three problems. To make the food familiar, they offered cooked samples and later developed local flavors. To keep it cheap, they opened a factory in Nigeria in the middle of the 1990s. To make it easy to find, they bought trucks and built their own delivery system.
 
-    It took years, but noodles became an everyday meal. By 2019, Indomie had about 74 percent of the market, although at least 15 other brands had appeared. Many Nigerians use its name for any kind of noodle.
+    It took many years, but noodles slowly became an everyday meal across the country. By 2019, Indomie had about 74 percent of the market, although at least 15 other brands had appeared. Many Nigerians use its name for any kind of noodle.
 
     If nobody is asking for your idea, that does not prove that it is bad. People cannot want something they have never tried. Let them experience it, keep the cost of starting low and put it where they already are. Then be patient, because habits change more slowly than plans.
   B2: |
