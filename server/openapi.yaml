@@ -3,6 +3,166 @@ info:
   title: Deskspeak API
   version: 1.0.0
 paths:
+  /account:
+    delete:
+      operationId: account_destroy
+      tags:
+      - account
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/apple:
+    post:
+      operationId: auth_apple_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/email/request:
+    post:
+      operationId: auth_email_request_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/email/verify:
+    post:
+      operationId: auth_email_verify_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/google:
+    post:
+      operationId: auth_google_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GoogleSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/signout:
+    post:
+      operationId: auth_signout_create
+      tags:
+      - auth
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /badges:
     get:
       operationId: listBadges
@@ -132,6 +292,63 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /entitlement/verify:
+    post:
+      operationId: entitlement_verify_create
+      tags:
+      - entitlement
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /health:
+    get:
+      operationId: health_retrieve
+      description: Answer 200 if PostgreSQL and Redis respond, and 503 otherwise.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /lessons/{id}:
     get:
       operationId: getLesson
@@ -178,6 +395,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /lessons/{lesson_id}/start:
+    post:
+      operationId: lessons_start_create
+      parameters:
+      - in: path
+        name: lesson_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - lessons
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /missions/{id}:
     get:
       operationId: getMission
@@ -211,6 +456,84 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Mission'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/app-store:
+    post:
+      operationId: notifications_app_store_create
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppStoreNotificationRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/google-play:
+    post:
+      operationId: notifications_google_play_create
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GooglePlayNotificationRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /profile:
+    get:
+      operationId: profile_retrieve
+      tags:
+      - profile
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
           description: ''
         4XX:
           description: Refused
@@ -359,6 +682,64 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /state:
+    get:
+      operationId: state_retrieve
+      tags:
+      - state
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LearnerState'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync:
+    post:
+      operationId: sync_create
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncBatchRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResult'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /templates:
     get:
       operationId: listTemplates
@@ -493,10 +874,36 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AppStoreNotificationRequest:
+      type: object
+      properties:
+        signedPayload:
+          type: string
+          minLength: 1
+          maxLength: 100000
+      required:
+      - signedPayload
+    AppleSignInRequest:
+      type: object
+      properties:
+        identityToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+        authorizationCode:
+          type: string
+          minLength: 1
+          maxLength: 1024
+        nonce:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - authorizationCode
+      - identityToken
+      - nonce
     Badge:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -558,8 +965,6 @@ components:
       type: string
     Challenge:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -607,8 +1012,6 @@ components:
       type: string
     Concept:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -658,8 +1061,6 @@ components:
       type: string
     ConceptSummary:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -686,10 +1087,33 @@ components:
       - meaning
       - text
       - translation
+    ConceptsFlaggedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        conceptIds:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+          maxItems: 50
+      required:
+      - conceptIds
+      - id
+      - occurredAt
+      - timezone
+      - type
     Course:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -709,10 +1133,168 @@ components:
       - level
       - title
       - units
+    DailyActivity:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        count:
+          type: integer
+      required:
+      - count
+      - date
+    DraftCompletedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        templateId:
+          type: string
+          maxLength: 200
+      required:
+      - id
+      - occurredAt
+      - templateId
+      - timezone
+      - type
+    DraftFieldSavedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        templateId:
+          type: string
+          maxLength: 200
+        field:
+          type: string
+          maxLength: 40
+          pattern: ^[-a-zA-Z0-9_]+$
+        value:
+          type: string
+          maxLength: 80
+      required:
+      - field
+      - id
+      - occurredAt
+      - templateId
+      - timezone
+      - type
+      - value
+    DraftResetEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        templateId:
+          type: string
+          maxLength: 200
+      required:
+      - id
+      - occurredAt
+      - templateId
+      - timezone
+      - type
+    DraftSentenceSavedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        templateId:
+          type: string
+          maxLength: 200
+        sentenceIndex:
+          type: integer
+          maximum: 19
+          minimum: 0
+        text:
+          type: string
+          maxLength: 300
+      required:
+      - id
+      - occurredAt
+      - sentenceIndex
+      - templateId
+      - text
+      - timezone
+      - type
+    EmailCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        language:
+          $ref: '#/components/schemas/InterfaceLanguage'
+      required:
+      - email
+    EmailSignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+      required:
+      - code
+      - email
+    Entitlement:
+      type: object
+      properties:
+        pro:
+          type: boolean
+        productId:
+          type: string
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - expiresAt
+      - pro
+      - productId
     ErrorDetail:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         code:
           type: string
@@ -727,8 +1309,6 @@ components:
       - detail
     ErrorResponse:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         type:
           type: string
@@ -739,10 +1319,51 @@ components:
       required:
       - errors
       - type
+    ExplanationLanguage:
+      enum:
+      - vi
+      - ja
+      - es
+      - pt
+      - th
+      - id
+      type: string
+    Gamification:
+      type: object
+      properties:
+        streak:
+          type: integer
+        bestStreak:
+          type: integer
+        lastActiveDate:
+          type: string
+          format: date
+          nullable: true
+        streakExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        coins:
+          type: integer
+        xp:
+          type: integer
+        level:
+          type: integer
+        activity:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyActivity'
+      required:
+      - activity
+      - bestStreak
+      - coins
+      - lastActiveDate
+      - level
+      - streak
+      - streakExpiresAt
+      - xp
     GlossaryEntry:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -760,10 +1381,36 @@ components:
       - lemma
       - meaning
       - partOfSpeech
+    GooglePlayNotificationRequest:
+      type: object
+      properties:
+        message:
+          $ref: '#/components/schemas/PubSubMessageRequest'
+      required:
+      - message
+    GoogleSignInRequest:
+      type: object
+      properties:
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+        nonce:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - idToken
+      - nonce
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
     HearStep:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         audioUrl:
           type: string
@@ -796,10 +1443,108 @@ components:
       enum:
       - hear
       type: string
+    InterfaceLanguage:
+      enum:
+      - en
+      - vi
+      - ja
+      - es
+      - pt
+      - th
+      - id
+      type: string
+    KnowledgeItem:
+      type: object
+      properties:
+        conceptId:
+          type: string
+        strength:
+          type: integer
+        dueAt:
+          type: string
+          format: date-time
+        lastSeen:
+          type: string
+          format: date-time
+        reviewCount:
+          type: integer
+        lastChallengeId:
+          type: string
+          nullable: true
+      required:
+      - conceptId
+      - dueAt
+      - lastChallengeId
+      - lastSeen
+      - reviewCount
+      - strength
+    LearnerState:
+      type: object
+      properties:
+        serverTime:
+          type: string
+          format: date-time
+        profile:
+          allOf:
+          - $ref: '#/components/schemas/Profile'
+          nullable: true
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/LessonProgress'
+        roleplays:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoleplayProgress'
+        knowledge:
+          type: array
+          items:
+            $ref: '#/components/schemas/KnowledgeItem'
+        notebook:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotebookEntry'
+        drafts:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateDraft'
+        reads:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReadProgress'
+        gamification:
+          $ref: '#/components/schemas/Gamification'
+        badges:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserBadge'
+        metrics:
+          type: object
+          additionalProperties:
+            type: integer
+        usage:
+          $ref: '#/components/schemas/Usage'
+        rules:
+          $ref: '#/components/schemas/Rules'
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+      required:
+      - badges
+      - drafts
+      - entitlement
+      - gamification
+      - knowledge
+      - lessons
+      - metrics
+      - notebook
+      - profile
+      - reads
+      - roleplays
+      - rules
+      - serverTime
+      - usage
     Lesson:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -822,10 +1567,117 @@ components:
       - missionId
       - order
       - title
+    LessonCompletedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        lessonId:
+          type: string
+          maxLength: 200
+        score:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+      required:
+      - id
+      - lessonId
+      - occurredAt
+      - score
+      - timezone
+      - type
+    LessonProgress:
+      type: object
+      properties:
+        lessonId:
+          type: string
+        state:
+          $ref: '#/components/schemas/LessonState'
+        stepIndex:
+          type: integer
+        score:
+          type: integer
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - completedAt
+      - lessonId
+      - score
+      - state
+      - stepIndex
+    LessonProgressedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        lessonId:
+          type: string
+          maxLength: 200
+        stepIndex:
+          type: integer
+          maximum: 100
+          minimum: 0
+      required:
+      - id
+      - lessonId
+      - occurredAt
+      - stepIndex
+      - timezone
+      - type
+    LessonScoredEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        lessonId:
+          type: string
+          maxLength: 200
+        score:
+          type: integer
+          maximum: 100
+          minimum: 0
+      required:
+      - id
+      - lessonId
+      - occurredAt
+      - score
+      - timezone
+      - type
+    LessonState:
+      enum:
+      - inProgress
+      - done
+      type: string
     LessonSummary:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -844,8 +1696,6 @@ components:
       - title
     MeetStep:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         audioUrl:
           type: string
@@ -869,8 +1719,6 @@ components:
       type: string
     Mission:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -906,10 +1754,35 @@ components:
       - templateId
       - title
       - unitId
+    NotebookEntry:
+      type: object
+      properties:
+        glossaryId:
+          type: string
+        word:
+          type: string
+        meaning:
+          type: string
+        audioUrl:
+          type: string
+          nullable: true
+        sentence:
+          type: string
+        sourceReadId:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - audioUrl
+      - createdAt
+      - glossaryId
+      - meaning
+      - sentence
+      - sourceReadId
+      - word
     OwnStep:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -948,8 +1821,6 @@ components:
       type: string
     PhonemeTip:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         phoneme:
           type: string
@@ -967,10 +1838,89 @@ components:
       - ipa
       - phoneme
       - tip
+    Profile:
+      type: object
+      properties:
+        explanationLang:
+          $ref: '#/components/schemas/ExplanationLanguage'
+        uiLang:
+          $ref: '#/components/schemas/InterfaceLanguage'
+        courseId:
+          type: string
+        reminderTime:
+          type: string
+          pattern: ^\d\d:\d\d$
+          nullable: true
+        timezone:
+          type: string
+        dailyGoal:
+          type: integer
+        readLevel:
+          $ref: '#/components/schemas/ReadLevel'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - courseId
+      - createdAt
+      - dailyGoal
+      - explanationLang
+      - readLevel
+      - reminderTime
+      - timezone
+      - uiLang
+    ProfileChanges:
+      type: object
+      properties:
+        explanationLang:
+          $ref: '#/components/schemas/ExplanationLanguage'
+        uiLang:
+          $ref: '#/components/schemas/InterfaceLanguage'
+        courseId:
+          type: string
+          maxLength: 200
+        reminderTime:
+          type: string
+          pattern: ^\d\d:\d\d$
+          nullable: true
+        dailyGoal:
+          type: integer
+          maximum: 3
+          minimum: 1
+        readLevel:
+          $ref: '#/components/schemas/ReadLevel'
+    ProfileUpdatedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        changes:
+          $ref: '#/components/schemas/ProfileChanges'
+      required:
+      - changes
+      - id
+      - occurredAt
+      - timezone
+      - type
+    PubSubMessageRequest:
+      type: object
+      properties:
+        data:
+          type: string
+          minLength: 1
+          maxLength: 20000
+      required:
+      - data
     ReactStep:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         audioUrl:
           type: string
@@ -1005,8 +1955,6 @@ components:
       type: string
     Read:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -1044,6 +1992,31 @@ components:
       - titleTokens
       - topic
       - variants
+    ReadFinishedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        readId:
+          type: string
+          maxLength: 200
+        level:
+          $ref: '#/components/schemas/ReadLevel'
+      required:
+      - id
+      - level
+      - occurredAt
+      - readId
+      - timezone
+      - type
     ReadKind:
       enum:
       - case-study
@@ -1057,8 +2030,6 @@ components:
       type: string
     ReadLevelSummary:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         level:
           $ref: '#/components/schemas/ReadLevel'
@@ -1067,10 +2038,33 @@ components:
       required:
       - level
       - minutes
+    ReadOpenedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        readId:
+          type: string
+          maxLength: 200
+        level:
+          $ref: '#/components/schemas/ReadLevel'
+      required:
+      - id
+      - level
+      - occurredAt
+      - readId
+      - timezone
+      - type
     ReadParagraph:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         audioUrl:
           type: string
@@ -1086,10 +2080,25 @@ components:
       - audioUrl
       - sentences
       - slowAudioUrl
+    ReadProgress:
+      type: object
+      properties:
+        readId:
+          type: string
+        level:
+          $ref: '#/components/schemas/ReadLevel'
+        openedAt:
+          type: string
+          format: date-time
+        finished:
+          type: boolean
+      required:
+      - finished
+      - level
+      - openedAt
+      - readId
     ReadSummary:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -1129,8 +2138,6 @@ components:
       type: string
     ReadVariant:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         level:
           $ref: '#/components/schemas/ReadLevel'
@@ -1144,10 +2151,101 @@ components:
       - level
       - minutes
       - paragraphs
+    ReceiptRequest:
+      type: object
+      properties:
+        platform:
+          $ref: '#/components/schemas/StorePlatform'
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 20000
+      required:
+      - platform
+      - receipt
+    RejectedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+        code:
+          type: string
+      required:
+      - code
+      - id
+    ReviewAnsweredEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        conceptId:
+          type: string
+          maxLength: 200
+        dueAt:
+          type: string
+          format: date-time
+        challengeId:
+          type: string
+          maxLength: 200
+        correct:
+          type: boolean
+      required:
+      - challengeId
+      - conceptId
+      - correct
+      - dueAt
+      - id
+      - occurredAt
+      - timezone
+      - type
+    ReviewCompletedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        itemCount:
+          type: integer
+          maximum: 100
+          minimum: 1
+      required:
+      - id
+      - itemCount
+      - occurredAt
+      - timezone
+      - type
+    Rewards:
+      type: object
+      properties:
+        coins:
+          type: integer
+        xp:
+          type: integer
+        badgeIds:
+          type: array
+          items:
+            type: string
+      required:
+      - badgeIds
+      - coins
+      - xp
     Roleplay:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -1161,10 +2259,106 @@ components:
       - id
       - missionId
       - turns
+    RoleplayCompletedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        roleplayId:
+          type: string
+          maxLength: 200
+        score:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+      required:
+      - id
+      - occurredAt
+      - roleplayId
+      - score
+      - timezone
+      - type
+    RoleplayProgress:
+      type: object
+      properties:
+        roleplayId:
+          type: string
+        score:
+          type: integer
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+      required:
+      - completedAt
+      - roleplayId
+      - score
+    RoleplayScoredEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        roleplayId:
+          type: string
+          maxLength: 200
+        score:
+          type: integer
+          maximum: 100
+          minimum: 0
+      required:
+      - id
+      - occurredAt
+      - roleplayId
+      - score
+      - timezone
+      - type
+    Rules:
+      type: object
+      properties:
+        freeLessonsPerDay:
+          type: integer
+        freeReadsPerMonth:
+          type: integer
+        lessonCoins:
+          type: integer
+        lessonXp:
+          type: integer
+        roleplayCoins:
+          type: integer
+        roleplayXp:
+          type: integer
+        reviewXp:
+          type: integer
+        xpPerLevel:
+          type: integer
+      required:
+      - freeLessonsPerDay
+      - freeReadsPerMonth
+      - lessonCoins
+      - lessonXp
+      - reviewXp
+      - roleplayCoins
+      - roleplayXp
+      - xpPerLevel
     Sentence:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         audioUrl:
           type: string
@@ -1181,11 +2375,54 @@ components:
       - highlights
       - slowAudioUrl
       - text
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
     Speaker:
       enum:
       - maya
       - daniel
       type: string
+    SpeechScoredEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        score:
+          type: integer
+          maximum: 100
+          minimum: 0
+        wordCount:
+          type: integer
+          maximum: 200
+          minimum: 0
+        greenWordCount:
+          type: integer
+          maximum: 200
+          minimum: 0
+      required:
+      - greenWordCount
+      - id
+      - occurredAt
+      - score
+      - timezone
+      - type
+      - wordCount
     Step:
       oneOf:
       - $ref: '#/components/schemas/MeetStep'
@@ -1201,10 +2438,84 @@ components:
           use: '#/components/schemas/UseStep'
           react: '#/components/schemas/ReactStep'
           own: '#/components/schemas/OwnStep'
+    StorePlatform:
+      enum:
+      - ios
+      - android
+      type: string
+    SyncBatchRequest:
+      type: object
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncEvent'
+          maxItems: 200
+      required:
+      - events
+    SyncEvent:
+      oneOf:
+      - $ref: '#/components/schemas/ProfileUpdatedEvent'
+      - $ref: '#/components/schemas/LessonProgressedEvent'
+      - $ref: '#/components/schemas/LessonCompletedEvent'
+      - $ref: '#/components/schemas/LessonScoredEvent'
+      - $ref: '#/components/schemas/RoleplayCompletedEvent'
+      - $ref: '#/components/schemas/RoleplayScoredEvent'
+      - $ref: '#/components/schemas/ConceptsFlaggedEvent'
+      - $ref: '#/components/schemas/ReviewAnsweredEvent'
+      - $ref: '#/components/schemas/ReviewCompletedEvent'
+      - $ref: '#/components/schemas/SpeechScoredEvent'
+      - $ref: '#/components/schemas/ReadOpenedEvent'
+      - $ref: '#/components/schemas/ReadFinishedEvent'
+      - $ref: '#/components/schemas/WordSavedEvent'
+      - $ref: '#/components/schemas/WordDeletedEvent'
+      - $ref: '#/components/schemas/DraftSentenceSavedEvent'
+      - $ref: '#/components/schemas/DraftFieldSavedEvent'
+      - $ref: '#/components/schemas/DraftCompletedEvent'
+      - $ref: '#/components/schemas/DraftResetEvent'
+      discriminator:
+        propertyName: type
+        mapping:
+          profileUpdated: '#/components/schemas/ProfileUpdatedEvent'
+          lessonProgressed: '#/components/schemas/LessonProgressedEvent'
+          lessonCompleted: '#/components/schemas/LessonCompletedEvent'
+          lessonScored: '#/components/schemas/LessonScoredEvent'
+          roleplayCompleted: '#/components/schemas/RoleplayCompletedEvent'
+          roleplayScored: '#/components/schemas/RoleplayScoredEvent'
+          conceptsFlagged: '#/components/schemas/ConceptsFlaggedEvent'
+          reviewAnswered: '#/components/schemas/ReviewAnsweredEvent'
+          reviewCompleted: '#/components/schemas/ReviewCompletedEvent'
+          speechScored: '#/components/schemas/SpeechScoredEvent'
+          readOpened: '#/components/schemas/ReadOpenedEvent'
+          readFinished: '#/components/schemas/ReadFinishedEvent'
+          wordSaved: '#/components/schemas/WordSavedEvent'
+          wordDeleted: '#/components/schemas/WordDeletedEvent'
+          draftSentenceSaved: '#/components/schemas/DraftSentenceSavedEvent'
+          draftFieldSaved: '#/components/schemas/DraftFieldSavedEvent'
+          draftCompleted: '#/components/schemas/DraftCompletedEvent'
+          draftReset: '#/components/schemas/DraftResetEvent'
+    SyncResult:
+      type: object
+      properties:
+        acceptedIds:
+          type: array
+          items:
+            type: string
+        rejected:
+          type: array
+          items:
+            $ref: '#/components/schemas/RejectedEvent'
+        rewards:
+          $ref: '#/components/schemas/Rewards'
+        state:
+          $ref: '#/components/schemas/LearnerState'
+      required:
+      - acceptedIds
+      - rejected
+      - rewards
+      - state
     Template:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -1236,10 +2547,32 @@ components:
       - recap
       - report
       type: string
+    TemplateDraft:
+      type: object
+      properties:
+        templateId:
+          type: string
+        sentences:
+          type: array
+          items:
+            type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: string
+        done:
+          type: boolean
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - done
+      - fields
+      - sentences
+      - templateId
+      - updatedAt
     TemplateField:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -1253,8 +2586,6 @@ components:
       - label
     TemplateSentence:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         target:
           type: string
@@ -1278,8 +2609,6 @@ components:
       - tiles
     TemplateSummary:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -1296,8 +2625,6 @@ components:
       - title
     TextRange:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         start:
           type: integer
@@ -1308,8 +2635,6 @@ components:
       - start
     Title:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         en:
           type: string
@@ -1320,8 +2645,6 @@ components:
       - local
     Token:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         text:
           type: string
@@ -1338,8 +2661,6 @@ components:
       - text
     Turn:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         audioUrl:
           type: string
@@ -1372,8 +2693,6 @@ components:
       - translation
     Unit:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -1387,10 +2706,28 @@ components:
       - id
       - missions
       - title
+    Usage:
+      type: object
+      properties:
+        dailyLessonsUsed:
+          type: integer
+        dailyResetsAt:
+          type: string
+          format: date-time
+        monthlyReadIds:
+          type: array
+          items:
+            type: string
+        monthlyResetsAt:
+          type: string
+          format: date-time
+      required:
+      - dailyLessonsUsed
+      - dailyResetsAt
+      - monthlyReadIds
+      - monthlyResetsAt
     UseStep:
       type: object
-      description: Fields are snake_case in Python and camelCase in JSON. Map keys
-        are left unchanged.
       properties:
         id:
           type: string
@@ -1406,6 +2743,28 @@ components:
       enum:
       - use
       type: string
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+      required:
+      - email
+      - id
+    UserBadge:
+      type: object
+      properties:
+        badgeId:
+          type: string
+        earnedAt:
+          type: string
+          format: date-time
+      required:
+      - badgeId
+      - earnedAt
     WordClass:
       enum:
       - noun
@@ -1414,6 +2773,66 @@ components:
       - adverb
       - phrase
       type: string
+    WordDeletedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        glossaryId:
+          type: string
+          maxLength: 200
+      required:
+      - glossaryId
+      - id
+      - occurredAt
+      - timezone
+      - type
+    WordSavedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        glossaryId:
+          type: string
+          maxLength: 200
+        word:
+          type: string
+          maxLength: 100
+        meaning:
+          type: string
+          maxLength: 500
+        sentence:
+          type: string
+          maxLength: 1000
+        readId:
+          type: string
+          maxLength: 200
+      required:
+      - glossaryId
+      - id
+      - meaning
+      - occurredAt
+      - readId
+      - sentence
+      - timezone
+      - type
+      - word
   securitySchemes:
     bearerToken:
       type: http

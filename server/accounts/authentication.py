@@ -28,3 +28,8 @@ class BearerTokenScheme(OpenApiAuthenticationExtension):  # type: ignore[no-unty
 def get_user(request: Request) -> User:
     """Return the learner of a request that passed IsAuthenticated."""
     return cast("User", request.user)
+
+
+def get_token_digest(request: Request) -> str:
+    """Return the digest of the request's token, which identifies the device."""
+    return str(cast("Any", request.auth).digest)

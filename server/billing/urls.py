@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from billing import views
+
+urlpatterns = [
+    path("entitlement/verify", views.VerifyReceiptView.as_view()),
+    path("notifications/app-store", views.AppStoreNotificationView.as_view()),
+    path("notifications/google-play", views.GooglePlayNotificationView.as_view()),
+]

@@ -3,5 +3,9 @@ import os
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
+django_application = get_asgi_application()
 
-application = get_asgi_application()
+# config.routing imports models, which need the set-up above.
+from config.routing import build_application  # noqa: E402
+
+application = build_application(django_application)

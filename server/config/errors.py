@@ -54,3 +54,9 @@ class ExceptionHandler(handler.ExceptionHandler):
         # A 503 asks the client to retry; it is not a defect that needs a traceback.
         if response.status_code != status.HTTP_503_SERVICE_UNAVAILABLE:
             super().report_exception(exc, response)
+
+
+def build_error_body(status_code: int, code: str, detail: str) -> dict[str, object]:
+    """Return the API's error shape, for replies that do not pass through a DRF view."""
+    error_type = "server_error" if status.is_server_error(status_code) else "client_error"
+    return {"type": error_type, "errors": [{"code": code, "detail": detail, "attr": None}]}

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 from rest_framework.fields import Field
+from rest_framework.request import Request
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -9,9 +10,9 @@ def convert_to_camel_case(name: str) -> str:
     return first_word + "".join(word.capitalize() for word in other_words)
 
 
+# Fields are snake_case in Python and camelCase in JSON. Map keys are left unchanged.
+# A docstring here would become the description of every OpenAPI component.
 class CamelCaseSerializer(serializers.Serializer[Any]):
-    """Fields are snake_case in Python and camelCase in JSON. Map keys are left unchanged."""
-
     def get_fields(self) -> dict[str, Field[Any, Any, Any, Any]]:
         renamed_fields = {}
         for name, field in super().get_fields().items():
@@ -20,3 +21,10 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
                 field.source = name
             renamed_fields[json_name] = field
         return renamed_fields
+
+
+def parse_body(serializer_class: type[CamelCaseSerializer], request: Request) -> dict[str, Any]:
+    """Return the validated request body, or raise a 400."""
+    serializer = serializer_class(data=request.data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

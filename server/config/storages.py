@@ -16,3 +16,16 @@ def build_file_storages(data_directory: Path) -> dict[str, dict[str, Any]]:
             "OPTIONS": {"location": data_directory / "recordings", "allow_overwrite": True},
         },
     }
+
+
+def build_s3_storages(
+    *, media_bucket: str, recordings_bucket: str, **options: Any
+) -> dict[str, dict[str, Any]]:
+    backend = "config.s3.SharedClientS3Storage"
+    return {
+        "default": {"BACKEND": backend, "OPTIONS": {**options, "bucket_name": media_bucket}},
+        "recordings": {
+            "BACKEND": backend,
+            "OPTIONS": {**options, "bucket_name": recordings_bucket},
+        },
+    }

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from progress import views
+
+urlpatterns = [
+    path("sync", views.SyncView.as_view()),
+    path("state", views.StateView.as_view()),
+    path("profile", views.ProfileView.as_view()),
+    path("lessons/<slug:lesson_id>/start", views.LessonStartView.as_view()),
+]

@@ -6,6 +6,7 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 django_stubs_ext.monkeypatch()
 
@@ -52,6 +53,8 @@ TIME_ZONE = "UTC"
 USE_I18N = False
 
 MAX_REQUEST_BODY_BYTES = 2 * 1024 * 1024
+MAX_CONCURRENT_REQUESTS = env.int("MAX_CONCURRENT_REQUESTS", 64)
+HOURLY_REQUEST_LIMITS = {"email_request": 100, "sign_in": 600, "receipt": 120}
 
 DATABASE_URL = env.str("DATABASE_URL", "postgres://postgres:postgres@localhost:5432/deskspeak")
 DATABASES: dict[str, dict[str, Any]] = {
@@ -99,6 +102,16 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 # A scoring process loads its models before it reports that it is alive.
 CELERY_WORKER_PROC_ALIVE_TIMEOUT = 120
+CELERY_BEAT_SCHEDULE = {
+    "purge-deleted-accounts": {
+        "task": "accounts.tasks.purge_deleted_accounts",
+        "schedule": crontab(minute=10),
+    },
+    "delete-expired-data": {
+        "task": "accounts.tasks.delete_expired_data",
+        "schedule": crontab(minute=40),
+    },
+}
 
 MEDIA_URL = env.str("MEDIA_URL", "/media/")
 CHARACTER_VOICES = {
@@ -106,6 +119,7 @@ CHARACTER_VOICES = {
     "daniel": env.str("DANIEL_VOICE", "flite:rms"),
 }
 STUDIO_RECORDINGS_DIRECTORY = env.str("STUDIO_RECORDINGS_DIRECTORY", "")
+SPEECH_SCORER = "speech.scoring.scorer.NeuralScorer"
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
@@ -140,6 +154,8 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "ReadTopic": "library.constants.READ_TOPICS",
         "TemplateCategory": "library.constants.TEMPLATE_CATEGORIES",
         "ExplanationLanguage": "config.languages.EXPLANATION_LANGUAGES",
+        "LessonState": "progress.state_serializers.LESSON_STATES",
+        "StorePlatform": "billing.purchases.PLATFORMS",
         "InterfaceLanguage": "config.languages.INTERFACE_LANGUAGES",
     },
 }
@@ -153,6 +169,12 @@ REST_KNOX = {
 ACCOUNT_USER_MODEL_USERNAME_FIELD = None
 ACCOUNT_LOGIN_METHODS = {"email"}
 ACCOUNT_SIGNUP_FIELDS = ["email*"]
+EMAIL_TIMEOUT = 10
+
+RECEIPT_VERIFIERS = {
+    "ios": "billing.app_store.AppStoreVerifier",
+    "android": "billing.google_play.GooglePlayVerifier",
+}
 
 LOGGING: dict[str, Any] = {
     "version": 1,
@@ -160,5 +182,11 @@ LOGGING: dict[str, Any] = {
     "formatters": {"default": {"format": "%(levelname)s %(name)s %(message)s"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", "INFO")},
-    "loggers": {"django": {"handlers": [], "propagate": True}},
+    "loggers": {
+        "django": {"handlers": [], "propagate": True},
+        # At DEBUG these log request URLs and headers, which hold purchase tokens and signatures.
+        "botocore": {"level": "WARNING"},
+        "google": {"level": "WARNING"},
+        "urllib3": {"level": "ERROR"},
+    },
 }

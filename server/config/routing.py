@@ -1,0 +1,17 @@
+from typing import Any
+
+from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
+from django.urls import path
+
+from accounts.consumers import UpdatesConsumer
+from config.access_log import AccessLog
+from config.request_limits import BodySizeLimit, ConcurrencyLimit
+
+
+def build_application(django_application: Any) -> ProtocolTypeRouter:
+    # The body is buffered outside the concurrency limit, so that slow uploads cannot fill it.
+    http: Any = ConcurrencyLimit(django_application, max_count=settings.MAX_CONCURRENT_REQUESTS)
+    http = AccessLog(BodySizeLimit(http, max_bytes=settings.MAX_REQUEST_BODY_BYTES))
+    websocket = URLRouter([path("updates", UpdatesConsumer.as_asgi())])  # type: ignore[arg-type]
+    return ProtocolTypeRouter({"http": http, "websocket": websocket})

@@ -1,0 +1,28 @@
+from collections.abc import Iterable
+from typing import Any, TypeVar
+
+from accounts.models import User
+from progress.models import LearnerRow
+
+Row = TypeVar("Row", bound=LearnerRow)
+
+
+def load_rows(model: type[Row], user: User, key_field: str, keys: Iterable[Any]) -> dict[Any, Row]:
+    """Return a row for each of `keys`: the stored one, or else a new unsaved one."""
+    key_set = set(keys)
+    stored_rows = model._default_manager.filter(user=user, **{f"{key_field}__in": key_set})
+    rows = {getattr(row, key_field): row for row in stored_rows}
+    for key in key_set - rows.keys():
+        rows[key] = model(user=user, **{key_field: key})
+    return rows
+
+
+def save_rows(model: type[Row], rows: Iterable[Row]) -> None:
+    """Insert or update `rows` in one query."""
+    key_fields = [field.name for field in model._meta.pk_fields]
+    value_fields = [
+        field.name for field in model._meta.concrete_fields if field.name not in key_fields
+    ]
+    model._default_manager.bulk_create(
+        rows, update_conflicts=True, unique_fields=key_fields, update_fields=value_fields
+    )

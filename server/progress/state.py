@@ -1,0 +1,99 @@
+"""Builds the input of LearnerStateSerializer."""
+
+from datetime import datetime, timedelta
+from typing import Any
+
+from django.db import transaction
+from django.utils import timezone
+
+from accounts.locking import lock_user
+from accounts.models import User
+from billing.entitlements import get_entitlement
+from library.models import GlossaryEntry
+from progress.limits import get_daily_usage, get_monthly_usage
+from progress.local_time import get_local_date
+from progress.models import ActiveDay, UserBadge
+from progress.rewards import compute_metrics, get_level
+from progress.rules import RULES
+from progress.snapshot import Snapshot, get_gamification, get_profile, load_snapshot
+from progress.streaks import get_streak_expiry
+
+ACTIVITY_DAY_COUNT = 14
+
+
+@transaction.atomic
+def get_state(user: User) -> dict[str, Any]:
+    # The lock keeps a concurrent sync from committing between two of the reads.
+    lock_user(user)
+    snapshot = load_snapshot(user, get_profile(user), get_gamification(user))
+    return build_state(user, snapshot, timezone.now())
+
+
+def build_state(user: User, snapshot: Snapshot, now: datetime) -> dict[str, Any]:
+    profile = snapshot.profile
+    daily_usage = get_daily_usage(snapshot.lessons, profile.timezone, now)
+    monthly_usage = get_monthly_usage(user, profile.timezone, now)
+    return {
+        "server_time": now,
+        "profile": profile if profile.is_onboarded else None,
+        "lessons": snapshot.lessons,
+        "roleplays": snapshot.roleplays,
+        "knowledge": snapshot.knowledge,
+        "notebook": _build_notebook(snapshot),
+        "drafts": snapshot.drafts,
+        "reads": snapshot.reads,
+        "gamification": _build_gamification(user, snapshot, now),
+        "badges": list(UserBadge.objects.filter(user=user).order_by("earned_at", "badge_id")),
+        "metrics": compute_metrics(snapshot),
+        "usage": {
+            "daily_lessons_used": len(daily_usage.item_ids),
+            "daily_resets_at": daily_usage.resets_at,
+            "monthly_read_ids": monthly_usage.item_ids,
+            "monthly_resets_at": monthly_usage.resets_at,
+        },
+        "rules": RULES,
+        "entitlement": get_entitlement(user),
+    }
+
+
+def _build_notebook(snapshot: Snapshot) -> list[dict[str, Any]]:
+    entries = [entry for entry in snapshot.notebook if entry.is_saved]
+    glossary = GlossaryEntry.objects.in_bulk([entry.glossary_id for entry in entries])
+    language = snapshot.profile.explanation_lang
+    return [
+        {
+            "glossary_id": entry.glossary_id,
+            "word": entry.word,
+            "meaning": glossary[entry.glossary_id].meanings.get(language, entry.meaning),
+            "audio_url": glossary[entry.glossary_id].audio_url or None,
+            "sentence": entry.sentence,
+            "source_read_id": entry.source_read_id,
+            "created_at": entry.created_at,
+        }
+        for entry in entries
+    ]
+
+
+def _build_gamification(user: User, snapshot: Snapshot, now: datetime) -> dict[str, Any]:
+    gamification = snapshot.gamification
+    current_timezone = snapshot.profile.timezone
+    last_active_date = expires_at = None
+    if gamification.last_active_at:
+        last_timezone = gamification.last_active_timezone
+        last_active_date = get_local_date(gamification.last_active_at, last_timezone)
+        expires_at = get_streak_expiry(
+            gamification.last_active_at, [last_timezone, current_timezone]
+        )
+
+    start_date = get_local_date(now, current_timezone) - timedelta(days=ACTIVITY_DAY_COUNT - 1)
+    recent_days = ActiveDay.objects.filter(user=user, date__gte=start_date).order_by("date")
+    return {
+        "streak": gamification.latest_streak if expires_at and now < expires_at else 0,
+        "best_streak": gamification.best_streak,
+        "last_active_date": last_active_date,
+        "streak_expires_at": expires_at,
+        "coins": gamification.coins,
+        "xp": gamification.xp,
+        "level": get_level(gamification.xp),
+        "activity": list(recent_days.values("date", "count")),
+    }

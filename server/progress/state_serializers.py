@@ -1,0 +1,144 @@
+"""The learner's state, as GET /state and POST /sync return it."""
+
+from rest_framework import serializers
+
+from billing.serializers import EntitlementSerializer
+from config.languages import EXPLANATION_LANGUAGES, INTERFACE_LANGUAGES
+from config.serializers import CamelCaseSerializer
+from library.constants import READ_LEVELS
+from progress.event_serializers import ClockTimeField
+
+LESSON_STATES = ("inProgress", "done")
+
+
+class ProfileSerializer(CamelCaseSerializer):
+    explanation_lang = serializers.ChoiceField(EXPLANATION_LANGUAGES)
+    ui_lang = serializers.ChoiceField(INTERFACE_LANGUAGES)
+    course_id = serializers.CharField()
+    reminder_time = ClockTimeField(allow_null=True)
+    timezone = serializers.CharField()
+    daily_goal = serializers.IntegerField()
+    read_level = serializers.ChoiceField(READ_LEVELS)
+    created_at = serializers.DateTimeField()
+
+
+class LessonProgressSerializer(CamelCaseSerializer):
+    lesson_id = serializers.CharField()
+    state = serializers.ChoiceField(LESSON_STATES)
+    step_index = serializers.IntegerField()
+    score = serializers.IntegerField(allow_null=True)
+    completed_at = serializers.DateTimeField(allow_null=True)
+
+
+class RoleplayProgressSerializer(CamelCaseSerializer):
+    roleplay_id = serializers.CharField()
+    score = serializers.IntegerField(allow_null=True)
+    completed_at = serializers.DateTimeField()
+
+
+class KnowledgeItemSerializer(CamelCaseSerializer):
+    concept_id = serializers.CharField()
+    strength = serializers.IntegerField()
+    due_at = serializers.DateTimeField()
+    last_seen = serializers.DateTimeField()
+    review_count = serializers.IntegerField()
+    last_challenge_id = serializers.CharField(allow_null=True)
+
+
+class NotebookEntrySerializer(CamelCaseSerializer):
+    glossary_id = serializers.CharField()
+    word = serializers.CharField()
+    meaning = serializers.CharField()
+    audio_url = serializers.CharField(allow_null=True)
+    sentence = serializers.CharField()
+    source_read_id = serializers.CharField()
+    created_at = serializers.DateTimeField()
+
+
+class TemplateDraftSerializer(CamelCaseSerializer):
+    template_id = serializers.CharField()
+    sentences = serializers.ListField(child=serializers.CharField())
+    fields = serializers.DictField(child=serializers.CharField(), source="field_values")  # type: ignore[assignment]
+    done = serializers.BooleanField()
+    updated_at = serializers.DateTimeField()
+
+
+class ReadProgressSerializer(CamelCaseSerializer):
+    read_id = serializers.CharField()
+    level = serializers.ChoiceField(READ_LEVELS)
+    opened_at = serializers.DateTimeField()
+    finished = serializers.BooleanField()
+
+
+class DailyActivitySerializer(CamelCaseSerializer):
+    date = serializers.DateField()
+    count = serializers.IntegerField()
+
+
+class GamificationSerializer(CamelCaseSerializer):
+    streak = serializers.IntegerField()
+    best_streak = serializers.IntegerField()
+    last_active_date = serializers.DateField(allow_null=True)
+    streak_expires_at = serializers.DateTimeField(allow_null=True)
+    coins = serializers.IntegerField()
+    xp = serializers.IntegerField()
+    level = serializers.IntegerField()
+    activity = DailyActivitySerializer(many=True)
+
+
+class UserBadgeSerializer(CamelCaseSerializer):
+    badge_id = serializers.CharField()
+    earned_at = serializers.DateTimeField()
+
+
+class UsageSerializer(CamelCaseSerializer):
+    daily_lessons_used = serializers.IntegerField()
+    daily_resets_at = serializers.DateTimeField()
+    monthly_read_ids = serializers.ListField(child=serializers.CharField())
+    monthly_resets_at = serializers.DateTimeField()
+
+
+class RulesSerializer(CamelCaseSerializer):
+    free_lessons_per_day = serializers.IntegerField()
+    free_reads_per_month = serializers.IntegerField()
+    lesson_coins = serializers.IntegerField()
+    lesson_xp = serializers.IntegerField()
+    roleplay_coins = serializers.IntegerField()
+    roleplay_xp = serializers.IntegerField()
+    review_xp = serializers.IntegerField()
+    xp_per_level = serializers.IntegerField()
+
+
+class LearnerStateSerializer(CamelCaseSerializer):
+    server_time = serializers.DateTimeField()
+    profile = ProfileSerializer(allow_null=True)
+    lessons = LessonProgressSerializer(many=True)
+    roleplays = RoleplayProgressSerializer(many=True)
+    knowledge = KnowledgeItemSerializer(many=True)
+    notebook = NotebookEntrySerializer(many=True)
+    drafts = TemplateDraftSerializer(many=True)
+    reads = ReadProgressSerializer(many=True)
+    gamification = GamificationSerializer()
+    badges = UserBadgeSerializer(many=True)
+    metrics = serializers.DictField(child=serializers.IntegerField())
+    usage = UsageSerializer()
+    rules = RulesSerializer()
+    entitlement = EntitlementSerializer()
+
+
+class RejectedEventSerializer(CamelCaseSerializer):
+    id = serializers.CharField()
+    code = serializers.CharField()
+
+
+class RewardsSerializer(CamelCaseSerializer):
+    coins = serializers.IntegerField()
+    xp = serializers.IntegerField()
+    badge_ids = serializers.ListField(child=serializers.CharField())
+
+
+class SyncResultSerializer(CamelCaseSerializer):
+    accepted_ids = serializers.ListField(child=serializers.CharField())
+    rejected = RejectedEventSerializer(many=True)
+    rewards = RewardsSerializer()
+    state = LearnerStateSerializer()
