@@ -3,6 +3,7 @@ topic: operations
 icon: keyboard
 title: One typing mistake at Amazon
 sources:
+  - https://www.credara.info/2025/11/19/how-one-mistyped-command-stalled-a-chunk-of-the-internet
   - http://boston.cbslocal.com/2017/03/03/amazon-internet-cloud-outage-typo/
   - https://loopinsight.com/2017/03/02/amazon-s3-disruption-was-caused-by-human-error
   - https://websitedown.com/blog/the-aws-s3-outage-that-broke-the-internet

@@ -3,6 +3,7 @@ topic: marketing
 icon: local-drink
 title: When Coca-Cola put your name on the bottle
 sources:
+  - https://spiff3d.com/share-a-coke-campaign-case-study/
   - https://www2.spikes.asia/winners/2012/integrated/entry.cfm?entryid=5053&award=99&order=0&direction=1
   - https://campaignbrief.com/30000-aussies-have-voted-on-50
   - https://storybox.io/coca-cola-share-a-coke-ad-campaign/

@@ -3,6 +3,7 @@ topic: innovation
 icon: qr-code-2
 title: The QR code was made for a car factory
 sources:
+  - https://www.cskuan.com/2025/09/masahiro-hara-inventor-of-qr-code.html
   - https://barcode-test.com/aidc-founders-series/the-fascinating-history-of-the-qr-code/
   - https://www.business-standard.com/opinion/columns/sign-of-the-times-qr-code-turns-better-with-ai-123101500880_1.html
   - https://talkingqrcodes.com/blog/who-invented-qr-codes-history-denso-wave.php

@@ -3,6 +3,7 @@ topic: customers
 icon: local-pizza
 title: Domino's agrees that its pizza is bad
 sources:
+  - https://www.warc.com/Content/fb71f00a-ef5a-424d-947b-0ed59a42ef6c
   - https://www.pmq.com/new-pizza-recipe-did-wonders-for-dominos-sales/
   - https://perishablenews.com/retailfoodservice/dominos-delivers-on-its-turnaround-plan
   - https://www.bizexperiences.com/money-finance/dominos-pizza-turnaround-pays-off/218649

@@ -22,7 +22,7 @@ levels:
 
     The online service, which software teams use for their daily work, was down for many hours. The company had to use a copy that was six hours old. Changes to about 5,000 projects were lost forever.
 
-    GitLab's response was unusually open. It let the public read its notes while the team was still working. The next day, it published the events in order, saying what was lost and what was safe. A full report with planned improvements followed ten days later.
+    GitLab's response was unusually open. It let the public read its notes while the team was still working. The next day, it published the events in order, saying what was lost and what was safe. A full report with planned improvements followed on February 10.
 
     After a serious mistake, it is natural to wait until you have good news. But the people affected have decisions to make, and they will imagine the worst. Send a short message early. Say what happened, who is affected and when you will know more. People can forgive an error more easily than a secret.
   B2: |

@@ -3,6 +3,7 @@ topic: innovation
 icon: two-wheeler
 title: Gojek starts with a phone and 20 drivers
 sources:
+  - https://sjecho.com.my/featured/gojek-not-just-riding-pillion/
   - https://outperformdaily.com/gojek-co-founder-resigns-ceo-post-to-join-new-indonesian-cabinet
   - https://www.inews.id/news/nasional/sosok-nadiem-makarim-pendiri-gojek-menuju-istana/2
   - https://gerbangbisnes.com/en/gojek-success-story/amp

@@ -3,6 +3,7 @@ topic: marketing
 icon: beach-access
 title: Havaianas turns a cheap sandal over
 sources:
+  - https://trabalhosfeitos.com/ensaios/Havaianas/73085560.html
   - https://awesomeshoes.com/es/blog/havaianas
   - https://trabalhosfeitos.com/ensaios/Havaianas-Historia/530051.html
   - https://sostellar.co.nz/collections/havaianas?page=1

@@ -3,6 +3,7 @@ topic: marketing
 icon: local-drink
 title: The yellow drink that beat Coca-Cola
 sources:
+  - https://starglobalnews.com/how-a-popular-peruvian-soft-drink-went-toe-to-toe-with-coca-cola-features
   - http://enperublog.com/2010/11/15/sabor-nacional-the-history-of-inca-kola
   - http://foodpassages.com/jottings-by-joel/jottings/inca-kola-peruvian-passion
   - https://libero.pe/amp/ocio/curiosidades/2022/07/02/como-gano-inca-kola-coca-cola-obligo-pagar-millones-66284

@@ -3,6 +3,7 @@ topic: customers
 icon: fastfood
 title: The week KFC had no chicken
 sources:
+  - http://shanaplandebate.com/2018/02/23/kfc-apologizes-for-running-out-of-chicken-its-not-ideal.html
   - https://entertainment.ie/amp/trending/pic-kfcs-spot-on-apology-for-their-chicken-shortage-this-week-will-make-you-laugh-327957
   - https://www.telegraaf.nl/nieuws/1715277/fck-kfc-biedt-op-ludieke-manier-excuses-aan-voor-kiptekort
   - http://leisuretravelaid.com/2018/02/kfc-issues-tongue-in-cheek-apology-after-united-kingdom/
@@ -18,7 +19,7 @@ levels:
 
     Everyone makes mistakes at work. When you do, say sorry in simple words. Show that you understand the other person's trouble. Then explain what you are doing about it. Do not write a long story about why it was not your fault.
   B1: |
-    A chicken restaurant with no chicken sounds like a joke, but it really happened to KFC. In February 2018, the company moved to a new delivery partner in Britain, and the system broke down. More than half of its 900 restaurants had to close. The police even had to ask people to stop contacting them about it.
+    A chicken restaurant with no chicken sounds like a joke, but it really happened to KFC. In February 2018, the company moved to a new delivery partner in Britain, and the system broke down. With nothing to cook, over half of its 900 restaurants shut their doors. The police even had to ask people to stop contacting them about it.
 
     Many companies would have published a cold, formal statement. KFC bought a full page in two newspapers and showed an empty bucket. Under it were the words "We're sorry."
 

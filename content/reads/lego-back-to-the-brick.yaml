@@ -3,6 +3,7 @@ topic: strategy
 icon: toys
 title: How Lego grew by doing less
 sources:
+  - https://www.swiftnlift.com/magazines/remarkable-turnaround-of-lego/
   - https://nzherald.co.nz/lifestyle/rebuilding-lego-brick-by-brick/5VMMEU5YOXYABNJOBFUULA2PBQ
   - https://www.themorningbusiness.com/p/15-2025-brick-by-brick-how-lego-built
   - https://alexdenne.com/companies/lego

@@ -3,6 +3,7 @@ topic: innovation
 icon: ramen-dining
 title: How Nissin put noodles in a cup
 sources:
+  - https://rhymes4ourtimes.com/cup-noodles-turn-45-the-revolutionary-ramen-creation
   - https://www.ramen-culture.com/part-ii-instant-ramen
   - http://www2.ljworld.com/news/2007/jan/07/cup_noodle_creator_dies/
   - https://recipes.howstuffworks.com/cup-noodles.htm

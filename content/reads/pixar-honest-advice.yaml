@@ -3,6 +3,7 @@ topic: leadership
 icon: movie-creation
 title: How Pixar makes bad movies good
 sources:
+  - http://terewphilly.blogg.se/2022/february/how-to-make-source-filmmaker-run-faster.html
   - https://ecorner.stanford.edu/clips/inside-the-braintrust/
   - https://johndrake.typepad.com/advertising/2015/11/on-team-ownership.html
   - https://ludtoussaint.substack.com/p/all-pixar-movies-are-bad-but-thats

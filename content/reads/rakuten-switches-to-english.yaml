@@ -3,6 +3,7 @@ topic: leadership
 icon: translate
 title: Rakuten changes its language to English
 sources:
+  - https://termpaperwarehouse.com/essay-on/Language-and-Englishlization/373779
   - https://www.japantimes.co.jp/opinion/2015/05/23/editorials/rakuten-forges-ahead-english/
   - https://www.japantimes.co.jp/news/2012/06/30/national/rakutens-english-drive-ready-to-take-full-effect-chief-says/
   - https://rakuten.today/blog/englishnization-personal-journey.html

@@ -3,6 +3,7 @@ topic: innovation
 icon: send-to-mobile
 title: M-Pesa follows its first users
 sources:
+  - https://th4.ilovetranslation.com/o1xpE3ane8W=d
   - https://owaahh.com/the-age-of-mpesa/
   - https://docslib.org/doc/298559/m-pesa-mobile-money-for-the-unbanked-turning-cellphones-into-24-hour-tellers-in-kenya
   - https://afcacia.com/2022/03/16/inside-m-pesas-15-year-journey-of-impacting-lives/

@@ -3,6 +3,7 @@ topic: strategy
 icon: forum
 title: The failed game that became Slack
 sources:
+  - https://www.plox.in/blog/slack-billion-dollar-pivot
   - https://startupshortcut.com/knowledge-base/how-slack-emerged-from-failed-game
   - http://readerly.ai/read/how-slack-was-born-from-a-failed-video-game
   - https://vator.tv/news/2018-04-03-when-slack-was-young-the-early-years

@@ -3,6 +3,7 @@ topic: operations
 icon: flight-takeoff
 title: Southwest Airlines and the ten-minute stop
 sources:
+  - https://ko.flightaware.com/squawks/view/1/y_days/popular/49321/The_Man_Who_Saved_Southwest_Airlines_With_A_10_Minute_Idea?replyto=155130
   - https://community.southwest.com:443/t5/Blog/Flashback-Fridays-The-Ten-Minute-Turn-in-Pictures/ba-p/41125
   - https://podcast.app/episode-10-the-10-minute-turn-e139457779
   - https://skyindustrynews.com/stories/670798283-southwest-airlines-reflects-on-historic-10-minute-turnaround-strategy

@@ -16,15 +16,15 @@ levels:
   A2: |
     Fast trains stop at Tokyo Station for only twelve minutes. A company called Tessei has seven of those minutes to clean them. A team of 22 people cleans about 1,000 seats. Then they stand in a line and greet the passengers.
 
-    It was not always like this. Years ago, the workers were unhappy, and many left. They made mistakes, and managers got angry. That made things worse. In 2005, a new manager arrived. He said that their job was not only cleaning. It was a service for travelers. The workers began to feel pride in it.
+    It was not always like this. Years ago, the workers were unhappy, and many left. They made mistakes, and managers got angry. That did not help at all. In 2005, a new manager arrived. He said that their job was not only cleaning. It was a service for travelers. The workers began to feel pride in it.
 
     Some jobs are noticed only when something goes wrong. Who does that kind of work in your office? Tell them how it helps you. People work better when they know that their work is important.
   B1: |
     When a high-speed train arrives at Tokyo Station, the cleaning company Tessei has seven minutes. A team of 22 people wipes the tables, cleans the floors and turns about 1,000 seats around. Then they line up and bow. Sometimes the passengers clap.
 
-    Twenty years ago, the picture was very different. The job was seen as dirty and difficult, and employees often quit. There were many mistakes and complaints. Managers responded with more checking and more criticism, which only made people less willing to try.
+    Before 2005, the picture was very different. The job was seen as dirty and difficult, and employees often quit. There were many mistakes and complaints. Managers responded with more checking and more criticism, which only made people less willing to try.
 
-    In 2005, Teruo Yabe was sent to fix the company. He described it as a service business, not a cleaning business, and he helped people to see the work that its teams did. He believed that happy passengers and proud workers depended on each other. Harvard Business School now teaches the story to its students.
+    Then Teruo Yabe was sent to fix the company. He described it as a service business, not a cleaning business, and he helped people to see the work that its teams did. He believed that happy passengers and proud workers depended on each other. Harvard Business School later began teaching the story to its students.
 
     When a team makes mistakes, the usual answer is to watch it more closely. First, check whether people can see the value of what they do. Pass on a customer's thanks, or show them what happens after their part is finished. Pride can achieve things that pressure cannot.
   B2: |

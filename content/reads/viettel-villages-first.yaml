@@ -25,14 +25,14 @@ levels:
 
     Viettel decided to build its business on everyone else. Before opening in May 2012, it put up 1,800 mobile phone stations, half of all the stations in the country. Many rural areas received phone service for the first time.
 
-    A signal alone was not enough, because people also needed an easy way to buy. The company hired local people to go from door to door in their own villages. It also promised free internet to 4,200 schools. One year after opening, the network had two million users.
+    A signal alone was not enough, because people also needed an easy way to buy. The company hired local people to go from door to door in their own villages. In addition, it offered to connect 4,200 schools to the internet for free. One year after opening, the network had two million users.
 
     Companies usually study the customers they already have, and those of their competitors. It is easy to forget the people who buy from nobody. Go and meet some of them, and ask why they do not. If the answer is that the product is too far away or too difficult to get, you may have found a market with no competition.
   B2: |
     Arriving third in a market is rarely a comfortable position. That was the situation facing Viettel, a Vietnamese phone company, when it won permission to operate in Mozambique. Its two competitors were concentrating on cities and on people with higher incomes. A price war for those customers would have been expensive, but another figure was more interesting: only about 30 percent of the population had a mobile phone.
 
-    Viettel chose to go after everyone else, and it built first and sold later. By the time its network opened in May 2012, the company had put up 1,800 mobile phone stations, half of the national total. Its signal covered twice as much as it had promised in its application. Many rural areas received phone service for the first time.
+    Viettel chose to go after everyone else, and it built first and sold later. By the time its network opened in May 2012, the company had put up 1,800 mobile phone stations, half of the national total. Its signal covered twice as much as it had promised in its application. In many rural areas, it was the first phone service that people had ever had.
 
-    The sales method was designed for the same customers. Instead of expecting people to travel to a store in town, the company hired local residents to go from door to door in their own communities. It also promised free internet to 4,200 schools. A year after opening, the network had two million users, and it was reported to be signing up most of the country's new customers.
+    The sales method was designed for the same customers. Instead of expecting people to travel to a store in town, the company hired local residents to go from door to door in their own communities. Free internet for 4,200 schools was part of the plan as well. A year after opening, the network had two million users, and it was reported to be signing up most of the country's new customers.
 
     Sales reports describe the people who already buy, so they say nothing about those who have never had the chance. The same blind spot exists inside companies, where training and support often reach head office but not the distant branches. Whatever you provide, ask who is not using it and what stands in their way. Reaching them may take more effort at the start, but you will probably have their full attention when you arrive.

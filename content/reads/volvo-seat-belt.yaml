@@ -3,6 +3,7 @@ topic: innovation
 icon: airline-seat-recline-normal
 title: Volvo makes the safe choice easy
 sources:
+  - https://www.alonereaders.com/LearningCard/Card/6761/p
   - https://knpo.org/blog/2020/7/10/e9bol31r6egvjytc3rh6r3b3lroueh
   - https://churnalism.com/j8sw5
   - https://www.business-standard.com/opinion/columns/the-dopiness-bharat-ncap-cannot-solve-123082401247_1.html

@@ -6,7 +6,6 @@ sources:
   - https://www.slideshare.net/cpuri/group-12a-zara-scm
   - https://www.scribd.com/presentation/178944369/The-Zara-Model-pptx
   - https://www.ipl.org/essay/Advantages-And-Disadvantages-Of-Zara-F3LHHLNFJ4D6
-  - https://alexdenne.com/companies/zara
 business_words:
   - designer
   - sales
