@@ -25,6 +25,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /attempts:
+    post:
+      operationId: submitAttempt
+      tags:
+      - attempts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AttemptSubmissionRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attempt'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/apple:
     post:
       operationId: auth_apple_create
@@ -636,6 +668,72 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /recordings:
+    post:
+      operationId: uploadRecording
+      tags:
+      - recordings
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/RecordingUploadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recording'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /recordings/{audio_key}:
+    get:
+      operationId: getRecording
+      parameters:
+      - in: path
+        name: audio_key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recordings
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /roleplays/{id}:
     get:
       operationId: getRoleplay
@@ -669,6 +767,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Roleplay'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sounds:
+    get:
+      operationId: listWeakPhonemes
+      tags:
+      - sounds
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/WeakPhoneme'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Retry later
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sounds/{phoneme}/drill:
+    get:
+      operationId: getDrill
+      parameters:
+      - in: path
+        name: phoneme
+        schema:
+          type: string
+        required: true
+      tags:
+      - sounds
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DrillItem'
           description: ''
         4XX:
           description: Refused
@@ -902,6 +1062,96 @@ components:
       - authorizationCode
       - identityToken
       - nonce
+    Attempt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        outcome:
+          $ref: '#/components/schemas/Outcome'
+        matchedText:
+          type: string
+          nullable: true
+        words:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttemptWord'
+      required:
+      - id
+      - matchedText
+      - outcome
+      - words
+    AttemptPhoneme:
+      type: object
+      properties:
+        phoneme:
+          type: string
+        ipa:
+          type: string
+          readOnly: true
+        confidence:
+          type: number
+          format: double
+      required:
+      - confidence
+      - ipa
+      - phoneme
+    AttemptSubmissionRequest:
+      type: object
+      properties:
+        audioKey:
+          type: string
+          format: uuid
+        refType:
+          $ref: '#/components/schemas/RefType'
+        refId:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - audioKey
+      - refId
+      - refType
+    AttemptWord:
+      type: object
+      properties:
+        word:
+          type: string
+        confidence:
+          type: number
+          format: double
+        status:
+          $ref: '#/components/schemas/Status'
+        startMs:
+          type: integer
+          nullable: true
+        endMs:
+          type: integer
+          nullable: true
+        changesMeaning:
+          type: boolean
+        audioUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        phonemes:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttemptPhoneme'
+        tipPhoneme:
+          type: string
+          nullable: true
+      required:
+      - audioUrl
+      - changesMeaning
+      - confidence
+      - endMs
+      - phonemes
+      - startMs
+      - status
+      - tipPhoneme
+      - word
     Badge:
       type: object
       properties:
@@ -1250,6 +1500,16 @@ components:
       - text
       - timezone
       - type
+    DrillItem:
+      type: object
+      properties:
+        refId:
+          type: string
+        sentence:
+          $ref: '#/components/schemas/Sentence'
+      required:
+      - refId
+      - sentence
     EmailCodeRequest:
       type: object
       properties:
@@ -1781,6 +2041,12 @@ components:
       - sentence
       - sourceReadId
       - word
+    Outcome:
+      enum:
+      - scored
+      - silent
+      - tooNoisy
+      type: string
     OwnStep:
       type: object
       properties:
@@ -2163,6 +2429,31 @@ components:
       required:
       - platform
       - receipt
+    Recording:
+      type: object
+      properties:
+        audioKey:
+          type: string
+          format: uuid
+      required:
+      - audioKey
+    RecordingUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        audio:
+          type: string
+          format: binary
+      required:
+      - audio
+      - id
+    RefType:
+      enum:
+      - step
+      - turn
+      type: string
     RejectedEvent:
       type: object
       properties:
@@ -2423,6 +2714,12 @@ components:
       - timezone
       - type
       - wordCount
+    Status:
+      enum:
+      - matched
+      - omitted
+      - inserted
+      type: string
     Step:
       oneOf:
       - $ref: '#/components/schemas/MeetStep'
@@ -2765,6 +3062,23 @@ components:
       required:
       - badgeId
       - earnedAt
+    WeakPhoneme:
+      type: object
+      properties:
+        phoneme:
+          type: string
+        ipa:
+          type: string
+          readOnly: true
+        score:
+          type: integer
+        sampleCount:
+          type: integer
+      required:
+      - ipa
+      - phoneme
+      - sampleCount
+      - score
     WordClass:
       enum:
       - noun

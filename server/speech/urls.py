@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from speech import views
+
+urlpatterns = [
+    path("recordings", views.RecordingListView.as_view()),
+    path("recordings/<uuid:audio_key>", views.RecordingView.as_view()),
+    path("attempts", views.AttemptListView.as_view()),
+    path("sounds", views.WeakPhonemeListView.as_view()),
+    path("sounds/<str:phoneme>/drill", views.DrillView.as_view()),
+]

@@ -56,5 +56,6 @@ def _format_token(token: Token) -> str:
         for word in _get_preferred_words(token)
     ]
     spoken = " ".join(words)
-    pause = re.search("[,.?!;:]", token.punctuation.replace("—", ","))
-    return (token.core if spoken == token.core.lower() else spoken) + (pause[0] if pause else "")
+    # The last mark wins, since an abbreviation's period precedes it: "at 3 p.m.?"
+    pauses = re.findall("[,.?!;:]", token.punctuation.replace("—", ","))
+    return (token.core if spoken == token.core.lower() else spoken) + "".join(pauses[-1:])

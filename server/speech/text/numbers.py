@@ -97,7 +97,9 @@ def read_price(symbol: str, numeral: str, *, is_attributive: bool) -> list[str]:
     """`is_attributive` prefers the singular unit, as in "a fifty dollar fee"."""
     whole, _, cents = numeral.partition(".")
     singular = CURRENCIES[symbol]
-    unit = f"{singular}|{singular}s" if is_attributive or whole == "1" else f"{singular}s|{singular}"
+    unit = (
+        f"{singular}|{singular}s" if is_attributive or whole == "1" else f"{singular}s|{singular}"
+    )
     if cents and len(cents) != 2:
         return [f"{amount} {unit}" for amount in read_cardinal(numeral)]
     amounts = read_cardinal(whole)

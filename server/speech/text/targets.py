@@ -31,6 +31,10 @@ class TargetWord:
     readings: list[Reading]
     changes_meaning: bool
 
+    @property
+    def preferred_phonemes(self) -> list[str]:
+        return [phoneme for spoken_word in self.readings[0] for phoneme in spoken_word[0]]
+
 
 def parse_target(
     text: str, pronunciations: Mapping[str, str] | None = None, *, strict_form: bool = False

@@ -101,14 +101,18 @@ def _read_numeric(previous: str, core: str, following: str) -> list[str]:
     if match := re.fullmatch(r"(\d\d?(?::\d\d)?)([ap])\.?m", core, re.IGNORECASE):
         return [f"{time} {match[2].lower()}. m." for time in _read_numeric("", match[1], "am")]
     if match := re.fullmatch(r"(\d{1,6})(?:st|nd|rd|th)", core):
-        return _read_day(int(match[1])) if previous in MONTHS else numbers.read_ordinal(int(match[1]))
+        return (
+            _read_day(int(match[1])) if previous in MONTHS else numbers.read_ordinal(int(match[1]))
+        )
     if match := re.fullmatch(rf"({NUMERAL})%", core):
         return [f"{amount} percent" for amount in numbers.read_cardinal(match[1])]
     if match := re.fullmatch(r"(\d\d|\d{4})s", core):
         years = numbers.read_integer(match[1], is_identifier=False)
         return [re.sub("y$", "ie", years[0]) + "s"]
     if match := re.fullmatch(r"(\d\d?(?::\d\d)?)[-–](\d\d?(?::\d\d)?%?)", core):
-        return _combine([_read_numeric(previous, match[1], ""), ["to"], _read_numeric("", match[2], "")])
+        return _combine(
+            [_read_numeric(previous, match[1], ""), ["to"], _read_numeric("", match[2], "")]
+        )
     if re.fullmatch(r"\+?\d+(?:[-)]+\d+)+", core):
         prefix = "plus " if core.startswith("+") else ""
         return [prefix + item for item in numbers.read_phone_number(re.findall(r"\d+", core))]

@@ -1,0 +1,57 @@
+from dataclasses import asdict
+from datetime import timedelta
+from functools import cache
+from uuid import UUID
+
+from celery.signals import worker_process_init
+from django.conf import settings
+from django.utils import timezone
+from django.utils.module_loading import import_string
+
+from accounts.updates import notify_user
+from config.celery import app
+from config.redis import build_redis_key, get_redis_client
+from speech.models import Attempt, build_file_name
+from speech.scoring.audio import decode_audio
+from speech.scoring.results import Scorer, Target
+from speech.services import get_recording_storage
+
+SCORING_QUEUE = "scoring"
+COMPLETION_TTL_SECONDS = 60
+# After 3 s the phone lets the learner continue, so it needs to be told about the score.
+LATE_SCORE_DELAY = timedelta(seconds=3)
+
+
+def build_completion_key(attempt_id: UUID | str) -> str:
+    return build_redis_key("attempt-completion", attempt_id)
+
+
+@cache
+def load_scorer(class_path: str) -> Scorer:
+    scorer: Scorer = import_string(class_path)()
+    return scorer
+
+
+@worker_process_init.connect
+def preload_scorer(**kwargs: object) -> None:
+    """Load the scorer before the first task, so that no learner waits for it."""
+    if SCORING_QUEUE in app.amqp.queues.consume_from:
+        load_scorer(settings.SPEECH_SCORER)
+
+
+@app.task
+def score_attempt(attempt_id: str) -> None:
+    """Score a pending attempt, then wake one request that waits for it."""
+    pending = Attempt.objects.filter(id=attempt_id, outcome="")
+    if attempt := pending.select_related("target").first():
+        file_name = build_file_name(attempt.user_id, attempt.audio_key)
+        with get_recording_storage().open(file_name) as file:
+            samples = decode_audio(file.read())
+        row = attempt.target
+        target = Target(row.answers, row.pronunciations, row.strict_form)
+        pending.update(**asdict(load_scorer(settings.SPEECH_SCORER).score_samples(samples, target)))
+        if timezone.now() - attempt.created_at >= LATE_SCORE_DELAY:
+            notify_user(user_id=attempt.user_id, update_type="attemptScored")
+
+    key = build_completion_key(attempt_id)
+    get_redis_client().pipeline().rpush(key, 1).expire(key, COMPLETION_TTL_SECONDS).execute()

@@ -1,0 +1,80 @@
+from uuid import UUID
+
+from django.http import HttpResponse
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.exceptions import NotFound
+from rest_framework.generics import get_object_or_404
+from rest_framework.parsers import MultiPartParser
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from accounts.authentication import get_user
+from speech import serializers
+from speech.attempts import submit_attempt
+from speech.models import Recording
+from speech.practice import build_drill, find_weak_phonemes
+from speech.services import get_recording_storage, save_recording
+from speech.text.phonemes import PHONEMES
+
+
+class RecordingListView(APIView):
+    parser_classes = [MultiPartParser]
+
+    @extend_schema(
+        operation_id="uploadRecording",
+        request=serializers.RecordingUploadSerializer,
+        responses=serializers.RecordingSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        upload = serializers.RecordingUploadSerializer(data=request.data)
+        upload.is_valid(raise_exception=True)
+        audio = upload.validated_data["audio"]
+        recording = save_recording(
+            user_id=get_user(request).id,
+            upload_id=upload.validated_data["id"],
+            data=audio.read(),
+            content_type=audio.content_type,
+        )
+        return Response(serializers.RecordingSerializer(recording).data)
+
+
+class RecordingView(APIView):
+    @extend_schema(operation_id="getRecording", responses={(200, "*/*"): OpenApiTypes.BINARY})
+    def get(self, request: Request, audio_key: UUID) -> HttpResponse:
+        recording = get_object_or_404(Recording, user=get_user(request), audio_key=audio_key)
+        with get_recording_storage().open(recording.file_name) as file:
+            headers = {"Cache-Control": "private, no-store"}
+            return HttpResponse(file.read(), content_type=recording.content_type, headers=headers)
+
+
+class AttemptListView(APIView):
+    @extend_schema(
+        operation_id="submitAttempt",
+        request=serializers.AttemptSubmissionSerializer,
+        responses=serializers.AttemptSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        submission = serializers.AttemptSubmissionSerializer(data=request.data)
+        submission.is_valid(raise_exception=True)
+        attempt = submit_attempt(user_id=get_user(request).id, **submission.validated_data)
+        return Response(serializers.AttemptSerializer(attempt).data)
+
+
+class WeakPhonemeListView(APIView):
+    @extend_schema(
+        operation_id="listWeakPhonemes", responses=serializers.WeakPhonemeSerializer(many=True)
+    )
+    def get(self, request: Request) -> Response:
+        phonemes = find_weak_phonemes(user_id=get_user(request).id)
+        return Response(serializers.WeakPhonemeSerializer(phonemes, many=True).data)
+
+
+class DrillView(APIView):
+    @extend_schema(operation_id="getDrill", responses=serializers.DrillItemSerializer(many=True))
+    def get(self, request: Request, phoneme: str) -> Response:
+        if phoneme not in PHONEMES:
+            raise NotFound("phoneme must be an ARPAbet symbol without a stress digit.")
+        items = build_drill(user_id=get_user(request).id, phoneme=phoneme)
+        return Response(serializers.DrillItemSerializer(items, many=True).data)

@@ -1,0 +1,84 @@
+"""The acoustic model: log-mel frames to state posteriors and a pronunciation quality estimate."""
+
+import torch
+from torch import Tensor, nn
+
+from speech.scoring.features import MEL_BIN_COUNT
+from speech.scoring.states import STATE_COUNT
+
+WIDTH = 288
+DILATIONS = (1, 1, 2, 2, 3, 2, 1)
+DROPOUT = 0.1
+FRAME_STRIDE = 2
+QUALITY_COUNT = 2
+PEAK_FRAME_COUNT = 10
+ACTIVE_RANGE_NATS = 4.0
+FLOOR_NATS = 9.0
+FEATURE_SCALE = 3.0
+
+
+def normalize_features(log_mel: Tensor, frame_mask: Tensor) -> Tensor:
+    """Return two channels: relative to the speech level, and relative to each bin's mean.
+
+    The second removes the microphone's response; the first keeps the vowels of a single word,
+    which the second subtracts. Statistics come from the loud frames within `frame_mask`.
+    """
+    energy = torch.where(frame_mask, log_mel.logsumexp(dim=2), -1e4)
+    peak = energy.topk(PEAK_FRAME_COUNT, dim=1).values.mean(dim=1, keepdim=True)
+    is_active = (energy > peak - ACTIVE_RANGE_NATS).float()[:, :, None]
+    weights = is_active / is_active.sum(dim=1, keepdim=True)
+    level = (log_mel * weights).sum(dim=1, keepdim=True).mean(dim=2, keepdim=True)
+    relative = (log_mel - level).clamp(min=-FLOOR_NATS)
+    centered = relative - (relative * weights).sum(dim=1, keepdim=True)
+    return torch.stack([relative, centered], dim=1) / FEATURE_SCALE
+
+
+def create_layer(convolution: nn.Conv2d, dropout: float = 0.0) -> nn.Sequential:
+    normalization = nn.BatchNorm2d(convolution.out_channels)
+    return nn.Sequential(convolution, normalization, nn.ReLU(), nn.Dropout(dropout))
+
+
+class AcousticNetwork(nn.Module):
+    """Runs at half the frame rate and predicts two frames a step. Its context is about 0.7 s.
+
+    A longer context would learn the corpus's sentences and hear the expected phoneme.
+    """
+
+    def __init__(self) -> None:
+        super().__init__()
+        self.encoder = nn.Sequential(
+            create_layer(nn.Conv2d(2, 32, 5, stride=(FRAME_STRIDE, 2), padding=2, bias=False)),
+            create_layer(nn.Conv2d(32, 32, 3, padding=1, bias=False)),
+            create_layer(nn.Conv2d(32, 48, 3, stride=(1, 2), padding=1, bias=False)),
+            create_layer(nn.Conv2d(48, WIDTH, (1, MEL_BIN_COUNT // 4), bias=False), DROPOUT),
+        )
+        self.blocks = nn.ModuleList(
+            create_layer(
+                nn.Conv2d(WIDTH, WIDTH, (3, 1), padding=(step, 0), dilation=(step, 1), bias=False),
+                DROPOUT,
+            )
+            for step in DILATIONS
+        )
+        self.output = nn.Linear(WIDTH, FRAME_STRIDE * (STATE_COUNT + QUALITY_COUNT))
+
+    def forward(self, features: Tensor) -> tuple[Tensor, Tensor]:
+        """Return state log posteriors and quality logits for (batch, 2, frames, bins) features."""
+        hidden = self.encoder(features)
+        for block in self.blocks:
+            hidden = hidden + block(hidden)
+        outputs = self.output(hidden[:, :, :, 0].transpose(1, 2)).float()
+        outputs = outputs.reshape(features.shape[0], -1, STATE_COUNT + QUALITY_COUNT)
+        return outputs[:, :, :STATE_COUNT].log_softmax(dim=2), outputs[:, :, STATE_COUNT:]
+
+
+class RecordingAdapter(nn.Module):
+    """The exported interface: one recording with an even number of frames."""
+
+    def __init__(self, network: AcousticNetwork) -> None:
+        super().__init__()
+        self.network = network
+
+    def forward(self, log_mel: Tensor) -> tuple[Tensor, Tensor]:
+        frame_mask = torch.ones_like(log_mel[None, :, 0], dtype=torch.bool)
+        log_posteriors, quality = self.network(normalize_features(log_mel[None], frame_mask))
+        return log_posteriors[0], quality[0]
