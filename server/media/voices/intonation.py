@@ -7,6 +7,8 @@ import numpy as np
 from media.voices.interface import PhonemeTiming, Speech, SpeechSynthesizer
 from media.voices.signal import raise_final_pitch
 
+# Vowels, nasals, liquids and glides. Other consonants carry no audible pitch.
+SONORANT_PATTERN = re.compile(r"[aeiou]\w+|[lmnrwy]|ng")
 CLAUSE_PREFIX = r"\s*(?:(?:and|but|so|then|at|by|for|from|in|on|to|with)\s+)*"
 WH_CLAUSE_PATTERN = re.compile(
     CLAUSE_PREFIX + r"(?:what|when|where|which|who|whom|whose|why|how)\b"
@@ -39,8 +41,14 @@ def synthesize_with_intonation(synthesizer: SpeechSynthesizer, text: str, *, rat
     offset_seconds = 0.0
     for passage in re.split(r"(?<=\?)\s+", text):
         speech = synthesizer.synthesize(passage, rate=rate)
-        has_rise = is_yes_no_question(passage)
-        sample_chunks.append(raise_final_pitch(speech.samples) if has_rise else speech.samples)
+        samples = speech.samples
+        if is_yes_no_question(passage):
+            samples = raise_final_pitch(samples, _find_last_sonorant_end(speech.timings))
+        sample_chunks.append(samples)
         timings += [PhonemeTiming(phoneme, offset_seconds + end) for phoneme, end in speech.timings]
         offset_seconds += speech.duration_seconds
     return Speech(np.concatenate(sample_chunks), timings)
+
+
+def _find_last_sonorant_end(timings: list[PhonemeTiming]) -> float:
+    return max((end for phoneme, end in timings if SONORANT_PATTERN.fullmatch(phoneme)), default=0)

@@ -57,16 +57,13 @@ def normalize_loudness(samples: Samples) -> Samples:
     return np.asarray(limited, dtype=np.float32)
 
 
-def raise_final_pitch(samples: Samples) -> Samples:
-    """Replace the end of the pitch contour with a rise. The duration does not change."""
+def raise_final_pitch(samples: Samples, end_time: float) -> Samples:
+    """Make the pitch rise until `end_time`, in seconds, and stay high. The duration is kept."""
     manipulation = call(_create_sound(samples), "To Manipulation", 0.01, *PITCH_RANGE_HZ)
     pitch_tier = call(manipulation, "Extract pitch tier")
-    point_count = call(pitch_tier, "Get number of points")
-    if point_count == 0:
+    if call(pitch_tier, "Get number of points") == 0:
         return samples
 
-    last_voiced_time = call(pitch_tier, "Get time from index", point_count)
-    end_time = min(last_voiced_time, find_speech_span(samples)[1])
     start_time = max(end_time - PITCH_RISE_SECONDS, 0)
     start_hz = call(pitch_tier, "Get value at time", start_time)
     call(pitch_tier, "Remove points between", start_time, len(samples) / SAMPLE_RATE)
