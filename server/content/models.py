@@ -81,7 +81,7 @@ class SpeechTarget(PublishedModel):
         Concept, on_delete=models.PROTECT, null=True, related_name="speech_targets"
     )
     answers = models.JSONField(default=list)
-    pronunciations = models.JSONField(default=dict, help_text="Lowercase word to ARPAbet.")
+    pronunciations = models.JSONField(default=dict, help_text="Word to ARPAbet.")
     strict_form = models.BooleanField(default=False)
     audio_url = models.TextField(blank=True, help_text="Reference audio of answers[0].")
     slow_audio_url = models.TextField(blank=True)

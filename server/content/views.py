@@ -11,6 +11,7 @@ from rest_framework.serializers import BaseSerializer
 from rest_framework.views import APIView
 
 from content import models, serializers
+from media.services import queue_media
 
 Row = TypeVar("Row", bound=models.DocumentModel)
 Handler = TypeVar("Handler", bound=Callable[..., Response])
@@ -66,6 +67,7 @@ class LessonView(ContentView):
     @describe_reply("getLesson", serializers.LessonSerializer())
     def get(self, request: Request, id: str) -> Response:
         lesson = get_published(models.Lesson, id)
+        queue_media(lesson.media_keys)
         return self.build_response(serializers.LessonSerializer, lesson.document)
 
 
@@ -73,6 +75,7 @@ class RoleplayView(ContentView):
     @describe_reply("getRoleplay", serializers.RoleplaySerializer())
     def get(self, request: Request, id: str) -> Response:
         roleplay = get_published(models.Roleplay, id)
+        queue_media(roleplay.media_keys)
         return self.build_response(serializers.RoleplaySerializer, roleplay.document)
 
 

@@ -4,6 +4,7 @@ from rest_framework.response import Response
 from accounts.authentication import get_user
 from content.views import ContentView, describe_reply, get_published, list_published
 from library import models, serializers
+from progress.limits import count_read
 
 
 class ReadListView(ContentView):
@@ -18,6 +19,7 @@ class ReadView(ContentView):
     def get(self, request: Request, id: str) -> Response:
         """Counts toward the free monthly limit; past it, replies 403 `free_limit_reached`."""
         read = get_published(models.Read, id)
+        count_read(user=get_user(request), read_id=read.id)
         entries = models.GlossaryEntry.objects.in_bulk(read.entry_ids)
         glossary = [entries[entry_id] for entry_id in read.entry_ids]
         return self.build_response(

@@ -132,7 +132,7 @@ class Migration(migrations.Migration):
                 ('ref_type', models.CharField(choices=[('step', 'Step'), ('turn', 'Turn')], max_length=4)),
                 ('step_type', models.CharField(blank=True, choices=[('react', 'React'), ('own', 'Own')], max_length=5)),
                 ('answers', models.JSONField(default=list)),
-                ('pronunciations', models.JSONField(default=dict, help_text='Lowercase word to ARPAbet.')),
+                ('pronunciations', models.JSONField(default=dict, help_text='Word to ARPAbet.')),
                 ('strict_form', models.BooleanField(default=False)),
                 ('audio_url', models.TextField(blank=True, help_text='Reference audio of answers[0].')),
                 ('slow_audio_url', models.TextField(blank=True)),

@@ -7,7 +7,6 @@ from dataclasses import dataclass, field
 from pathlib import Path
 from typing import Any, TypeVar
 
-
 import yaml
 from pydantic import TypeAdapter, ValidationError
 
@@ -71,7 +70,7 @@ class SourceReader:
     errors: list[SourceError] = field(default_factory=list)
 
     def add_errors(self, path: str, field_errors: Iterable[FieldError]) -> None:
-        self.errors += [SourceError(path, *field_error) for field_error in field_errors]
+        self.errors.extend(SourceError(path, *field_error) for field_error in field_errors)
 
     def read_text(self, path: str) -> str | None:
         try:
@@ -85,7 +84,7 @@ class SourceReader:
         if text is None:
             return None
         try:
-            return adapter.validate_python(yaml.load(text, StringLoader))  # noqa: S506
+            return adapter.validate_python(yaml.load(text, StringLoader))
         except yaml.MarkedYAMLError as error:
             line = f"line {error.problem_mark.line + 1}" if error.problem_mark else ""
             self.add_errors(path, [(line, f"invalid YAML: {error.problem}")])

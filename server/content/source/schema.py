@@ -31,7 +31,7 @@ class UnitSource(SourceModel):
 
 class CourseSource(SourceModel):
     id: Slug
-    level: Text
+    level: Literal["A2", "B1-B2"]
     title: Title
     description: Title
     units: list[UnitSource] = Field(min_length=1)
@@ -117,7 +117,7 @@ class MissionSource(SourceModel):
     goal: Title
     template: Slug | None = None
     pronunciations: dict[Text, Arpabet] = {}
-    spoken: dict[Text, PlainText] = {}
+    spoken: dict[PlainText, PlainText] = {}
     lessons: list[LessonSource] = Field(min_length=3, max_length=4)
     roleplay: list[TurnSource] = Field(min_length=8, max_length=12)
 

@@ -12,10 +12,11 @@ NON_LATIN_SCRIPTS = {"ja": JAPANESE, "th": THAI}
 QUOTED_TEXT = re.compile('"[^"]*"|\u00ab[^\u00bb]*\u00bb')
 
 # None of these is also a word of Spanish, Portuguese or Indonesian.
-ENGLISH_FUNCTION_WORDS = frozenset(
-    "the is are was were you your to of and with this that when it we i my our they in on at "
-    "be have can could will would what how about from not".split()
-)
+ENGLISH_FUNCTION_WORDS = frozenset({
+    "the", "is", "are", "was", "were", "you", "your", "to", "of", "and", "with", "this", "that",
+    "when", "it", "we", "i", "my", "our", "they", "in", "on", "at", "be", "have", "can", "could",
+    "will", "would", "what", "how", "about", "from", "not",
+})  # fmt: skip
 MIN_WORDS_FOR_DETECTION = 6
 MAX_ENGLISH_SHARE = 0.4
 

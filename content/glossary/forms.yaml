@@ -1,0 +1,3 @@
+a.determiner: an
+a.determiner.per: an
+one.pronoun: ones

@@ -1,0 +1,19 @@
+from pathlib import Path
+
+from django.conf import settings
+from django.core.management.base import BaseCommand, CommandParser
+
+
+class ContentCommand(BaseCommand):
+    """A command that reads the content source files."""
+
+    # The system checks import every view, and with them the speech and media libraries.
+    requires_system_checks: list[str] = []
+
+    def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument(
+            "--content-directory",
+            type=Path,
+            default=settings.CONTENT_DIR,
+            help="The source directory (default: %(default)s).",
+        )
