@@ -133,9 +133,7 @@ lessons:
             - I <work for> a small bank.
         reviews:
           - prompt: Ask a visitor about his company.
-            order: Who / do / you / work / for?
-            accepted:
-              - For who do you work?
+            order: Who / do / you / work for?
             distractors:
               - are
           - prompt: Falcon Shipping employs you. Tell a new contact.
