@@ -160,7 +160,7 @@ lessons:
           es: más despacio
           pt: mais devagar
           th: ช้าลง
-          id: lebih pelan
+          id: lebih lambat
         explanation:
           vi: Dùng khi người kia nói quá nhanh. Thêm "a little" phía trước để lời nhờ nhẹ nhàng hơn.
           ja: 相手が速すぎるときに使います。前に a little を付けると柔らかい頼み方になります。
@@ -787,7 +787,7 @@ roleplay:
       es: Perdón, no alcancé a oír. ¿Podría repetirlo más despacio?
       pt: Desculpe, não consegui ouvir. Poderia repetir mais devagar?
       th: ขอโทษค่ะ ฟังไม่ทัน ช่วยพูดซ้ำช้าลงได้ไหมคะ
-      id: Maaf, saya tidak menangkapnya. Bisakah diulang lebih pelan?
+      id: Maaf, saya tidak menangkapnya. Bisakah diulang lebih lambat?
   - speaker: daniel
     text: Of course. We need a PO for fifteen lamps.
     translation:
