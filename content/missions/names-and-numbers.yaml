@@ -68,7 +68,7 @@ lessons:
             th: ใช้กริยารูปเดิม และไม่ใช่คำที่แปลว่าทำหก
             id: Pakai bentuk dasar, dan bukan kata "menumpahkan".
         react:
-          question: My name is Siobhan Murphy.
+          question: My name is Kathryn Leigh.
           replies:
             - Sorry, could you <spell> that, please?
             - How do you <spell> your first name?
@@ -652,7 +652,7 @@ lessons:
           speaker: maya
           text: Harbor Lighting is <all one word>.
           accepted:
-            - Write Harbor Lighting as all one word.
+            - Harbor Lighting is written all one word.
           translation:
             vi: Harbor Lighting viết liền.
             ja: Harbor Lighting は続けて1語です。
