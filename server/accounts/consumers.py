@@ -2,6 +2,8 @@
 
 import asyncio
 import json
+import logging
+from contextlib import suppress
 from typing import Any
 
 from channels.db import database_sync_to_async
@@ -10,6 +12,9 @@ from rest_framework.exceptions import AuthenticationFailed
 
 from accounts.authentication import BearerTokenAuthentication
 from accounts.updates import get_group_name
+from config.errors import CONNECTION_ERRORS
+
+logger = logging.getLogger(__name__)
 
 UNAUTHORIZED_CLOSE_CODE = 4401
 TIMEOUT_CLOSE_CODE = 4408
@@ -23,15 +28,24 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
     token = b""
     token_digest = ""
     group_name = ""
+    close_task: asyncio.Task[None] | None = None
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except CONNECTION_ERRORS as error:
+            logger.warning("Closing a socket after %s", type(error).__name__)
+            with suppress(RuntimeError):  # The client may have closed the socket first.
+                await self.close(RESTART_CLOSE_CODE)
+        finally:
+            if self.close_task:
+                self.close_task.cancel()
 
     async def connect(self) -> None:
         await self.accept()
-        self.close_task = asyncio.create_task(
-            self._close_after(AUTHENTICATION_TIMEOUT_SECONDS, TIMEOUT_CLOSE_CODE)
-        )
+        self._schedule_close(AUTHENTICATION_TIMEOUT_SECONDS, TIMEOUT_CLOSE_CODE)
 
     async def disconnect(self, code: int) -> None:
-        self.close_task.cancel()
         if self.group_name:
             await self.channel_layer.group_discard(self.group_name, self.channel_name)
 
@@ -40,7 +54,6 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
     ) -> None:
         if self.group_name:
             return
-        self.close_task.cancel()
         self.token = _parse_token(text_data or "")
         auth_token = await self._authenticate_or_close()
         if auth_token is None:
@@ -48,9 +61,7 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
         self.token_digest = auth_token.digest
         self.group_name = get_group_name(auth_token.user_id)
         await self.channel_layer.group_add(self.group_name, self.channel_name)
-        self.close_task = asyncio.create_task(
-            self._close_after(MAX_LIFETIME_SECONDS, RESTART_CLOSE_CODE)
-        )
+        self._schedule_close(MAX_LIFETIME_SECONDS, RESTART_CLOSE_CODE)
         await self.send_json({"type": "ready"})
 
     async def send_update(self, message: dict[str, str]) -> None:
@@ -69,9 +80,16 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):
             return None
         return auth_token
 
-    async def _close_after(self, delay_seconds: float, code: int) -> None:
-        await asyncio.sleep(delay_seconds)
-        await self.close(code)
+    def _schedule_close(self, delay_seconds: float, code: int) -> None:
+        """Replace the pending deadline."""
+
+        async def close_later() -> None:
+            await asyncio.sleep(delay_seconds)
+            await self.close(code)
+
+        if self.close_task:
+            self.close_task.cancel()
+        self.close_task = asyncio.create_task(close_later())
 
 
 def _parse_token(text: str) -> bytes:

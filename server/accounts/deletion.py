@@ -9,6 +9,7 @@ from requests import RequestException
 from accounts.apple_tokens import revoke_refresh_token
 from accounts.models import AppleRefreshToken, EmailCode, User
 from accounts.sessions import end_all_sessions
+from speech.services import delete_user_recordings
 
 logger = logging.getLogger(__name__)
 
@@ -27,8 +28,6 @@ def delete_account(user: User) -> None:
 
 
 def purge_accounts() -> None:
-    from speech.services import delete_user_recordings
-
     deleted_users = User.objects.filter(deleted_at__isnull=False)
     for user in deleted_users.filter(applerefreshtoken__isnull=False):
         _revoke_apple_token(user)

@@ -4,7 +4,7 @@ from collections.abc import Callable
 from dataclasses import replace
 from datetime import UTC, datetime
 from pathlib import Path
-from typing import TypeVar
+from typing import Any, TypeVar
 
 from appstoreserverlibrary.models.Environment import Environment
 from appstoreserverlibrary.signed_data_verifier import (
@@ -21,7 +21,7 @@ Payload = TypeVar("Payload")
 
 class AppStoreVerifier:
     def __init__(self) -> None:
-        options = settings.APP_STORE
+        options: dict[str, Any] = settings.APP_STORE
         root_certificate = Path(options["ROOT_CERTIFICATE_FILE"]).read_bytes()
         # Never the Xcode or LocalTesting environment: the library skips their signatures.
         environments = [Environment.PRODUCTION]

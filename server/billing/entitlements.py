@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -81,7 +82,7 @@ def record_purchase(
     return subscription
 
 
-def _get_active_subscriptions() -> QuerySet[Subscription]:
+def _get_active_subscriptions() -> QuerySet[Any]:
     return (
         Subscription.objects.annotate(ends_at=Greatest("expires_at", "grace_expires_at"))
         .filter(is_revoked=False, is_replaced=False, ends_at__gt=timezone.now())

@@ -87,7 +87,7 @@ def _call_api(method: str, path: str) -> Response:
     credentials = _load_credentials(options["SERVICE_ACCOUNT_FILE"])
     try:
         with AuthorizedSession(credentials) as session:  # type: ignore[no-untyped-call]
-            response: Response = session.request(method, url, timeout=TIMEOUT_SECONDS)
+            response: Response = session.request(method, url, timeout=TIMEOUT_SECONDS)  # type: ignore[no-untyped-call]
     except (GoogleAuthError, RequestException) as error:
         # The error's text holds the URL, and so the purchase token.
         logger.warning("The Google Play API is unreachable: %s", type(error).__name__)

@@ -2,6 +2,8 @@
 
 import logging
 
+from botocore.exceptions import ConnectionError as StorageConnectionError
+from botocore.exceptions import HTTPClientError as StorageTransferError
 from django.db import InterfaceError, OperationalError
 from drf_standardized_errors import handler
 from kombu.exceptions import OperationalError as BrokerError
@@ -19,6 +21,8 @@ CONNECTION_ERRORS = (
     BrokerError,
     RedisConnectionError,
     RedisTimeoutError,
+    StorageConnectionError,
+    StorageTransferError,
 )
 
 
@@ -46,7 +50,7 @@ class ServiceUnavailableError(APIException):
 class ExceptionHandler(handler.ExceptionHandler):
     def convert_known_exceptions(self, exc: Exception) -> Exception:
         if isinstance(exc, CONNECTION_ERRORS):
-            logger.warning("PostgreSQL or Redis is unavailable: %s", type(exc).__name__)
+            logger.warning("PostgreSQL, Redis or storage is unavailable: %s", type(exc).__name__)
             return ServiceUnavailableError()
         return super().convert_known_exceptions(exc)
 

@@ -2,7 +2,7 @@ from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.conf import settings
-from django.urls import path
+from django.urls import get_resolver, path
 
 from accounts.consumers import UpdatesConsumer
 from config.access_log import AccessLog
@@ -10,8 +10,10 @@ from config.request_limits import BodySizeLimit, ConcurrencyLimit
 
 
 def build_application(django_application: Any) -> ProtocolTypeRouter:
+    # Imports every view now, which would otherwise delay the first request by seconds.
+    get_resolver().check()
     # The body is buffered outside the concurrency limit, so that slow uploads cannot fill it.
     http: Any = ConcurrencyLimit(django_application, max_count=settings.MAX_CONCURRENT_REQUESTS)
     http = AccessLog(BodySizeLimit(http, max_bytes=settings.MAX_REQUEST_BODY_BYTES))
-    websocket = URLRouter([path("updates", UpdatesConsumer.as_asgi())])  # type: ignore[arg-type]
+    websocket = URLRouter([path("updates", UpdatesConsumer.as_asgi())])  # type: ignore[list-item]
     return ProtocolTypeRouter({"http": http, "websocket": websocket})

@@ -1,5 +1,8 @@
+import threading
 import uuid
+from concurrent.futures import ThreadPoolExecutor
 
+from django.db import connection
 from knox.models import AuthToken
 from rest_framework.test import APIClient
 
@@ -25,3 +28,18 @@ def create_client(user=None, token=None):
 
 def get_error_code(response):
     return response.json()["errors"][0]["code"]
+
+
+def run_in_parallel(function, arguments):
+    """Call `function` for each argument in its own thread and connection, all at once."""
+    barrier = threading.Barrier(len(arguments))
+
+    def call(argument):
+        barrier.wait()
+        try:
+            return function(argument)
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor(len(arguments)) as executor:
+        return list(executor.map(call, arguments))

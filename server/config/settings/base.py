@@ -54,7 +54,7 @@ USE_I18N = False
 
 MAX_REQUEST_BODY_BYTES = 2 * 1024 * 1024
 MAX_CONCURRENT_REQUESTS = env.int("MAX_CONCURRENT_REQUESTS", 64)
-HOURLY_REQUEST_LIMITS = {"email_request": 100, "sign_in": 600, "receipt": 120}
+HOURLY_REQUEST_LIMITS = {"email_request": 100, "sign_in": 600, "receipt": 120, "recording": 1200}
 
 DATABASE_URL = env.str("DATABASE_URL", "postgres://postgres:postgres@localhost:5432/deskspeak")
 DATABASES: dict[str, dict[str, Any]] = {

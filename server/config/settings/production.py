@@ -1,4 +1,4 @@
-"""Every `env` call without a default is required. server/.env.example describes each variable."""
+"""Production settings. server/.env.example describes each variable."""
 
 from pathlib import Path
 
@@ -9,12 +9,20 @@ from config.settings.base import *  # noqa: F403
 from config.settings.base import CHARACTER_VOICES, LOGGING, MIDDLEWARE, env
 from config.storages import build_file_storages, build_s3_storages
 
-SECRET_KEY = env.str("SECRET_KEY")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 
-# The base settings would fall back to localhost.
+def get_required(name: str) -> str:
+    value: str = env.str(name, "")
+    if not value:
+        raise ImproperlyConfigured(f"Set the {name} environment variable.")
+    return value
+
+
+SECRET_KEY = get_required("SECRET_KEY")
+ALLOWED_HOSTS = get_required("ALLOWED_HOSTS").split(",")
+
+# The base settings have development defaults for these.
 for name in ("DATABASE_URL", "REDIS_URL", "PROXY_COUNT"):
-    env.str(name)
+    get_required(name)
 
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True
@@ -29,44 +37,44 @@ MIDDLEWARE += [
 ]
 
 if env.str("DATA_DIRECTORY", ""):
-    STORAGES = build_file_storages(Path(env.str("DATA_DIRECTORY")))
+    STORAGES = build_file_storages(Path(get_required("DATA_DIRECTORY")))
 else:
     STORAGES = build_s3_storages(
-        media_bucket=env.str("S3_MEDIA_BUCKET"),
-        recordings_bucket=env.str("S3_RECORDINGS_BUCKET"),
+        media_bucket=get_required("S3_MEDIA_BUCKET"),
+        recordings_bucket=get_required("S3_RECORDINGS_BUCKET"),
         endpoint_url=env.str("S3_ENDPOINT_URL", "") or None,
-        region_name=env.str("S3_REGION"),
-        access_key=env.str("S3_ACCESS_KEY_ID"),
-        secret_key=env.str("S3_SECRET_ACCESS_KEY"),
+        region_name=get_required("S3_REGION"),
+        access_key=get_required("S3_ACCESS_KEY_ID"),
+        secret_key=get_required("S3_SECRET_ACCESS_KEY"),
     )
 
 email_settings = env.email_url("EMAIL_URL")
 if email_settings["EMAIL_BACKEND"] != "django.core.mail.backends.smtp.EmailBackend":
     raise ImproperlyConfigured("EMAIL_URL must use the smtp, smtp+tls or smtp+ssl scheme.")
 vars().update(email_settings)
-DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM")
+DEFAULT_FROM_EMAIL = get_required("EMAIL_FROM")
 
 CHARACTER_VOICES["maya"] = env.str("MAYA_VOICE", "festival:cmu_us_slt_arctic_hts")
 
 SOCIALACCOUNT_PROVIDERS = build_identity_providers(
-    apple_bundle_id=env.str("APPLE_BUNDLE_ID"),
-    apple_team_id=env.str("APPLE_TEAM_ID"),
-    apple_key_id=env.str("APPLE_SIGN_IN_KEY_ID"),
-    apple_private_key=Path(env.str("APPLE_SIGN_IN_KEY_FILE")).read_text(),
-    google_client_id=env.str("GOOGLE_WEB_CLIENT_ID"),
+    apple_bundle_id=get_required("APPLE_BUNDLE_ID"),
+    apple_team_id=get_required("APPLE_TEAM_ID"),
+    apple_key_id=get_required("APPLE_SIGN_IN_KEY_ID"),
+    apple_private_key=Path(get_required("APPLE_SIGN_IN_KEY_FILE")).read_text(),
+    google_client_id=get_required("GOOGLE_WEB_CLIENT_ID"),
 )
 APP_STORE = {
-    "BUNDLE_ID": env.str("APPLE_BUNDLE_ID"),
-    "APP_ID": env.int("APP_STORE_APP_ID"),
-    "ROOT_CERTIFICATE_FILE": env.str("APPLE_ROOT_CERTIFICATE_FILE"),
+    "BUNDLE_ID": get_required("APPLE_BUNDLE_ID"),
+    "APP_ID": int(get_required("APP_STORE_APP_ID")),
+    "ROOT_CERTIFICATE_FILE": get_required("APPLE_ROOT_CERTIFICATE_FILE"),
     "ACCEPT_SANDBOX": env.bool("APP_STORE_ACCEPT_SANDBOX", False),
     "CHECK_REVOCATION": True,
 }
 GOOGLE_PLAY = {
-    "PACKAGE_NAME": env.str("GOOGLE_PLAY_PACKAGE_NAME"),
-    "SERVICE_ACCOUNT_FILE": env.str("GOOGLE_PLAY_SERVICE_ACCOUNT_FILE"),
-    "PUSH_AUDIENCE": env.str("GOOGLE_PLAY_PUSH_AUDIENCE"),
-    "PUSH_SERVICE_ACCOUNT": env.str("GOOGLE_PLAY_PUSH_SERVICE_ACCOUNT"),
+    "PACKAGE_NAME": get_required("GOOGLE_PLAY_PACKAGE_NAME"),
+    "SERVICE_ACCOUNT_FILE": get_required("GOOGLE_PLAY_SERVICE_ACCOUNT_FILE"),
+    "PUSH_AUDIENCE": get_required("GOOGLE_PLAY_PUSH_AUDIENCE"),
+    "PUSH_SERVICE_ACCOUNT": get_required("GOOGLE_PLAY_PUSH_SERVICE_ACCOUNT"),
 }
 
 LOGGING["formatters"]["default"] = {
