@@ -2,16 +2,18 @@
 
 from uuid import UUID
 
-from django.db import connection
 from rest_framework.exceptions import NotFound
 
+from config.database import release_database_connection
 from config.errors import ConflictError, ServiceUnavailableError
-from config.redis import get_redis_client
+from config.redis import build_redis_key, get_redis_client
 from content.models import SpeechTarget
 from speech.models import Attempt, Recording
-from speech.tasks import build_completion_key, score_attempt
+from speech.tasks import SCORING_QUEUE, build_completion_key, score_attempt
 
 SCORING_TIMEOUT_SECONDS = 10
+REQUEUE_SECONDS = 30
+MAX_AWAITED_QUEUE_LENGTH = 30
 
 
 def submit_attempt(*, user_id: UUID, audio_key: UUID, ref_type: str, ref_id: str) -> Attempt:
@@ -31,11 +33,22 @@ def submit_attempt(*, user_id: UUID, audio_key: UUID, ref_type: str, ref_id: str
 
 
 def _wait_for_score(attempt: Attempt) -> None:
-    # Waiting requests would otherwise exhaust the connection pool.
-    connection.close()
-    # A retry queues the task again, which also recovers from a worker that died.
-    score_attempt.delay(str(attempt.id))
-    get_redis_client().blpop([build_completion_key(attempt.id)], SCORING_TIMEOUT_SECONDS)
-    attempt.refresh_from_db()
+    release_database_connection()
+    redis_client = get_redis_client()
+    _queue_once(attempt)
+    # Behind a long queue the wait would time out anyway, while holding a request slot.
+    if redis_client.llen(build_redis_key(SCORING_QUEUE)) <= MAX_AWAITED_QUEUE_LENGTH:
+        # Moving the element onto its own list leaves it there for every other waiting request.
+        key = build_completion_key(attempt.id)
+        redis_client.blmove(key, key, SCORING_TIMEOUT_SECONDS)
+        attempt.refresh_from_db()
     if not attempt.outcome:
         raise ServiceUnavailableError("Scoring has not finished yet.", code="scoring_pending")
+
+
+def _queue_once(attempt: Attempt) -> None:
+    """A retry queues the task again only after REQUEUE_SECONDS, in case its worker died."""
+    key = build_redis_key("attempt-queued", attempt.id)
+    if not get_redis_client().exists(key):
+        score_attempt.delay(str(attempt.id))
+        get_redis_client().set(key, 1, ex=REQUEUE_SECONDS)

@@ -41,7 +41,7 @@ def preload_scorer(**kwargs: object) -> None:
 
 @app.task
 def score_attempt(attempt_id: str) -> None:
-    """Score a pending attempt, then wake one request that waits for it."""
+    """Score a pending attempt, then wake the requests that wait for it."""
     pending = Attempt.objects.filter(id=attempt_id, outcome="")
     if attempt := pending.select_related("target").first():
         file_name = build_file_name(attempt.user_id, attempt.audio_key)
@@ -54,4 +54,7 @@ def score_attempt(attempt_id: str) -> None:
             notify_user(user_id=attempt.user_id, update_type="attemptScored")
 
     key = build_completion_key(attempt_id)
-    get_redis_client().pipeline().rpush(key, 1).expire(key, COMPLETION_TTL_SECONDS).execute()
+    pipeline = get_redis_client().pipeline()
+    pipeline.rpush(key, 1)
+    pipeline.expire(key, COMPLETION_TTL_SECONDS)
+    pipeline.execute()

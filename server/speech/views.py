@@ -11,6 +11,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_user
+from config.serializers import parse_body
+from config.throttling import HourlyThrottle
 from speech import serializers
 from speech.attempts import submit_attempt
 from speech.models import Recording
@@ -21,6 +23,8 @@ from speech.text.phonemes import PHONEMES
 
 class RecordingListView(APIView):
     parser_classes = [MultiPartParser]
+    throttle_classes = [HourlyThrottle]
+    throttle_scope = "recording"
 
     @extend_schema(
         operation_id="uploadRecording",
@@ -28,12 +32,11 @@ class RecordingListView(APIView):
         responses=serializers.RecordingSerializer,
     )
     def post(self, request: Request) -> Response:
-        upload = serializers.RecordingUploadSerializer(data=request.data)
-        upload.is_valid(raise_exception=True)
-        audio = upload.validated_data["audio"]
+        upload = parse_body(serializers.RecordingUploadSerializer, request)
+        audio = upload["audio"]
         recording = save_recording(
             user_id=get_user(request).id,
-            upload_id=upload.validated_data["id"],
+            upload_id=upload["id"],
             data=audio.read(),
             content_type=audio.content_type,
         )
@@ -56,9 +59,8 @@ class AttemptListView(APIView):
         responses=serializers.AttemptSerializer,
     )
     def post(self, request: Request) -> Response:
-        submission = serializers.AttemptSubmissionSerializer(data=request.data)
-        submission.is_valid(raise_exception=True)
-        attempt = submit_attempt(user_id=get_user(request).id, **submission.validated_data)
+        submission = parse_body(serializers.AttemptSubmissionSerializer, request)
+        attempt = submit_attempt(user_id=get_user(request).id, **submission)
         return Response(serializers.AttemptSerializer(attempt).data)
 
 

@@ -78,9 +78,11 @@ class ScoringNetwork(nn.Module):
         word_logits = self.word_head(torch.cat(word_inputs, dim=2))
         segment_logits = self.segment_head(torch.cat(segment_inputs, dim=2))
         return Logits(
-            *word_logits.unbind(dim=2),
-            *segment_logits.unbind(dim=2),
-            self.sentence_head(context)[:, :, 0],
+            accuracies=word_logits[:, :, 0],
+            mismatches=word_logits[:, :, 1],
+            phoneme_accuracies=segment_logits[:, :, 0],
+            insertions=segment_logits[:, :, 1],
+            sentence_accuracy=self.sentence_head(context)[:, :, 0],
         )
 
 

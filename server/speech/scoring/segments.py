@@ -50,7 +50,7 @@ def extract_segments(acoustics: Acoustics, alignment: Alignment) -> Segments:
 
 def _pool_frames(
     acoustics: Acoustics, states: IntArray, edges: IntArray, phoneme_ids: IntArray
-) -> list[FloatArray]:
+) -> list[np.ndarray]:
     """Summarize each segment's frames. Divisors scale the features to about unit range."""
     durations = np.diff(edges)
     frames = np.arange(len(states))

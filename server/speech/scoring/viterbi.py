@@ -12,7 +12,7 @@ SKIPPED = -1
 UNREACHABLE = -1e30
 
 
-@njit
+@njit(nogil=True)
 def find_best_path(
     emissions: FloatArray,
     columns: IntArray,

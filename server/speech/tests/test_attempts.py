@@ -8,6 +8,7 @@ from celery.contrib.testing.worker import start_worker
 
 from accounts.tests.factories import create_client, create_user, get_error_code
 from config.celery import app
+from config.redis import get_redis_client
 from content.models import SpeechTarget
 from content.tests.factories import create_speech_target
 from speech import attempts, tasks
@@ -15,8 +16,7 @@ from speech.models import Attempt
 from speech.services import delete_user_recordings
 from speech.tests.factories import create_audio_key, encode_audio, synthesize_speech
 
-# The view closes its database connection while it waits, which a test transaction cannot survive.
-pytestmark = pytest.mark.django_db(transaction=True)
+pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture(autouse=True)
@@ -44,6 +44,7 @@ def post_attempt(client, audio_key, ref_id="target-1", ref_type="step"):
     return client.post("/attempts", {"audioKey": audio_key, "refType": ref_type, "refId": ref_id})
 
 
+@pytest.mark.django_db(transaction=True)
 def test_celery_worker_scores_speech_with_production_scorer(api_client):
     audio_key = create_audio_key(api_client, encode_audio(synthesize_speech("Please send it.")))
     tasks.load_scorer("speech.scoring.scorer.NeuralScorer")
@@ -89,6 +90,24 @@ def test_unscored_attempt_answers_503(api_client, stopped_worker):
     response = post_attempt(api_client, create_audio_key(api_client))
 
     assert (response.status_code, get_error_code(response)) == (503, "scoring_pending")
+
+
+def test_retry_does_not_queue_waiting_attempt_again(api_client, stopped_worker):
+    audio_key = create_audio_key(api_client)
+
+    post_attempt(api_client, audio_key)
+    post_attempt(api_client, audio_key)
+
+    assert tasks.score_attempt.delay.call_count == 1
+
+
+def test_long_queue_answers_503_without_waiting(api_client, monkeypatch):
+    monkeypatch.setattr(attempts, "MAX_AWAITED_QUEUE_LENGTH", 0)
+    monkeypatch.setattr(get_redis_client(), "blmove", wait := Mock())
+
+    response = post_attempt(api_client, create_audio_key(api_client))
+
+    assert (response.status_code, wait.call_count) == (503, 0)
 
 
 def test_retry_returns_score_that_finished_late(api_client, stopped_worker, fixed_scorer):

@@ -5,7 +5,7 @@ A reading is a string of space-separated words, in which "|" separates interchan
 
 import re
 
-import inflect
+from num2words import num2words
 
 CURRENCIES = {"$": "dollar", "€": "euro", "£": "pound"}
 FRACTIONS = {
@@ -18,12 +18,10 @@ FRACTIONS = {
 }
 MAX_CARDINAL_DIGITS = 12
 
-_engine = inflect.engine()
 
-
-def spell_integer(value: int, conjunction: str = "") -> str:
-    words = _engine.number_to_words(value, andword=conjunction)  # type: ignore[arg-type]
-    return " ".join(re.findall("[a-z]+", str(words)))
+def spell_integer(value: int, *, form: str = "cardinal", keeps_and: bool = False) -> str:
+    words = re.findall("[a-z]+", num2words(value, to=form))
+    return " ".join(word for word in words if keeps_and or word != "and")
 
 
 def read_digits(digits: str) -> list[str]:
@@ -37,7 +35,7 @@ def read_cardinal(numeral: str) -> list[str]:
     if len(whole) > MAX_CARDINAL_DIGITS:
         return read_digits(whole + fraction)
     value = int(whole)
-    readings = [spell_integer(value), spell_integer(value, "and")]
+    readings = [spell_integer(value), spell_integer(value, keeps_and=True)]
     readings = [re.sub(r"^one (?=hundred|thousand|million)", "one|a ", item) for item in readings]
     if 1100 <= value < 10_000 and value % 100 == 0 and value % 1000:
         readings.append(f"{spell_integer(value // 100)} hundred")
@@ -53,7 +51,7 @@ def read_cardinal(numeral: str) -> list[str]:
 
 
 def read_ordinal(value: int) -> list[str]:
-    return [str(_engine.ordinal(spell_integer(value)))]  # type: ignore[arg-type]
+    return [spell_integer(value, form="ordinal")]
 
 
 def read_pairs(digits: str) -> list[str]:
