@@ -1,6 +1,5 @@
 """Reply shapes. Each serializer reads a published document and picks one language from it."""
 
-from collections.abc import Mapping
 from typing import Any
 
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_field
@@ -145,7 +144,7 @@ STEP_SERIALIZERS: dict[str, Any] = {
     )
 )
 class StepField(serializers.JSONField):
-    def to_representation(self, value: Mapping[str, Any]) -> Any:
+    def to_representation(self, value: Any) -> Any:
         return STEP_SERIALIZERS[value["type"]](value, context=self.context).data
 
 

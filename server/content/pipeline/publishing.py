@@ -41,7 +41,8 @@ def replace_rows(model: type[models.PublishedModel], rows: Sequence[models.Publi
     manager = model._default_manager
     manager.bulk_create(
         rows,
-        batch_size=BATCH_SIZE,
+        # A batch is sent as an array literal, and escaping large JSON into one is slow.
+        batch_size=1 if issubclass(model, models.DocumentModel) else BATCH_SIZE,
         update_conflicts=True,
         unique_fields=["id"],
         update_fields=[field.name for field in model._meta.fields if not field.primary_key],

@@ -3,6 +3,7 @@
 import json
 import re
 from functools import cache
+from pathlib import Path
 from typing import Annotated
 
 from django.conf import settings
@@ -37,15 +38,15 @@ def reject_markers(text: str) -> str:
 
 
 @cache
-def load_icon_names() -> frozenset[str] | None:
+def load_icon_names(glyph_map_path: Path) -> frozenset[str] | None:
     """Return the MaterialIcons names, or None on a server without the app's packages."""
-    if not settings.ICON_GLYPH_MAP.exists():
+    if not glyph_map_path.exists():
         return None
-    return frozenset(json.loads(settings.ICON_GLYPH_MAP.read_text(encoding="utf-8")))
+    return frozenset(json.loads(glyph_map_path.read_text(encoding="utf-8")))
 
 
 def check_icon(name: str) -> str:
-    icon_names = load_icon_names()
+    icon_names = load_icon_names(settings.ICON_GLYPH_MAP)
     if icon_names is not None and name not in icon_names:
         raise ValueError(f"{name!r} is not a MaterialIcons name")
     return name

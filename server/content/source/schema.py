@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from typing import Annotated, Literal, Self
 
-from pydantic import Field, PositiveInt, StringConstraints, model_validator
+from pydantic import AfterValidator, Field, PositiveInt, model_validator
 
 from content.constants import BadgeFamily, BadgeMetric, ChallengeType, Speaker, WordClass
 from content.source.fields import (
@@ -17,10 +17,19 @@ from content.source.fields import (
     Title,
 )
 from content.source.text import strip_markers
+from speech.text.phonemes import PHONEMES
 
 TILE_SEPARATOR = " / "
 
-Arpabet = Annotated[str, StringConstraints(pattern=r"^[A-Z]{1,2}[012]?( [A-Z]{1,2}[012]?)*$")]
+
+def check_arpabet(pronunciation: str) -> str:
+    for symbol in pronunciation.split():
+        if symbol.rstrip("012") not in PHONEMES:
+            raise ValueError(f"{symbol!r} is not an ARPAbet phoneme")
+    return pronunciation
+
+
+Arpabet = Annotated[Text, AfterValidator(check_arpabet)]
 
 
 class UnitSource(SourceModel):

@@ -107,7 +107,8 @@ class Lexicon:
                 if tag in NOUN_TAGS or entry.lemma.endswith(POSSESSIVE_ENDINGS)
             ]
         if NUMERAL.fullmatch(form) and self.glossary.numeral_meanings:
-            return [Analysis(self.build_numeral_entry(form), "NUM", 0)]
+            self.add_form(form, self.build_numeral_entry(form), "NUM")
+            return self.analyses_by_form[form]
         return []
 
     def build_numeral_entry(self, numeral: str) -> Entry:

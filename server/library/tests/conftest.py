@@ -1,0 +1,3 @@
+from content.tests.conftest import content
+
+__all__ = ["content"]
