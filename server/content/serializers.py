@@ -1,5 +1,6 @@
 """Reply shapes. Each serializer reads a published document and picks one language from it."""
 
+from functools import cached_property
 from typing import Any
 
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_field
@@ -144,8 +145,15 @@ STEP_SERIALIZERS: dict[str, Any] = {
     )
 )
 class StepField(serializers.JSONField):
+    @cached_property
+    def serializers_by_type(self) -> dict[str, CamelCaseSerializer]:
+        return {
+            step_type: serializer_class(context=self.context)
+            for step_type, serializer_class in STEP_SERIALIZERS.items()
+        }
+
     def to_representation(self, value: Any) -> Any:
-        return STEP_SERIALIZERS[value["type"]](value, context=self.context).data
+        return self.serializers_by_type[value["type"]].to_representation(value)
 
 
 class ConceptSerializer(CamelCaseSerializer):

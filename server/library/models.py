@@ -7,7 +7,6 @@ from content.models import DocumentModel, PublishedModel
 
 class Read(DocumentModel):
     summary = models.JSONField(default=dict)
-    entry_ids = models.JSONField(default=list, help_text="GlossaryEntry ids by token entry_index.")
 
 
 class GlossaryEntry(PublishedModel):

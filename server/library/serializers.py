@@ -1,5 +1,7 @@
 """Reply shapes. Each serializer reads a published document and picks one language from it."""
 
+from typing import Any
+
 from rest_framework import serializers
 
 from config.serializers import CamelCaseSerializer
@@ -29,6 +31,15 @@ class TokenSerializer(CamelCaseSerializer):
     before = serializers.CharField()
     after = serializers.CharField()
     entry_index = serializers.IntegerField()
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        # A read has about 700 tokens, and the per-field loop would take most of its reply time.
+        return {
+            "text": instance["text"],
+            "before": instance["before"],
+            "after": instance["after"],
+            "entryIndex": instance["entry_index"],
+        }
 
 
 class ReadParagraphSerializer(AudioSerializer):

@@ -20,11 +20,7 @@ class ReadView(ContentView):
         """Counts toward the free monthly limit; past it, replies 403 `free_limit_reached`."""
         read = get_published(models.Read, id)
         count_read(user=get_user(request), read_id=read.id)
-        entries = models.GlossaryEntry.objects.in_bulk(read.entry_ids)
-        glossary = [entries[entry_id] for entry_id in read.entry_ids]
-        return self.build_response(
-            serializers.ReadSerializer, {**read.document, "glossary": glossary}
-        )
+        return self.build_response(serializers.ReadSerializer, read.document)
 
 
 class TemplateListView(ContentView):

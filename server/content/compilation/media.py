@@ -21,6 +21,7 @@ class MediaCollector:
     def __init__(self) -> None:
         self.sentence_requests: list[MediaRequest] = []
         self.word_requests: dict[str, MediaRequest] = {}
+        self.word_urls: dict[str, str] = {}
 
     def list_requests(self) -> list[MediaRequest]:
         return [*self.sentence_requests, *self.word_requests.values()]
@@ -39,7 +40,8 @@ class MediaCollector:
     def add_word_audio(self, word: str) -> str:
         if word not in self.word_requests:
             self.word_requests[word] = describe_word_audio(word)
-        return get_media_url(self.word_requests[word])
+            self.word_urls[word] = get_media_url(self.word_requests[word])
+        return self.word_urls[word]
 
     @contextmanager
     def record_keys(self) -> Iterator[list[str]]:

@@ -13,7 +13,8 @@ from content.pipeline.loading import ContentSource
 from content.pipeline.validation import find_errors
 from content.source.files import SourceError
 from library.glossary.entries import Entry
-from library.reads.compilation import ReadCompiler, compile_entry
+from library.models import GlossaryEntry
+from library.reads.compilation import ReadCompiler, build_entry
 from library.writing.compilation import TemplateCompiler
 from media.services import MediaRequest
 
@@ -65,7 +66,7 @@ def compile_reads(source: ContentSource, media: MediaCollector) -> Iterator[Publ
             yield compiler.compile_read(read_id, source.reads[read_id], annotated_read)
             used_entries.update(compiler.entry_indices)
     for entry in used_entries:
-        yield compile_entry(entry, media)
+        yield GlossaryEntry(**build_entry(entry, media))
 
 
 def iterate_english_texts(source: ContentSource) -> Iterator[str]:

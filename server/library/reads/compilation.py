@@ -1,4 +1,4 @@
-"""Builds the rows of a read and of the glossary entries that it uses."""
+"""Builds a read's row."""
 
 import math
 from dataclasses import dataclass, field
@@ -8,7 +8,7 @@ from content.constants import Speaker
 from content.source.text import split_words
 from library.glossary.annotation import AnnotatedRead, AnnotatedSentence
 from library.glossary.entries import Entry
-from library.models import GlossaryEntry, Read
+from library.models import Read
 from library.reads.schema import ReadSource
 
 NARRATOR: Speaker = "maya"
@@ -49,8 +49,8 @@ class ReadCompiler:
                 "title_tokens": title_tokens,
                 "sources": read.sources,
                 "variants": variants,
+                "glossary": [build_entry(entry, self.media) for entry in self.entry_indices],
             },
-            entry_ids=[entry.id for entry in self.entry_indices],
         )
 
     def build_variant(self, level: str, paragraphs: list[list[AnnotatedSentence]]) -> Document:
@@ -88,11 +88,11 @@ class ReadCompiler:
         return tokens
 
 
-def compile_entry(entry: Entry, media: MediaCollector) -> GlossaryEntry:
-    return GlossaryEntry(
-        id=entry.id,
-        lemma=entry.lemma,
-        part_of_speech=entry.part_of_speech,
-        meanings=entry.meanings,
-        audio_url=media.add_word_audio(entry.lemma),
-    )
+def build_entry(entry: Entry, media: MediaCollector) -> Document:
+    return {
+        "id": entry.id,
+        "lemma": entry.lemma,
+        "part_of_speech": entry.part_of_speech,
+        "meanings": entry.meanings,
+        "audio_url": media.add_word_audio(entry.lemma),
+    }
