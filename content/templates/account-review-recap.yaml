@@ -39,7 +39,7 @@ body:
     accepted:
       - Your use of {product} has grown by {percent}, as we saw.
     distractors:
-      - grew
+      - growed
   - text: You pointed out that newer employees are struggling with it.
     cue:
       vi: Nhắc lại họ chỉ ra rằng nhân viên mới đang gặp khó khi dùng nó.

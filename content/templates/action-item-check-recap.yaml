@@ -52,7 +52,7 @@ body:
     accepted:
       - Nobody has yet taken responsibility for it.
     distractors:
-      - took
+      - taking
   - text: Could someone volunteer by the end of the day?
     new_paragraph: true
     cue:

@@ -77,7 +77,7 @@ body:
     accepted:
       - Tomorrow, a recording will be available.
     distractors:
-      - is
+      - availability
 sign_off:
   text: Best regards,
   cue: close-neutral

@@ -40,7 +40,7 @@ body:
     accepted:
       - Before I go, I will finish my main tasks.
     distractors:
-      - finished
+      - finishing
   - text: '{colleague} will cover my work while I''m away.'
     cue:
       vi: Báo đồng nghiệp sẽ làm thay khi bạn đi vắng.

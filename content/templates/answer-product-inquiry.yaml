@@ -51,7 +51,7 @@ body:
     accepted:
       - Including tax, it costs {amount}.
     distractors:
-      - cost
+      - costing
   - text: Delivery usually takes about {duration}.
     cue:
       vi: Cho biết giao hàng thường mất khoảng bao lâu.

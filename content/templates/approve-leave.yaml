@@ -27,7 +27,7 @@ body:
     accepted:
       - I am pleased to approve your leave for {dates}.
     distractors:
-      - approving
+      - approval
   - text: You worked hard, and you need a break.
     cue:
       vi: Nói họ đã làm việc chăm chỉ và cần nghỉ ngơi.

@@ -51,7 +51,7 @@ body:
     accepted:
       - It should take only {hours} a day.
     distractors:
-      - takes
+      - taking
   - text: I'd be happy to do the same for you.
     cue:
       vi: Nói bạn sẵn lòng làm điều tương tự cho họ.

@@ -64,7 +64,7 @@ body:
     accepted:
       - Even a short reply will help us a lot.
     distractors:
-      - helps
+      - helping
 sign_off:
   text: Many thanks,
   cue: close-thanks

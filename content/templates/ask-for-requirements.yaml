@@ -66,7 +66,7 @@ body:
       - Can you also tell me what your budget is?
       - Could you tell me also what your budget is?
     distractors:
-      - say
+      - does
   - text: Your answers will help us recommend the right plan.
     new_paragraph: true
     cue:

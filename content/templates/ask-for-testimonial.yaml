@@ -27,7 +27,7 @@ body:
     accepted:
       - We were delighted to hear {project} was a success.
     distractors:
-      - successful
+      - succeed
   - text: Would you mind writing a few lines about your experience?
     cue:
       vi: Hỏi họ có phiền viết vài dòng về trải nghiệm của mình không.

@@ -52,6 +52,7 @@ body:
       id: Katakan Anda ingin mengajukan cuti duka sampai tanggal itu.
     accepted:
       - I would like to take bereavement leave until {end_date}.
+      - I would like to request leave for bereavement until {end_date}.
     distractors:
       - requesting
   - text: Thank you for your support at this difficult time.

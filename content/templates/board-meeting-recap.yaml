@@ -74,6 +74,7 @@ body:
       id: Tuliskan bahwa karena tidak ada urusan lain, rapat ditutup pada jam itu.
     accepted:
       - With no further business, the meeting ended at {time}.
+      - The meeting closed at {time} with no further business.
     distractors:
       - farther
   - text: Any corrections should be sent to me by {deadline}.

@@ -39,7 +39,7 @@ body:
     accepted:
       - We will overspend by {amount} at the current rate.
     distractors:
-      - overspent
+      - overspending
   - text: The weaker exchange rate has made imported parts more expensive.
     cue:
       vi: Giải thích tỷ giá yếu đi đã khiến linh kiện nhập khẩu đắt hơn.

@@ -51,7 +51,7 @@ body:
     accepted:
       - Therefore, I am requesting {duration} of caregiver leave.
     distractors:
-      - request
+      - requested
   - text: I could still join important meetings online.
     new_paragraph: true
     cue:

@@ -64,7 +64,7 @@ body:
     accepted:
       - Before the end of {month}, I would use it.
     distractors:
-      - used
+      - using
 sign_off:
   text: Best regards,
   cue: close-neutral

@@ -65,7 +65,7 @@ body:
     accepted:
       - The total number of days will not change.
     distractors:
-      - stays
+      - equal
 sign_off:
   text: Many thanks,
   cue: close-thanks

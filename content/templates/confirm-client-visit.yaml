@@ -27,7 +27,7 @@ body:
     accepted:
       - I would like to confirm your visit on {date}.
     distractors:
-      - confirming
+      - confirmation
   - text: Our office is at {address}.
     cue:
       vi: Cho biết địa chỉ văn phòng của bạn.

@@ -52,7 +52,7 @@ body:
       - On {date}, we will send it to {address}.
       - We will send it on {date} to {address}.
     distractors:
-      - sent
+      - sending
   - text: If anything is wrong, let me know.
     new_paragraph: true
     cue:

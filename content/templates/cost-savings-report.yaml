@@ -51,6 +51,7 @@ body:
       id: Katakan staf juga menghabiskan lebih sedikit waktu mengarsipkan dokumen.
     accepted:
       - The staff spend less time filing documents too.
+      - Also, the staff spend less time filing documents.
     distractors:
       - fewer
   - text: I suggest doing the same with contracts.

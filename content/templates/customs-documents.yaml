@@ -28,7 +28,7 @@ body:
       - Your shipment is being held in {city} by customs.
       - Customs is holding your shipment in {city}.
     distractors:
-      - holding
+      - hold
   - text: The officers require a copy of your import license.
     cue:
       vi: Nói cán bộ hải quan yêu cầu bản sao giấy phép nhập khẩu của họ.

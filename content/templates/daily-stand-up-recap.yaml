@@ -41,7 +41,7 @@ body:
       - '{colleague} is still waiting for an answer from {supplier}.'
       - '{colleague} still is waiting for a reply from {supplier}.'
     distractors:
-      - waits
+      - waited
   - text: I will call them this afternoon.
     cue:
       vi: Nói chiều nay bạn sẽ gọi cho họ.
@@ -65,6 +65,7 @@ body:
       id: Sebutkan jam berapa rapat singkat besok dimulai.
     accepted:
       - Tomorrow's stand-up begins at {time}.
+      - At {time}, tomorrow's stand-up starts.
     distractors:
       - start
 sign_off:

@@ -64,7 +64,7 @@ body:
     accepted:
       - Even so, by {deadline} we will have moved everything.
     distractors:
-      - move
+      - moving
   - text: The old system can then be shut down.
     cue:
       vi: Nói khi đó có thể tắt hệ thống cũ.

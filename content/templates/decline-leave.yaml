@@ -26,7 +26,6 @@ body:
       id: Ucapkan terima kasih karena ia mengirim pengajuan jauh-jauh hari.
     accepted:
       - Thanks for sending your request in advance.
-      - Thank you in advance for sending your request.
     distractors:
       - advanced
   - text: I'm afraid I can't approve time off for {dates}.

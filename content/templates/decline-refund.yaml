@@ -38,6 +38,7 @@ body:
       id: Katakan catatan kalian menunjukkan garansinya berakhir pada tanggal itu.
     accepted:
       - Our records show your warranty expired on {date}.
+      - Our records show that on {date} your warranty expired.
     distractors:
       - shows
   - text: For this reason, we cannot return your payment.

@@ -51,7 +51,7 @@ body:
     accepted:
       - Now we expect the goods to reach you by {new_date}.
     distractors:
-      - arrive
+      - reaching
   - text: There will be no charge for shipping.
     new_paragraph: true
     cue:

@@ -75,6 +75,7 @@ body:
       id: Katakan sementara itu, uji coba gratisnya berlaku sampai tanggal itu.
     accepted:
       - In the meantime, your free trial runs until {end_date}.
+      - Your free trial, meanwhile, runs until {end_date}.
     distractors:
       - run
 sign_off:

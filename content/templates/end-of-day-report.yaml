@@ -38,6 +38,7 @@ body:
       id: Katakan Anda juga membantu rekan Anda dengan tugas itu.
     accepted:
       - I helped {colleague} with {task} too.
+      - Also, I helped {colleague} with {task}.
     distractors:
       - to
   - text: I called {client}, but there was no answer.

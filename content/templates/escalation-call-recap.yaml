@@ -63,7 +63,7 @@ body:
     accepted:
       - They have given us until {deadline} to fix things.
     distractors:
-      - gave
+      - giving
   - text: A personal call from you might reassure them.
     new_paragraph: true
     cue:
@@ -76,7 +76,7 @@ body:
     accepted:
       - A personal call from you could reassure them.
     distractors:
-      - reassures
+      - reassuring
 sign_off:
   text: Best regards,
   cue: close-neutral

@@ -52,7 +52,7 @@ body:
     accepted:
       - The time would be deducted from my vacation allowance.
     distractors:
-      - came
+      - coming
   - text: Naturally, I would pay any additional costs myself.
     cue:
       vi: Nói đương nhiên bạn sẽ tự trả mọi chi phí phát sinh.

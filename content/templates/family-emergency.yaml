@@ -42,7 +42,7 @@ body:
       - I need to go to {city} immediately.
       - Right away, I have to go to {city}.
     distractors:
-      - must
+      - going
   - text: I don't know how long I will be away.
     cue:
       vi: Nói bạn không biết sẽ vắng mặt bao lâu.

@@ -65,7 +65,7 @@ body:
     accepted:
       - By {time}, I will be at my desk.
     distractors:
-      - am
+      - until
 sign_off:
   text: Many thanks,
   cue: close-thanks

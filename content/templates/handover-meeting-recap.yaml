@@ -40,7 +40,7 @@ body:
     accepted:
       - I gave you access to all the documents.
     distractors:
-      - gave
+      - giving
   - text: Keep in mind that {client} prefers calls to emails.
     cue:
       vi: Dặn họ lưu ý khách hàng thích gọi điện hơn email.

@@ -39,7 +39,7 @@ body:
     accepted:
       - We concluded the warning had gone to the wrong team.
     distractors:
-      - went
+      - go
   - text: If we had seen it, we could have responded sooner.
     cue:
       vi: Nói nếu đã thấy nó thì nhóm có thể phản ứng sớm hơn.

@@ -50,6 +50,7 @@ body:
       id: Katakan mereka juga mempertanyakan apakah kita bisa bersaing dengan pesaing itu.
     accepted:
       - They also asked whether we could compete with {competitor}.
+      - Also, they questioned whether we could compete with {competitor}.
     distractors:
       - weather
   - text: They may invest up to {amount}, subject to further checks.
@@ -74,7 +75,7 @@ body:
       th: บอกว่าเรายังค้างส่งงบการเงินให้พวกเขาภายในกำหนด
       id: Katakan kita masih harus menyerahkan laporan keuangan kepada mereka paling lambat pada tenggat.
     accepted:
-      - By {deadline}, we owe them our financial statements.
+      - By {deadline}, we must send them our financial statements.
     distractors:
       - own
 sign_off:

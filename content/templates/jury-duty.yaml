@@ -39,7 +39,7 @@ body:
     accepted:
       - The trial may last {duration}, according to the court.
     distractors:
-      - lasts
+      - lasting
   - text: A copy of the official notice is attached.
     cue:
       vi: Nói bản sao thông báo chính thức được đính kèm.

@@ -64,7 +64,7 @@ body:
     accepted:
       - '{manager}, my manager, can confirm this.'
     distractors:
-      - confirms
+      - confirming
   - text: Could you add the day back to my balance?
     new_paragraph: true
     cue:

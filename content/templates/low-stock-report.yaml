@@ -63,6 +63,7 @@ body:
       id: Katakan menurut Anda kita sebaiknya memesan hari ini.
     accepted:
       - I think that we should order today.
+      - I think today we should order.
     distractors:
       - to
 sign_off:

@@ -63,7 +63,7 @@ body:
     accepted:
       - The repair will take around {hours}.
     distractors:
-      - takes
+      - taking
   - text: For now, we are packing by hand.
     new_paragraph: true
     cue:

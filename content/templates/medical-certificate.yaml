@@ -39,7 +39,7 @@ body:
     accepted:
       - I have attached my doctor's note.
     distractors:
-      - attach
+      - attaching
   - text: Could you record these days as sick leave?
     cue:
       vi: Nhờ ghi nhận những ngày này là nghỉ ốm.

@@ -66,7 +66,7 @@ body:
     accepted:
       - Could we talk about my workload when I'm back?
     distractors:
-      - discuss
+      - talking
 sign_off:
   text: Kind regards,
   cue: close-warm

@@ -65,7 +65,7 @@ body:
       - On {new_date}, I'll tell you how it went.
       - I'll tell you on {new_date} how it went.
     distractors:
-      - say
+      - gone
 sign_off:
   text: Kind regards,
   cue: close-warm

@@ -64,7 +64,6 @@ body:
       id: Katakan kita sebaiknya meminta cermin dipasang di sudut itu.
     accepted:
       - We should get a mirror installed at that corner.
-      - We should have installed a mirror at that corner.
     distractors:
       - installing
 sign_off:

@@ -51,7 +51,7 @@ body:
     accepted:
       - Your services and prices will not change.
     distractors:
-      - changes
+      - changing
   - text: My direct number is {phone}.
     new_paragraph: true
     cue:

@@ -63,7 +63,7 @@ body:
     accepted:
       - The IT team will move our computers.
     distractors:
-      - moves
+      - moving
   - text: We start working at {address} on {start_date}.
     new_paragraph: true
     cue:

@@ -64,7 +64,7 @@ body:
       - It would also push back the launch by {duration}.
       - It also would push the launch back by {duration}.
     distractors:
-      - pushes
+      - pushing
   - text: Would you rather add it now or later?
     new_paragraph: true
     cue:

@@ -76,7 +76,7 @@ body:
     accepted:
       - On your next bill, a credit of {amount} will appear.
     distractors:
-      - appears
+      - appearing
 sign_off:
   text: Sincerely,
   cue: close-formal

@@ -52,7 +52,7 @@ body:
     accepted:
       - '{colleague} is going to reserve a restaurant.'
     distractors:
-      - booking
+      - reservation
   - text: I will ask everyone about food allergies.
     cue:
       vi: Nói bạn sẽ hỏi mọi người về dị ứng thức ăn.

@@ -52,7 +52,6 @@ body:
       - You owe us nothing else.
     distractors:
       - own
-      - nothing
   - text: I have attached a receipt for your records.
     cue:
       vi: Nói bạn đã đính kèm biên nhận để họ lưu.

@@ -27,7 +27,7 @@ body:
     accepted:
       - It was nice speaking with you on the phone.
     distractors:
-      - by
+      - in
   - text: We ordered {number} units of {product}.
     cue:
       vi: Nhắc lại bên bạn đã đặt bao nhiêu đơn vị sản phẩm.

@@ -64,7 +64,7 @@ body:
     accepted:
       - '{manager} must approve any discount.'
     distractors:
-      - approve
+      - approving
   - text: Everything else can wait until I return.
     cue:
       vi: Nói mọi việc khác có thể chờ đến khi bạn về.

@@ -28,7 +28,7 @@ body:
       - This year, our material costs have risen sharply.
       - Our material costs have sharply risen this year.
     distractors:
-      - rose
+      - raised
   - text: As a result, our prices will increase by {percent} on {start_date}.
     cue:
       vi: Nói do đó giá sẽ tăng theo tỷ lệ đó vào ngày đó.

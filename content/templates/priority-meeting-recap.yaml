@@ -51,7 +51,7 @@ body:
     accepted:
       - This will free time up for customer requests.
     distractors:
-      - frees
+      - freeing
   - text: Check with {manager} before accepting any new work.
     new_paragraph: true
     cue:

@@ -64,7 +64,7 @@ body:
     accepted:
       - I do not hesitate to recommend a permanent contract.
     distractors:
-      - hesitate
+      - hesitated
 sign_off:
   text: Best regards,
   cue: close-neutral

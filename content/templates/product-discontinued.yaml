@@ -39,7 +39,7 @@ body:
     accepted:
       - A more efficient model is replacing it.
     distractors:
-      - replacing
+      - replace
   - text: Spare parts will remain available for {duration}.
     cue:
       vi: Cho biết phụ tùng sẽ vẫn có sẵn trong bao lâu.
@@ -51,7 +51,7 @@ body:
     accepted:
       - For {duration}, spare parts will remain available.
     distractors:
-      - remains
+      - remaining
   - text: Should you wish to upgrade, we can offer {percent} off.
     new_paragraph: true
     cue:

@@ -64,7 +64,7 @@ body:
     accepted:
       - When do you expect to decide?
     distractors:
-      - decide
+      - deciding
 sign_off:
   text: Best regards,
   cue: close-neutral

@@ -27,7 +27,7 @@ body:
     accepted:
       - I understand why you had to turn my request down.
     distractors:
-      - must
+      - turning
   - text: However, this family reunion means a great deal to me.
     cue:
       vi: Nói tuy nhiên buổi đoàn tụ gia đình này rất ý nghĩa với bạn.

@@ -39,7 +39,7 @@ body:
     accepted:
       - At our office, an urgent matter has come up.
     distractors:
-      - came
+      - coming
   - text: Would {new_date} at {time} suit you?
     cue:
       vi: Hỏi ngày mới và giờ đó có tiện cho họ không.

@@ -64,8 +64,9 @@ body:
       id: Katakan kita juga meremehkan lamanya waktu persetujuan.
     accepted:
       - We also underestimated how much time approvals would take.
+      - Also, we underestimated how long approvals would take.
     distractors:
-      - took
+      - taking
   - text: From now on, every plan will include {duration} of extra time.
     new_paragraph: true
     cue:

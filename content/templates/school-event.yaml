@@ -63,7 +63,7 @@ body:
     accepted:
       - Before lunch, I will send you {task}.
     distractors:
-      - sent
+      - sending
 sign_off:
   text: Thank you,
   cue: close-thank-you

@@ -27,7 +27,7 @@ body:
     accepted:
       - I am sending our invoice for {month} to you.
     distractors:
-      - send
+      - sent
   - text: The total amount is {amount}.
     cue:
       vi: Cho biết tổng số tiền.
@@ -50,6 +50,7 @@ body:
       id: Sebutkan kapan pembayaran jatuh tempo.
     accepted:
       - Payment is due by {deadline}.
+      - On {deadline}, payment is due.
     distractors:
       - Pay
   - text: Our bank details are at the bottom of the page.

@@ -53,7 +53,7 @@ body:
     accepted:
       - '{colleague} will reply to my urgent emails.'
     distractors:
-      - answers
+      - answering
   - text: I hope to be back on {return_date}.
     cue:
       vi: Nói bạn hy vọng trở lại vào ngày dự kiến.

@@ -65,7 +65,7 @@ body:
     accepted:
       - I will add prices to our posts.
     distractors:
-      - adding
+      - addition
 sign_off:
   text: Best regards,
   cue: close-neutral

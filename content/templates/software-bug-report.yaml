@@ -51,7 +51,7 @@ body:
     accepted:
       - Instead, it should show an error message.
     distractors:
-      - shows
+      - showing
   - text: The same thing happens on other phones.
     cue:
       vi: Nói điều tương tự xảy ra trên các điện thoại khác.

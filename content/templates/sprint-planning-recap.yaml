@@ -64,7 +64,7 @@ body:
     accepted:
       - Any new requests must wait until the next sprint.
     distractors:
-      - must
+      - waiting
 sign_off:
   text: Thank you,
   cue: close-thank-you

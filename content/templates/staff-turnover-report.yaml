@@ -63,7 +63,7 @@ body:
     accepted:
       - It costs us roughly {amount} to replace each employee.
     distractors:
-      - cost
+      - costing
   - text: A clearer promotion path would help us retain people.
     new_paragraph: true
     cue:

@@ -51,7 +51,7 @@ body:
     accepted:
       - I told them we couldn't accept that.
     distractors:
-      - said
+      - telled
   - text: They promised to send a better offer by {deadline}.
     cue:
       vi: Nói họ hứa gửi đề nghị tốt hơn trước hạn đó.

@@ -26,6 +26,7 @@ body:
       id: Katakan ini pengingat bahwa liburan Anda dimulai tanggal itu.
     accepted:
       - Just a reminder that my vacation starts on {start_date}.
+      - This is a reminder that on {start_date} my vacation starts.
     distractors:
       - remember
   - text: I won't check email or chat during my trip.

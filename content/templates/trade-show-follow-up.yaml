@@ -65,7 +65,7 @@ body:
     accepted:
       - I would love to carry on our conversation.
     distractors:
-      - continuing
+      - continues
 sign_off:
   text: Best regards,
   cue: close-neutral

@@ -51,7 +51,7 @@ body:
     accepted:
       - In our team folder, you can find the slides.
     distractors:
-      - found
+      - finding
   - text: Your homework is a short quiz, due on {deadline}.
     new_paragraph: true
     cue:

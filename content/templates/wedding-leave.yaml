@@ -53,7 +53,7 @@ body:
       - My leave would start on {start_date}.
       - On {start_date}, my leave would begin.
     distractors:
-      - begins
+      - beginning
   - text: I am asking early so we have time to plan.
     cue:
       vi: Nói bạn hỏi sớm để hai bên có thời gian lên kế hoạch.

@@ -51,7 +51,7 @@ body:
     accepted:
       - We will work on {task} next week.
     distractors:
-      - worked
+      - working
   - text: There are no problems at the moment.
     new_paragraph: true
     cue:

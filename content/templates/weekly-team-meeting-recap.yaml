@@ -78,7 +78,7 @@ body:
       - If I forgot anything, tell me.
       - Let me know if I forgot anything.
     distractors:
-      - Say
+      - forgotten
 sign_off:
   text: Many thanks,
   cue: close-thanks

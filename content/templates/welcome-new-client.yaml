@@ -64,7 +64,7 @@ body:
     accepted:
       - '{colleague} will help you to get started.'
     distractors:
-      - helps
+      - helping
   - text: We are glad to have you with us.
     cue:
       vi: Nói bên bạn rất vui khi có họ đồng hành.
