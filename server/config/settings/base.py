@@ -69,7 +69,7 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
 )
 
 REDIS_URL = env.str("REDIS_URL", "redis://localhost:6379/0")
-REDIS_KEY_PREFIX = "deskspeak"
+REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", "deskspeak")
 CACHES: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
