@@ -388,8 +388,8 @@ lessons:
           - prompt: Your file of orders has 500 rows. Describe it.
             choice: It's a big spreadsheet.
             distractors:
-              - It's a big sheetspread.
-              - It's a big calculation leaf.
+              - It's a spreadsheet big.
+              - It's big spreadsheet.
       - id: take-a-look
         kind: phrase
         text: take a look
@@ -694,10 +694,8 @@ lessons:
             distractors:
               - anywhere
               - any times
-          - prompt: Tell a new colleague that your phone is always on.
-            order: You can / call / my extension / anytime.
-            accepted:
-              - Anytime you can call my extension.
+          - prompt: Tell a new colleague that there is no wrong time to phone you.
+            order: Just / call / my extension / anytime.
             distractors:
               - anything
       - id: how-do-i-verb
