@@ -392,7 +392,7 @@ lessons:
           - gap: Your <password> must have twelve characters.
             distractors:
               - passport
-              - pass word key
+              - passwords
       - id: error-message
         kind: noun
         text: error message
@@ -694,7 +694,7 @@ lessons:
             choice: Now restart your computer.
             distractors:
               - Now restart to your computer.
-              - Now do restart on computer.
+              - Now restarts your computer.
       - id: past-simple-with-ed
         kind: grammar
         text: past simple with -ed
