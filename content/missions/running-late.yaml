@@ -751,10 +751,10 @@ lessons:
             - The bus <came> very late.
             - I <forgot> my badge and went home.
         reviews:
-          - gap: I <woke> up late yesterday.
+          - gap: I <got> up late yesterday.
             distractors:
-              - waked up
-              - wake
+              - getted
+              - get
           - prompt: Explain where you went by mistake this morning.
             order: I / went / to / the wrong building.
             distractors:
