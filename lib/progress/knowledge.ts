@@ -1,0 +1,34 @@
+import type { KnowledgeItem } from '../api/types';
+import type { Progress } from '../sync/apply-events';
+
+export const KNOWLEDGE_GROUPS = ['new', 'shaky', 'solid', 'mastered'] as const;
+export type KnowledgeGroup = (typeof KNOWLEDGE_GROUPS)[number];
+
+export const MAX_STRENGTH = 5;
+const MAX_REVIEW_ITEM_COUNT = 20;
+const SECONDS_PER_REVIEW_ITEM = 20;
+
+export function getKnowledgeGroup({ strength, reviewCount }: KnowledgeItem): KnowledgeGroup {
+  if (strength >= 4) return 'mastered';
+  if (strength >= 2) return 'solid';
+  return reviewCount === 0 ? 'new' : 'shaky';
+}
+
+export function sortByDueDate(items: readonly KnowledgeItem[]): KnowledgeItem[] {
+  return [...items].sort((first, second) => Date.parse(first.dueAt) - Date.parse(second.dueAt));
+}
+
+/** The items that "Review now" runs, oldest due first. */
+export function selectDueItems(
+  { knowledge, answeredConceptIds }: Pick<Progress, 'knowledge' | 'answeredConceptIds'>,
+  now: number,
+): KnowledgeItem[] {
+  const dueItems = knowledge.filter(
+    (item) => Date.parse(item.dueAt) <= now && !answeredConceptIds.includes(item.conceptId),
+  );
+  return sortByDueDate(dueItems).slice(0, MAX_REVIEW_ITEM_COUNT);
+}
+
+export function estimateReviewMinutes(itemCount: number): number {
+  return Math.ceil((itemCount * SECONDS_PER_REVIEW_ITEM) / 60);
+}
