@@ -1,0 +1,82 @@
+import * as ExpoAudio from 'expo-audio';
+
+import { setAudioMode } from './audio-mode';
+
+export type PlaybackResult = 'finished' | 'stopped' | 'failed';
+
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
+
+/** Plays one clip at a time: starting a clip stops the previous one. */
+export interface AudioPlayer {
+  play(uri: string, range?: TimeRange): Promise<PlaybackResult>;
+  stop(): void;
+}
+
+const STALL_TIMEOUT_MS = 12_000;
+const STATUS_INTERVAL_MS = 40;
+
+function playClip(uri: string, range: TimeRange | undefined, signal: AbortSignal): Promise<PlaybackResult> {
+  return new Promise((resolve) => {
+    // Without keepAudioSessionActive, a player that stops also ends a recording that has just started.
+    const player = ExpoAudio.createAudioPlayer(
+      { uri },
+      { keepAudioSessionActive: true, updateInterval: STATUS_INTERVAL_MS },
+    );
+    let hasStarted = false;
+    let position = 0;
+    let stallTimer = setTimeout(finish, STALL_TIMEOUT_MS, 'failed');
+
+    const subscription = player.addListener('playbackStatusUpdate', (status) => {
+      if (status.error) return finish('failed');
+      if (status.didJustFinish) return finish('finished');
+      if (range && status.currentTime * 1000 >= range.endMs) return finish('finished');
+      if (status.isLoaded && !hasStarted) start().catch(() => finish('failed'));
+      if (status.currentTime > position) {
+        position = status.currentTime;
+        clearTimeout(stallTimer);
+        stallTimer = setTimeout(finish, STALL_TIMEOUT_MS, 'failed');
+      }
+    });
+    signal.addEventListener('abort', stop);
+
+    async function start(): Promise<void> {
+      hasStarted = true;
+      if (range) await player.seekTo(range.startMs / 1000, 0, 0);
+      if (!signal.aborted) player.play();
+    }
+
+    function stop(): void {
+      finish('stopped');
+    }
+
+    function finish(result: PlaybackResult): void {
+      clearTimeout(stallTimer);
+      signal.removeEventListener('abort', stop);
+      subscription.remove();
+      player.pause();
+      player.remove();
+      resolve(result);
+    }
+  });
+}
+
+export function createAudioPlayer(): AudioPlayer {
+  let controller = new AbortController();
+  return {
+    async play(uri, range) {
+      controller.abort();
+      controller = new AbortController();
+      const { signal } = controller;
+      try {
+        await setAudioMode('playback');
+        return signal.aborted ? 'stopped' : await playClip(uri, range, signal);
+      } catch {
+        return 'failed';
+      }
+    },
+    stop: () => controller.abort(),
+  };
+}
