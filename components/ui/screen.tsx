@@ -1,0 +1,143 @@
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { goBack } from '@/hooks/use-back';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import { IconButton } from './button';
+import { Fill, Row } from './layout';
+import { Text } from './text';
+
+interface ScreenFrameProps {
+  /** Stays at the top while the content scrolls. */
+  header?: ReactNode;
+  isUnderStatusBar?: boolean;
+  children: ReactNode;
+}
+
+/** The part of a screen that stays while its `ScreenBody` is replaced. */
+export function ScreenFrame({ header, isUnderStatusBar, children }: ScreenFrameProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {!isUnderStatusBar && <View style={{ height: insets.top + SPACING.sm }} />}
+      {header && <View style={styles.header}>{header}</View>}
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScreenBodyProps {
+  /** Full-width artwork that runs under the status bar and scrolls with the content. */
+  hero?: ReactNode;
+  /** The primary action, above the keyboard and the safe area. */
+  footer?: ReactNode;
+  /** A `BottomPanel`, in place of `footer`. */
+  panel?: ReactNode;
+  /** Set to false when the child is a virtualized list, which scrolls and pads itself. */
+  isScrollable?: boolean;
+  /** Keeps the end of the content in view as it grows. */
+  isPinnedToEnd?: boolean;
+  /** The tab bar already covers the bottom inset. */
+  isTab?: boolean;
+  children?: ReactNode;
+}
+
+export const LIST_CONTENT_STYLE = { paddingHorizontal: GUTTER, paddingBottom: SPACING.xxl };
+
+export function ScreenBody(props: ScreenBodyProps): ReactNode {
+  const { hero, footer, panel, isScrollable = true, isPinnedToEnd, isTab, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const scrollView = useRef<ScrollView>(null);
+  const scrollToEnd = isPinnedToEnd ? () => scrollView.current?.scrollToEnd({ animated: false }) : undefined;
+  return (
+    <Fill style={{ paddingBottom: isTab || panel ? 0 : insets.bottom }}>
+      {isScrollable ? (
+        <ScrollView
+          ref={scrollView}
+          keyboardShouldPersistTaps="handled"
+          onLayout={scrollToEnd}
+          onContentSizeChange={scrollToEnd}
+          style={styles.fill}
+          contentContainerStyle={styles.scroll}
+        >
+          {hero}
+          <View style={[styles.content, Boolean(hero) && styles.contentAfterHero]}>{children}</View>
+        </ScrollView>
+      ) : (
+        <Fill>{children}</Fill>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+      {panel}
+    </Fill>
+  );
+}
+
+export function Screen({ header, ...props }: ScreenBodyProps & Pick<ScreenFrameProps, 'header'>): ReactNode {
+  return (
+    <ScreenFrame header={header} isUnderStatusBar={Boolean(props.hero)}>
+      <ScreenBody {...props} />
+    </ScreenFrame>
+  );
+}
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** Takes the title's place. */
+  center?: ReactNode;
+  icon?: 'arrow-back' | 'close';
+  onBack?: () => void;
+  children?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  center,
+  icon = 'arrow-back',
+  onBack = goBack,
+  children,
+}: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row style={useStyles().screenHeader}>
+      <IconButton icon={icon} label={t(icon === 'close' ? 'common.close' : 'common.back')} onPress={onBack} />
+      <Fill>
+        {center}
+        {title !== undefined && (
+          <Text role="heading" variant="label" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+      </Fill>
+      {children}
+    </Row>
+  );
+}
+
+export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
+  return (
+    <Row style={useStyles().tabHeader}>
+      <Fill>
+        <Text variant="title">{title}</Text>
+      </Fill>
+      {children}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  screen: { flex: 1, backgroundColor: theme.background },
+  fill: { flex: 1 },
+  header: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  scroll: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
+  contentAfterHero: { paddingTop: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  screenHeader: { marginLeft: -10 },
+  tabHeader: { minHeight: TOUCH_TARGET },
+}));

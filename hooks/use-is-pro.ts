@@ -1,0 +1,5 @@
+import { useProgress } from './use-progress';
+
+export function useIsPro(): boolean {
+  return useProgress().entitlement.pro;
+}
