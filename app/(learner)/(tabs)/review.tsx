@@ -1,0 +1,1 @@
+export { KnowledgeBankScreen as default } from '@/components/review/knowledge-bank-screen';

@@ -1,0 +1,1 @@
+export { LateScoresScreen as default } from '@/components/results/late-scores-screen';

@@ -1,0 +1,4 @@
+export {
+  RootNavigator as default,
+  CrashScreen as ErrorBoundary,
+} from '@/components/navigation/root-navigator';

@@ -1,0 +1,162 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BadgeCard, BadgeEmblem } from '@/components/rewards/badge';
+import { Fill, Row } from '@/components/ui/layout';
+import { ListCell, SectionHeader } from '@/components/ui/list';
+import { ProgressBar } from '@/components/ui/progress';
+import { LIST_CONTENT_STYLE, Screen, ScreenHeader } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
+import { QueryFallback } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/theme';
+import { useBadges } from '@/hooks/use-content';
+import { useLocale } from '@/hooks/use-locale';
+import { useProgress } from '@/hooks/use-progress';
+import { type BadgeProgress, findNextBadge, getBadgeProgress, groupBadgeRows } from '@/lib/progress/rewards';
+
+const COLUMN_COUNT = 3;
+const GRID_SKELETON = [96, 250, 250];
+
+function BadgeMeter({ progress: { value, threshold } }: { progress: BadgeProgress }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useLocale();
+  return (
+    <Row style={styles.meter}>
+      <Fill>
+        <ProgressBar fraction={value / threshold} label={t('common.progress')} />
+      </Fill>
+      <Text variant="detail" tint="neutral">{`${formatNumber(value)}/${formatNumber(threshold)}`}</Text>
+    </Row>
+  );
+}
+
+function BadgeCell({ progress, onPress }: { progress: BadgeProgress; onPress: () => void }): ReactNode {
+  const { getTitle, formatDate, formatNumber } = useLocale();
+  const { badge, earnedAt, value, threshold } = progress;
+  return (
+    <Touchable onPress={onPress} style={styles.cell}>
+      <BadgeEmblem badge={badge} size={60} isLocked={!earnedAt} />
+      <Text variant="caption" isCentered style={styles.cellTitle}>
+        {getTitle(badge.title)}
+      </Text>
+      <Text variant="caption" tint="neutral">
+        {earnedAt ? formatDate(earnedAt) : `${formatNumber(value)}/${formatNumber(threshold)}`}
+      </Text>
+    </Touchable>
+  );
+}
+
+function BadgeSheet({ progress, onClose }: { progress: BadgeProgress; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { getTitle, formatDate } = useLocale();
+  const { badge, earnedAt } = progress;
+  return (
+    <Sheet onClose={onClose}>
+      <View style={styles.detail}>
+        <BadgeEmblem badge={badge} size={112} isLocked={!earnedAt} />
+        <Text variant="heading" isCentered>
+          {getTitle(badge.title)}
+        </Text>
+        <Text tint="neutral" isCentered>
+          {getTitle(badge.description)}
+        </Text>
+      </View>
+      {earnedAt ? (
+        <Text variant="chip" tint="green" isCentered>
+          {t('achievements.earnedOn', { date: formatDate(earnedAt, { dateStyle: 'long' }) })}
+        </Text>
+      ) : (
+        <BadgeMeter progress={progress} />
+      )}
+    </Sheet>
+  );
+}
+
+function BadgeGrid({ badges }: { badges: BadgeProgress[] }): ReactNode {
+  const { t } = useTranslation();
+  const [openBadge, setOpenBadge] = useState<BadgeProgress>();
+  const nextBadge = findNextBadge(badges);
+  return (
+    <>
+      <FlashList
+        data={groupBadgeRows(badges, COLUMN_COUNT)}
+        keyExtractor={({ family, index }) => `${family}-${index}`}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        ListHeaderComponent={
+          nextBadge && (
+            <BadgeCard badge={nextBadge.badge} overline={t('achievements.nextUp')}>
+              <BadgeMeter progress={nextBadge} />
+            </BadgeCard>
+          )
+        }
+        renderItem={({ item: row }) => (
+          <>
+            {row.index === 0 && (
+              <View style={styles.heading}>
+                <SectionHeader title={t(`achievements.family.${row.family}`)} />
+              </View>
+            )}
+            <ListCell index={row.index} count={row.rowCount}>
+              <View style={styles.row}>
+                {row.badges.map((progress) => (
+                  <BadgeCell
+                    key={progress.badge.id}
+                    progress={progress}
+                    onPress={() => setOpenBadge(progress)}
+                  />
+                ))}
+              </View>
+            </ListCell>
+          </>
+        )}
+      />
+      {openBadge && <BadgeSheet progress={openBadge} onClose={() => setOpenBadge(undefined)} />}
+    </>
+  );
+}
+
+export function AchievementsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const progress = useProgress();
+  const query = useBadges();
+  const badges = query.data?.map((badge) => getBadgeProgress(progress, badge));
+  const header = (
+    <ScreenHeader title={t('achievements.title')}>
+      {badges && (
+        <Text variant="detail" tint="neutral">
+          {t('common.position', {
+            position: badges.filter(({ earnedAt }) => earnedAt).length,
+            total: badges.length,
+          })}
+        </Text>
+      )}
+    </ScreenHeader>
+  );
+  return (
+    <Screen header={header} isScrollable={!badges}>
+      {badges ? (
+        <BadgeGrid badges={badges} />
+      ) : (
+        <QueryFallback query={query} skeletonHeights={GRID_SKELETON} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', paddingHorizontal: SPACING.xs },
+  cell: {
+    width: `${100 / COLUMN_COUNT}%`,
+    alignItems: 'center',
+    paddingVertical: 14,
+    paddingHorizontal: SPACING.xs,
+  },
+  cellTitle: { marginTop: 6, fontSize: 13, fontWeight: '600' },
+  meter: { marginTop: SPACING.xs },
+  detail: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GradedText } from '@/components/speech/graded-text';
+import { Scene } from '@/components/ui/artwork';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { Notice } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useSession } from '@/hooks/use-app-context';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+const GREETING = [
+  { text: 'Nice', color: 'green' },
+  { text: 'to', color: 'green' },
+  { text: 'meet', color: 'green' },
+  { text: 'you,', color: 'green' },
+  { text: 'Daniel.', color: 'yellow' },
+] as const;
+
+const BUBBLE_HEIGHT = 64;
+
+function WelcomeScene(): ReactNode {
+  const styles = useStyles();
+  const windowHeight = useWindowDimensions().height;
+  const top = useSafeAreaInsets().top + SPACING.lg;
+  const height = Math.max(170, windowHeight - 460);
+  return (
+    <Scene height={height} figureHeight={Math.min(290, height - top - BUBBLE_HEIGHT / 2)}>
+      <View aria-hidden style={[styles.bubble, { marginTop: top }]}>
+        {GREETING.map(({ text, color }) => (
+          <GradedText key={text} text={text} color={color} variant="chip" />
+        ))}
+      </View>
+    </Scene>
+  );
+}
+
+export function WelcomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { hasExpired } = useSession();
+  const footer = (
+    <Button icon="mail" label={t('welcome.continueWithEmail')} onPress={() => router.push('/sign-in')} />
+  );
+  return (
+    <Screen hero={<WelcomeScene />} footer={footer}>
+      <StatusBar style="dark" />
+      <Row>
+        <Icon name="record-voice-over" tint="accent" />
+        <Text variant="label" tint="accent">
+          Deskspeak
+        </Text>
+      </Row>
+      <Text variant="title">{t('welcome.title')}</Text>
+      {hasExpired ? (
+        <Notice icon="lock-clock" tint="blue" message={t('welcome.sessionExpired')} />
+      ) : (
+        <Text tint="neutral">{t('welcome.message')}</Text>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  bubble: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: RADIUS.list,
+    borderBottomLeftRadius: SPACING.xs,
+    backgroundColor: theme.surface,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.15)',
+  },
+}));

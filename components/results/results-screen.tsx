@@ -1,0 +1,115 @@
+import { type Href, Redirect, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FollowUpTemplateRow } from '@/components/course/follow-up-template-row';
+import { ScoreRing } from '@/components/speech/score-ring';
+import { ScoredWords } from '@/components/speech/scored-words';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { useActivityLink } from '@/hooks/use-activity-link';
+import { useHardwareBack } from '@/hooks/use-back';
+import { useCourses, useMissionOf } from '@/hooks/use-content';
+import { useLocale } from '@/hooks/use-locale';
+import { useProgress } from '@/hooks/use-progress';
+import { useRecordings, useRun } from '@/hooks/use-run';
+import { calculateRunScore, listPracticeWords, type Run, type RunFinish } from '@/lib/lesson/run';
+import { findNextActivity } from '@/lib/progress/unlocking';
+
+import { Confetti } from './confetti';
+import { ConversationPlayback } from './conversation-playback';
+import { ResultsRewards } from './results-rewards';
+
+const RING_SIZE = 136;
+
+function ResultsHeading({ run }: { run: Run }): ReactNode {
+  const { t } = useTranslation();
+  const { getTitle } = useLocale();
+  const score = calculateRunScore(run, useRecordings());
+  const mission = useMissionOf(run.contentId);
+  const title = mission?.lessons.find(({ id }) => id === run.contentId)?.title ?? mission?.title;
+  return (
+    <View style={styles.heading}>
+      <View style={styles.score}>
+        <Confetti />
+        {score === null ? (
+          <IconTile name="cloud-queue" tint="blue" size={RING_SIZE} isRound />
+        ) : (
+          <ScoreRing score={score} size={RING_SIZE} />
+        )}
+      </View>
+      <Text variant="title" isCentered>
+        {t(`results.title.${run.kind}`)}
+      </Text>
+      {title && (
+        <Text tint="neutral" isCentered>
+          {getTitle(title)}
+        </Text>
+      )}
+      {score === null && (
+        <Text variant="chip" tint="blue" isCentered>
+          {t('speak.queued')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Results({ run, finish }: { run: Run; finish: RunFinish }): ReactNode {
+  const { t } = useTranslation();
+  const progress = useProgress();
+  const mission = useMissionOf(run.contentId);
+  const course = useCourses().data?.find(({ id }) => id === mission?.courseId);
+  const nextActivity = course && findNextActivity(progress, course);
+  const nextLink = useActivityLink(nextActivity);
+  const practiceWords = listPracticeWords(run, useRecordings());
+
+  function leave(destination?: Href): void {
+    if (destination) router.replace(destination);
+    else router.dismissTo('/');
+  }
+  useHardwareBack(leave);
+
+  const footer = nextLink ? (
+    <>
+      <Button
+        label={t(nextActivity?.lesson ? 'results.nextLesson' : 'roleplay.start')}
+        onPress={() => leave(nextLink)}
+      />
+      <Button variant="plain" label={t('results.doneForToday')} onPress={() => leave()} />
+    </>
+  ) : (
+    <Button label={t('common.done')} onPress={() => leave()} />
+  );
+  return (
+    <Screen footer={footer}>
+      <ResultsHeading run={run} />
+      {run.kind !== 'drill' && <ResultsRewards run={run} finish={finish} />}
+      {practiceWords.length > 0 && (
+        <Card>
+          <Text variant="overline" tint="neutral">
+            {t('results.practiceWords')}
+          </Text>
+          <ScoredWords words={practiceWords} />
+        </Card>
+      )}
+      {run.kind === 'roleplay' && mission && <FollowUpTemplateRow mission={mission} />}
+      {run.kind === 'roleplay' && <ConversationPlayback run={run} />}
+    </Screen>
+  );
+}
+
+export function ResultsScreen({ runId }: { runId: string }): ReactNode {
+  const run = useRun(runId);
+  return run?.finish ? <Results run={run} finish={run.finish} /> : <Redirect href="/" />;
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.xs, marginBottom: SPACING.sm },
+  score: { alignItems: 'center', paddingTop: SPACING.xxl, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { COLORS, SPACING } from '@/constants/theme';
+
+export const STAT_ICONS = {
+  coins: { icon: 'monetization-on', color: COLORS.gold },
+  xp: { icon: 'bolt', color: '#8B5CF6' },
+  streak: { icon: 'local-fire-department', color: COLORS.flame },
+  done: { icon: 'check-circle', color: COLORS.success },
+} satisfies Record<string, { icon: IconName; color: string }>;
+
+interface StatTileProps {
+  kind: keyof typeof STAT_ICONS;
+  value: string;
+  label: string;
+}
+
+export function StatTile({ kind, value, label }: StatTileProps): ReactNode {
+  const { icon, color } = STAT_ICONS[kind];
+  return (
+    <Card accessible role="img" aria-label={`${value} ${label}`} style={styles.tile}>
+      <Icon name={icon} color={color} size={26} />
+      <Text variant="sentence" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text variant="detail" tint="neutral" isCentered>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+export function StatRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  tile: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 14, paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,26 @@
+import type { PushService, ReminderText } from '@/services/push-service';
+
+/** Records the reminder that a phone would show. */
+export class FakePushService implements PushService {
+  reminder: ({ time: string } & ReminderText) | null = null;
+  permissionRequestCount = 0;
+
+  constructor(private readonly isGranted = true) {}
+
+  async isPermissionGranted(): Promise<boolean> {
+    return this.isGranted;
+  }
+
+  async requestPermission(): Promise<boolean> {
+    this.permissionRequestCount += 1;
+    return this.isGranted;
+  }
+
+  async scheduleDaily(time: string, text: ReminderText): Promise<void> {
+    this.reminder = { time, ...text };
+  }
+
+  async cancel(): Promise<void> {
+    this.reminder = null;
+  }
+}

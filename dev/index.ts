@@ -1,0 +1,7 @@
+import '@expo/metro-runtime';
+
+import { registerApp } from '@/register-app';
+
+import { createDevServices } from './dev-services';
+
+registerApp(createDevServices());
