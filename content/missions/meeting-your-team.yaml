@@ -304,6 +304,8 @@ lessons:
             id: Apakah Tom ketua timnya?
         use:
           order: Please / ask / your / team / leader.
+          accepted:
+            - Ask your team leader, please.
           distractors:
             - reader
           translation:
@@ -441,7 +443,7 @@ lessons:
           - prompt: Say that the people on your team are great.
             order: I / work / with / great / people.
             distractors:
-              - together
+              - to
           - prompt: Kevin is on your team. Tell Maya about him.
             choice: I work with him.
             distractors:
