@@ -662,6 +662,8 @@ lessons:
             id: Harbor Lighting ditulis disambung semua.
         use:
           order: Is / that / all / one / word?
+          accepted:
+            - Is all that one word?
           distractors:
             - words
           translation:
