@@ -197,6 +197,8 @@ lessons:
         reviews:
           - prompt: Robert is on an important call. Warn Ben.
             order: Please / don't / bother / him now.
+            accepted:
+              - Don't bother him now, please.
             distractors:
               - bothering
           - prompt: You need to ask Sofia a second question. Begin politely.
@@ -384,7 +386,7 @@ lessons:
           - prompt: Ask Daniel for the file with the numbers.
             order: Could you / send / me / the spreadsheet?
             distractors:
-              - for
+              - sending
           - prompt: Your file of orders has 500 rows. Describe it.
             choice: It's a big spreadsheet.
             distractors:
