@@ -361,6 +361,8 @@ lessons:
             id: Saya bisa menyambungkan Anda ke bagian Penjualan.
         use:
           order: Please / put / me / through / to Tom.
+          accepted:
+            - Put me through to Tom, please.
           distractors:
             - with
           translation:
@@ -391,7 +393,7 @@ lessons:
           - gap: Thank you for waiting. I can <put you through> to Emma now.
             distractors:
               - put through you
-              - put you across from
+              - put to you through
       - id: extension
         kind: noun
         text: extension
