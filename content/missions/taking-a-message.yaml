@@ -319,8 +319,8 @@ lessons:
             - May I <leave a message> for him?
             - Okay. Could I <leave a message>?
         reviews:
-          - prompt: Invite a caller to say something for Daniel.
-            order: Would you like / to / leave / a message?
+          - prompt: Daniel is out. Tell a caller what she can do.
+            order: You can / leave / a message / for him.
             distractors:
               - let
           - prompt: You call Helen, but her assistant answers. You have news for Helen.
@@ -498,6 +498,8 @@ lessons:
         reviews:
           - prompt: You want an email from Sofia. Tell her colleague.
             order: Please / ask / Sofia / to / email me.
+            accepted:
+              - Ask Sofia to email me, please.
             distractors:
               - that
           - prompt: You want Ben in the Blue Room. Tell Nina.
@@ -546,6 +548,8 @@ lessons:
             id: Saya bisa menyampaikan pesan Anda hari ini.
         use:
           order: Please / pass / it / on / to Daniel.
+          accepted:
+            - Pass it on to Daniel, please.
           distractors:
             - away
           translation:
