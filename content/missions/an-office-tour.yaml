@@ -77,6 +77,8 @@ lessons:
         reviews:
           - prompt: You are new. Ask Emma for a tour.
             order: Please / show / me / around / the office.
+            accepted:
+              - Show me around the office, please.
             distractors:
               - look
           - prompt: Two visitors want to see the factory. Offer a tour.
