@@ -255,7 +255,7 @@ lessons:
           - prompt: Tell Laura that you have no energy.
             order: I / feel / very / tired.
             distractors:
-              - myself
+              - me
           - prompt: Your stomach is upset. Tell Daniel.
             choice: I feel sick.
             distractors:
@@ -630,6 +630,8 @@ lessons:
         reviews:
           - prompt: Tell Daniel to keep the meeting.
             order: Please / don't / cancel / the meeting.
+            accepted:
+              - Don't cancel the meeting, please.
             distractors:
               - canceled
           - prompt: The trainer is sick, so there is no class. Say what you must do.
