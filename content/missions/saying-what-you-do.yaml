@@ -197,7 +197,7 @@ lessons:
           - prompt: Your field is finance. Tell Ben.
             choice: I work in finance.
             distractors:
-              - I work finance.
+              - I working in finance.
               - I'm work in finance.
           - gap: I want to <work in> design one day.
             distractors:
