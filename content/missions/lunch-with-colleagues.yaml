@@ -77,7 +77,7 @@ lessons:
           - prompt: Say where you eat at noon on most days.
             order: I usually / grab / lunch / at the cafe.
             distractors:
-              - a
+              - grabs
           - prompt: Invite Kevin to eat with you at noon.
             choice: Want to grab lunch with me?
             distractors:
