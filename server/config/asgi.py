@@ -1,3 +1,4 @@
+import gc
 import os
 
 from django.core.asgi import get_asgi_application
@@ -9,3 +10,6 @@ django_application = get_asgi_application()
 from config.routing import build_application  # noqa: E402
 
 application = build_application(django_application)
+
+# Start-up objects live as long as the process. Scanning them makes each full collection a pause.
+gc.freeze()

@@ -11,7 +11,7 @@ from rest_framework.exceptions import ValidationError
 
 from content.models import Concept, Course, Lesson, PublishedModel, Roleplay
 from library.models import GlossaryEntry, Read, Template
-from progress.event_serializers import EVENT_SERIALIZERS, EventSerializer
+from progress.event_serializers import EVENT_SERIALIZERS
 
 REFERENCED_MODELS: dict[str, type[PublishedModel]] = {
     "course_id": Course,
@@ -22,6 +22,8 @@ REFERENCED_MODELS: dict[str, type[PublishedModel]] = {
     "glossary_id": GlossaryEntry,
     "template_id": Template,
 }
+# Built once: `run_validation` keeps no state, and building a serializer's fields is slow.
+VALIDATORS = {name: serializer() for name, serializer in EVENT_SERIALIZERS.items()}
 
 
 @dataclass(frozen=True)
@@ -44,11 +46,10 @@ class Rejection:
 def parse_events(
     raw_events: list[dict[str, Any]], now: datetime
 ) -> tuple[list[Event], list[Rejection]]:
-    validators = {name: serializer() for name, serializer in EVENT_SERIALIZERS.items()}
     events, rejections = [], []
     for raw_event in raw_events:
         try:
-            events.append(_parse_event(raw_event, validators, now))
+            events.append(_parse_event(raw_event, now))
         except ValidationError:
             raw_id = raw_event.get("id")
             is_printable = isinstance(raw_id, str) and raw_id.isprintable()
@@ -68,10 +69,8 @@ def filter_events(events: list[Event], *event_types: str) -> list[Event]:
     return [event for event in events if event.type in event_types]
 
 
-def _parse_event(
-    raw_event: dict[str, Any], validators: dict[str, EventSerializer], now: datetime
-) -> Event:
-    validator = validators.get(str(raw_event.get("type")))
+def _parse_event(raw_event: dict[str, Any], now: datetime) -> Event:
+    validator = VALIDATORS.get(str(raw_event.get("type")))
     if validator is None:
         raise ValidationError("type is not a known event type.")
     data = validator.run_validation(raw_event)

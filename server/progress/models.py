@@ -117,6 +117,7 @@ class ActiveDay(LearnerRow):
     first_timezone = models.TextField()
     last_at = models.DateTimeField()
     last_timezone = models.TextField()
+    streak_length = models.PositiveIntegerField(default=1, help_text="The streak on this date.")
 
 
 class NotebookEntry(LearnerRow):
@@ -129,12 +130,9 @@ class NotebookEntry(LearnerRow):
     sentence = models.TextField()
     source_read_id = models.TextField()
     created_at = models.DateTimeField(null=True)
-    saved_version = models.TextField()
-    deleted_version = models.TextField()
-
-    @property
-    def is_saved(self) -> bool:
-        return self.saved_version > self.deleted_version
+    # The C collation compares versions as Python does.
+    saved_version = models.TextField(db_collation="C")
+    deleted_version = models.TextField(db_collation="C")
 
 
 class TemplateDraft(LearnerRow):

@@ -39,10 +39,10 @@ def compute_metrics(snapshot: Snapshot) -> dict[str, int]:
         "all_green_recordings": gamification.all_green_recording_count,
         "green_words": gamification.green_word_count,
         "correct_reviews": sum(item.correct_review_count for item in knowledge),
-        "concepts_learned": sum(item.learned_at is not None for item in knowledge),
+        "concepts_learned": sum(item.is_learned for item in knowledge),
         "concepts_mastered": sum(item.peak_strength >= MASTERED_STRENGTH for item in knowledge),
         "reads_finished": sum(read.finished for read in snapshot.reads),
-        "words_saved": sum(bool(entry.saved_version) for entry in snapshot.notebook),
+        "words_saved": snapshot.ever_saved_word_count,
         "templates_completed": sum(bool(draft.completed_version) for draft in snapshot.drafts),
     }
 

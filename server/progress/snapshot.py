@@ -1,6 +1,13 @@
 from dataclasses import dataclass
+from datetime import datetime
+from typing import Any, NamedTuple
+
+from django.db.models import F, OuterRef, Q, Subquery, TextField, Value
+from django.db.models.fields.json import KeyTextTransform
+from django.db.models.functions import Coalesce, NullIf
 
 from accounts.models import User
+from library.models import GlossaryEntry
 from progress.models import (
     Gamification,
     KnowledgeItem,
@@ -13,6 +20,29 @@ from progress.models import (
 )
 
 
+# The two longest lists are read as tuples, which cost far less than model instances.
+class KnownConcept(NamedTuple):
+    concept_id: str
+    strength: int
+    peak_strength: int
+    due_at: datetime
+    last_seen: datetime
+    review_count: int
+    correct_review_count: int
+    last_challenge_id: str | None
+    is_learned: bool
+
+
+class SavedWord(NamedTuple):
+    glossary_id: str
+    word: str
+    local_meaning: str
+    audio_url: str | None
+    sentence: str
+    source_read_id: str
+    created_at: datetime
+
+
 @dataclass(frozen=True)
 class Snapshot:
     """A learner's rows, read once for both the rewards and the reply."""
@@ -21,8 +51,9 @@ class Snapshot:
     gamification: Gamification
     lessons: list[LessonProgress]
     roleplays: list[RoleplayProgress]
-    knowledge: list[KnowledgeItem]
-    notebook: list[NotebookEntry]
+    knowledge: list[KnownConcept]
+    notebook: list[SavedWord]
+    ever_saved_word_count: int
     drafts: list[TemplateDraft]
     reads: list[ReadProgress]
 
@@ -37,13 +68,38 @@ def get_gamification(user: User) -> Gamification:
 
 def load_snapshot(user: User, profile: Profile, gamification: Gamification) -> Snapshot:
     roleplays = RoleplayProgress.objects.filter(user=user, completed_at__isnull=False)
+    ever_saved_word_count = NotebookEntry.objects.filter(user=user, saved_version__gt="").count()
     return Snapshot(
         profile=profile,
         gamification=gamification,
         lessons=list(LessonProgress.objects.filter(user=user).order_by("lesson_id")),
         roleplays=list(roleplays.order_by("roleplay_id")),
-        knowledge=list(KnowledgeItem.objects.filter(user=user).order_by("concept_id")),
-        notebook=list(NotebookEntry.objects.filter(user=user).order_by("-saved_version")),
+        knowledge=_load_knowledge(user),
+        notebook=_load_notebook(user, profile.explanation_lang) if ever_saved_word_count else [],
+        ever_saved_word_count=ever_saved_word_count,
         drafts=list(TemplateDraft.objects.filter(user=user).order_by("template_id")),
         reads=list(ReadProgress.objects.filter(user=user).order_by("read_id")),
     )
+
+
+def _load_knowledge(user: User) -> list[KnownConcept]:
+    items = KnowledgeItem.objects.filter(user=user).annotate(is_learned=Q(learned_at__isnull=False))
+    return [
+        KnownConcept(*row)
+        for row in items.order_by("concept_id").values_list(*KnownConcept._fields)
+    ]
+
+
+def _load_notebook(user: User, language: str) -> list[SavedWord]:
+    def select_from_glossary(value: Any) -> Subquery:
+        entry = GlossaryEntry.objects.filter(id=OuterRef("glossary_id")).values(value=value)
+        return Subquery(entry, output_field=TextField())
+
+    entries = NotebookEntry.objects.filter(user=user, saved_version__gt=F("deleted_version"))
+    rows = entries.order_by("-saved_version").annotate(
+        local_meaning=Coalesce(
+            select_from_glossary(KeyTextTransform(language, "meanings")), "meaning"
+        ),
+        audio_url=NullIf(select_from_glossary(F("audio_url")), Value(""), output_field=TextField()),
+    )
+    return [SavedWord(*row) for row in rows.values_list(*SavedWord._fields)]

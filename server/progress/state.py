@@ -9,7 +9,6 @@ from django.utils import timezone
 from accounts.locking import lock_user
 from accounts.models import User
 from billing.entitlements import get_entitlement
-from library.models import GlossaryEntry
 from progress.limits import get_daily_usage, get_monthly_usage
 from progress.local_time import get_local_date
 from progress.models import ActiveDay, UserBadge
@@ -39,7 +38,7 @@ def build_state(user: User, snapshot: Snapshot, now: datetime) -> dict[str, Any]
         "lessons": snapshot.lessons,
         "roleplays": snapshot.roleplays,
         "knowledge": snapshot.knowledge,
-        "notebook": _build_notebook(snapshot),
+        "notebook": snapshot.notebook,
         "drafts": snapshot.drafts,
         "reads": snapshot.reads,
         "gamification": _build_gamification(user, snapshot, now),
@@ -54,24 +53,6 @@ def build_state(user: User, snapshot: Snapshot, now: datetime) -> dict[str, Any]
         "rules": RULES,
         "entitlement": get_entitlement(user),
     }
-
-
-def _build_notebook(snapshot: Snapshot) -> list[dict[str, Any]]:
-    entries = [entry for entry in snapshot.notebook if entry.is_saved]
-    glossary = GlossaryEntry.objects.in_bulk([entry.glossary_id for entry in entries])
-    language = snapshot.profile.explanation_lang
-    return [
-        {
-            "glossary_id": entry.glossary_id,
-            "word": entry.word,
-            "meaning": glossary[entry.glossary_id].meanings.get(language, entry.meaning),
-            "audio_url": glossary[entry.glossary_id].audio_url or None,
-            "sentence": entry.sentence,
-            "source_read_id": entry.source_read_id,
-            "created_at": entry.created_at,
-        }
-        for entry in entries
-    ]
 
 
 def _build_gamification(user: User, snapshot: Snapshot, now: datetime) -> dict[str, Any]:

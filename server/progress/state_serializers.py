@@ -1,5 +1,8 @@
 """The learner's state, as GET /state and POST /sync return it."""
 
+from operator import attrgetter
+from typing import Any
+
 from rest_framework import serializers
 
 from billing.serializers import EntitlementSerializer
@@ -9,6 +12,22 @@ from library.constants import READ_LEVELS
 from progress.event_serializers import ClockTimeField
 
 LESSON_STATES = ("inProgress", "done")
+
+
+# Copies attributes that the JSON renderer can encode as they are. A long-time learner's state
+# holds over 10,000 values, and converting each through its field would dominate the request.
+class RowListSerializer(serializers.ListSerializer[Any]):
+    def to_representation(self, data: Any) -> list[dict[str, Any]]:
+        assert isinstance(self.child, RowSerializer)
+        fields = self.child.fields
+        names = list(fields)
+        get_values = attrgetter(*[str(field.source) for field in fields.values()])
+        return [dict(zip(names, get_values(row), strict=True)) for row in data]
+
+
+class RowSerializer(CamelCaseSerializer):
+    class Meta:
+        list_serializer_class = RowListSerializer
 
 
 class ProfileSerializer(CamelCaseSerializer):
@@ -22,7 +41,7 @@ class ProfileSerializer(CamelCaseSerializer):
     created_at = serializers.DateTimeField()
 
 
-class LessonProgressSerializer(CamelCaseSerializer):
+class LessonProgressSerializer(RowSerializer):
     lesson_id = serializers.CharField()
     state = serializers.ChoiceField(LESSON_STATES)
     step_index = serializers.IntegerField()
@@ -30,13 +49,13 @@ class LessonProgressSerializer(CamelCaseSerializer):
     completed_at = serializers.DateTimeField(allow_null=True)
 
 
-class RoleplayProgressSerializer(CamelCaseSerializer):
+class RoleplayProgressSerializer(RowSerializer):
     roleplay_id = serializers.CharField()
     score = serializers.IntegerField(allow_null=True)
     completed_at = serializers.DateTimeField()
 
 
-class KnowledgeItemSerializer(CamelCaseSerializer):
+class KnowledgeItemSerializer(RowSerializer):
     concept_id = serializers.CharField()
     strength = serializers.IntegerField()
     due_at = serializers.DateTimeField()
@@ -45,17 +64,17 @@ class KnowledgeItemSerializer(CamelCaseSerializer):
     last_challenge_id = serializers.CharField(allow_null=True)
 
 
-class NotebookEntrySerializer(CamelCaseSerializer):
+class NotebookEntrySerializer(RowSerializer):
     glossary_id = serializers.CharField()
     word = serializers.CharField()
-    meaning = serializers.CharField()
+    meaning = serializers.CharField(source="local_meaning")
     audio_url = serializers.CharField(allow_null=True)
     sentence = serializers.CharField()
     source_read_id = serializers.CharField()
     created_at = serializers.DateTimeField()
 
 
-class TemplateDraftSerializer(CamelCaseSerializer):
+class TemplateDraftSerializer(RowSerializer):
     template_id = serializers.CharField()
     sentences = serializers.ListField(child=serializers.CharField())
     fields = serializers.DictField(child=serializers.CharField(), source="field_values")  # type: ignore[assignment]
@@ -63,7 +82,7 @@ class TemplateDraftSerializer(CamelCaseSerializer):
     updated_at = serializers.DateTimeField()
 
 
-class ReadProgressSerializer(CamelCaseSerializer):
+class ReadProgressSerializer(RowSerializer):
     read_id = serializers.CharField()
     level = serializers.ChoiceField(READ_LEVELS)
     opened_at = serializers.DateTimeField()
@@ -86,7 +105,7 @@ class GamificationSerializer(CamelCaseSerializer):
     activity = DailyActivitySerializer(many=True)
 
 
-class UserBadgeSerializer(CamelCaseSerializer):
+class UserBadgeSerializer(RowSerializer):
     badge_id = serializers.CharField()
     earned_at = serializers.DateTimeField()
 

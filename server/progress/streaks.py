@@ -1,27 +1,16 @@
-from datetime import date, datetime, timedelta
-from itertools import pairwise
-from typing import NamedTuple
+from datetime import datetime, timedelta
 
 from progress.local_time import get_day_start, get_local_date
+from progress.models import ActiveDay
 
 
-class Day(NamedTuple):
-    """An active local date, with its first and last activity."""
-
-    date: date
-    first_at: datetime
-    first_timezone: str
-    last_at: datetime
-    last_timezone: str
-
-
-def measure_streaks(days: list[Day]) -> tuple[int, int]:
-    """Return the lengths of the latest and the longest streak in `days` (sorted, not empty)."""
-    latest_length = longest_length = 1
-    for earlier, later in pairwise(days):
-        latest_length = latest_length + 1 if _is_consecutive(earlier, later) else 1
-        longest_length = max(longest_length, latest_length)
-    return latest_length, longest_length
+def get_streak_length(day: ActiveDay, previous_day: ActiveDay | None) -> int:
+    """A streak continues if the dates are consecutive in the timezone of either activity."""
+    if previous_day is None:
+        return 1
+    timezones = [previous_day.last_timezone, day.first_timezone]
+    is_consecutive = day.first_at < get_streak_expiry(previous_day.last_at, timezones)
+    return previous_day.streak_length + 1 if is_consecutive else 1
 
 
 def get_streak_expiry(last_active_at: datetime, timezones: list[str]) -> datetime:
@@ -30,10 +19,3 @@ def get_streak_expiry(last_active_at: datetime, timezones: list[str]) -> datetim
         get_day_start(get_local_date(last_active_at, timezone) + timedelta(days=2), timezone)
         for timezone in timezones
     )
-
-
-def _is_consecutive(earlier: Day, later: Day) -> bool:
-    if (later.date - earlier.date).days == 1:
-        return True
-    timezones = [earlier.last_timezone, later.first_timezone]
-    return later.first_at < get_streak_expiry(earlier.last_at, timezones)

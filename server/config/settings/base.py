@@ -65,7 +65,13 @@ DATABASES: dict[str, dict[str, Any]] = {
 }
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     connect_timeout=3,
-    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", 10), "timeout": 3},
+    pool={
+        "min_size": 1,
+        "max_size": env.int("DATABASE_POOL_SIZE", 10),
+        "timeout": 3,
+        # Ends the exponential backoff early, so that a request reconnects right after an outage.
+        "reconnect_timeout": 3,
+    },
 )
 
 REDIS_URL = env.str("REDIS_URL", "redis://localhost:6379/0")
@@ -95,6 +101,8 @@ CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
     "socket_connect_timeout": 2,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# Without this, Celery closes the whole database pool after every task.
+CELERY_DB_REUSE_MAX = 10_000
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_ROUTES = {"speech.*": {"queue": "scoring"}, "media.*": {"queue": "media"}}

@@ -3,9 +3,8 @@
 import uuid
 
 import schemathesis
-from django.core.management import call_command
 from django.core.wsgi import get_wsgi_application
-from hypothesis import HealthCheck, given
+from hypothesis import HealthCheck, Phase, given
 from hypothesis import settings as hypothesis_settings
 from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
@@ -17,6 +16,7 @@ from schemathesis.specs.openapi.checks import (
 
 from accounts.tests.factories import create_client, create_token, create_user
 from content.models import Concept, Course, Lesson, Mission, Roleplay, SpeechTarget
+from content.tests.sources import ContentDirectory
 from library.models import GlossaryEntry, Read, Template
 from speech.tasks import score_attempt
 from speech.tests.factories import create_audio_key
@@ -67,6 +67,7 @@ def use_existing_ids(case, user):
 def check_operation(operation, mode, *, has_existing_ids):
     @hypothesis_settings(
         max_examples=hypothesis_settings.default.max_examples // 10,
+        phases=[Phase.generate],
         suppress_health_check=list(HealthCheck),
     )
     @given(operation.as_strategy(generation_mode=mode))
@@ -74,22 +75,26 @@ def check_operation(operation, mode, *, has_existing_ids):
         user = create_user()
         if has_existing_ids:
             use_existing_ids(case, user)
-        case.headers = {"Authorization": f"Bearer {create_token(user)}"}
+        case.headers = {
+            "Authorization": f"Bearer {create_token(user)}",
+            "Accept-Encoding": "identity",
+        }
         case.call_and_validate(checks=CHECKS)
 
     check()
 
 
 def test_every_reply_matches_the_openapi_file(
-    transactional_db, settings, monkeypatch, identity_provider, app_store, google_play
+    transactional_db, tmp_path, settings, monkeypatch, identity_provider, app_store, google_play
 ):
     settings.ALLOWED_HOSTS = ["localhost"]
     settings.HOURLY_REQUEST_LIMITS = dict.fromkeys(settings.HOURLY_REQUEST_LIMITS, 100_000)
     settings.SPEECH_SCORER = "speech.tests.fakes.FixedConfidenceScorer"
-    settings.CONTENT_DIR = settings.BASE_DIR / "content/tests/fixtures"
     monkeypatch.setattr(score_attempt, "delay", score_attempt)
     google_play.refuse_other_tokens()
-    call_command("publish_content")
+    content = ContentDirectory(tmp_path / "content")
+    content.cover_reads()
+    content.publish()
     schema = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
     schema.app = get_wsgi_application()
 

@@ -10,6 +10,8 @@ Row = TypeVar("Row", bound=LearnerRow)
 def load_rows(model: type[Row], user: User, key_field: str, keys: Iterable[Any]) -> dict[Any, Row]:
     """Return a row for each of `keys`: the stored one, or else a new unsaved one."""
     key_set = set(keys)
+    if not key_set:
+        return {}
     stored_rows = model._default_manager.filter(user=user, **{f"{key_field}__in": key_set})
     rows = {getattr(row, key_field): row for row in stored_rows}
     for key in key_set - rows.keys():
