@@ -1,8 +1,7 @@
 from dataclasses import dataclass
-from datetime import datetime
 from typing import Any, NamedTuple
 
-from django.db.models import F, OuterRef, Q, Subquery, TextField, Value
+from django.db.models import F, Func, OuterRef, Q, Subquery, TextField, Value
 from django.db.models.fields.json import KeyTextTransform
 from django.db.models.functions import Coalesce, NullIf
 
@@ -20,13 +19,24 @@ from progress.models import (
 )
 
 
-# The two longest lists are read as tuples, which cost far less than model instances.
+class IsoInstant(Func):
+    """Formats an instant as ISO 8601 text in PostgreSQL, to the millisecond."""
+
+    template = (
+        "replace(to_char(%(expressions)s AT TIME ZONE 'UTC', "
+        """'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), '.000Z', 'Z')"""
+    )
+    output_field = TextField()
+
+
+# The two longest lists are read as tuples with preformatted instants, which cost a fraction of
+# model instances and datetime objects.
 class KnownConcept(NamedTuple):
     concept_id: str
     strength: int
     peak_strength: int
-    due_at: datetime
-    last_seen: datetime
+    due_at_text: str
+    last_seen_text: str
     review_count: int
     correct_review_count: int
     last_challenge_id: str | None
@@ -40,7 +50,7 @@ class SavedWord(NamedTuple):
     audio_url: str | None
     sentence: str
     source_read_id: str
-    created_at: datetime
+    created_at_text: str
 
 
 @dataclass(frozen=True)
@@ -83,7 +93,11 @@ def load_snapshot(user: User, profile: Profile, gamification: Gamification) -> S
 
 
 def _load_knowledge(user: User) -> list[KnownConcept]:
-    items = KnowledgeItem.objects.filter(user=user).annotate(is_learned=Q(learned_at__isnull=False))
+    items = KnowledgeItem.objects.filter(user=user).annotate(
+        is_learned=Q(learned_at__isnull=False),
+        due_at_text=IsoInstant("due_at"),
+        last_seen_text=IsoInstant("last_seen"),
+    )
     return [
         KnownConcept(*row)
         for row in items.order_by("concept_id").values_list(*KnownConcept._fields)
@@ -100,6 +114,7 @@ def _load_notebook(user: User, language: str) -> list[SavedWord]:
         local_meaning=Coalesce(
             select_from_glossary(KeyTextTransform(language, "meanings")), "meaning"
         ),
+        created_at_text=IsoInstant("created_at"),
         audio_url=NullIf(select_from_glossary(F("audio_url")), Value(""), output_field=TextField()),
     )
     return [SavedWord(*row) for row in rows.values_list(*SavedWord._fields)]

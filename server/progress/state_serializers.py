@@ -58,8 +58,8 @@ class RoleplayProgressSerializer(RowSerializer):
 class KnowledgeItemSerializer(RowSerializer):
     concept_id = serializers.CharField()
     strength = serializers.IntegerField()
-    due_at = serializers.DateTimeField()
-    last_seen = serializers.DateTimeField()
+    due_at = serializers.DateTimeField(source="due_at_text")
+    last_seen = serializers.DateTimeField(source="last_seen_text")
     review_count = serializers.IntegerField()
     last_challenge_id = serializers.CharField(allow_null=True)
 
@@ -71,7 +71,7 @@ class NotebookEntrySerializer(RowSerializer):
     audio_url = serializers.CharField(allow_null=True)
     sentence = serializers.CharField()
     source_read_id = serializers.CharField()
-    created_at = serializers.DateTimeField()
+    created_at = serializers.DateTimeField(source="created_at_text")
 
 
 class TemplateDraftSerializer(RowSerializer):

@@ -18,6 +18,10 @@ from progress.state_serializers import (
 )
 from progress.sync import sync_events
 
+# Built once: `to_representation` keeps no state, and building the nested fields is slow.
+SYNC_RESULT_SERIALIZER = SyncResultSerializer()
+STATE_SERIALIZER = LearnerStateSerializer()
+
 
 class SyncView(APIView):
     @extend_schema(request=SyncBatchSerializer, responses=SyncResultSerializer)
@@ -27,13 +31,13 @@ class SyncView(APIView):
             raw_events=parse_body(SyncBatchSerializer, request)["events"],
             origin_digest=get_token_digest(request),
         )
-        return Response(SyncResultSerializer(result).data)
+        return Response(SYNC_RESULT_SERIALIZER.to_representation(result))
 
 
 class StateView(APIView):
     @extend_schema(responses=LearnerStateSerializer)
     def get(self, request: Request) -> Response:
-        return Response(LearnerStateSerializer(get_state(get_user(request))).data)
+        return Response(STATE_SERIALIZER.to_representation(get_state(get_user(request))))
 
 
 class ProfileView(APIView):

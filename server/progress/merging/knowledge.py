@@ -14,6 +14,9 @@ AnswerHistory = dict[str, dict[datetime, Answer]]
 
 
 def merge_knowledge(user: User, events: list[Event]) -> None:
+    events = filter_events(events, "lessonCompleted", "conceptsFlagged", "reviewAnswered")
+    if not events:
+        return
     learned_concepts = _list_learned_concepts(filter_events(events, "lessonCompleted"))
     flagged_concepts = [
         (concept_id, event.occurred_at)

@@ -94,3 +94,9 @@ def test_answer_from_a_slow_clock_clears_the_flag_that_it_names(sync):
     result = sync(answer_review("2026-03-17T11:00:00Z", due_at="2026-03-18T10:00:00Z"))
 
     assert get_item(result)["dueAt"] == "2026-03-19T11:00:00Z"
+
+
+def test_due_date_has_the_precision_of_javascript(sync):
+    item = get_item(sync(flag_concept("2026-03-18T10:00:00.123456Z")))
+
+    assert item["dueAt"] == "2026-03-18T10:00:00.123Z"
