@@ -315,15 +315,15 @@ lessons:
         use:
           gap: Sofia is <working on> the monthly report.
           distractors:
-            - working at to
+            - working to
             - work on
           hint:
-            vi: Việc đang diễn ra, và chỉ cần một giới từ.
-            ja: 進行中の形にして、前置詞は一つだけ使います。
-            es: La acción está en curso y lleva una sola preposición.
-            pt: A ação está em andamento e leva uma preposição só.
-            th: งานกำลังดำเนินอยู่ และใช้บุพบทเพียงคำเดียว
-            id: Kegiatannya sedang berlangsung, dan kata depannya hanya satu.
+            vi: Việc đang diễn ra, và giới từ không phải là từ chỉ hướng.
+            ja: 進行中の形にして、方向を表さない前置詞を選びます。
+            es: La acción está en curso, y la preposición no es la de destino.
+            pt: A ação está em andamento, e a preposição não é a de destino.
+            th: งานกำลังดำเนินอยู่ และบุพบทไม่ใช่คำบอกทิศทาง
+            id: Kegiatannya sedang berlangsung, dan kata depannya bukan penunjuk tujuan.
         react:
           question: What are you doing this afternoon?
           replies:
