@@ -28,7 +28,8 @@ function createProject(platform, directories) {
 
 // Screens and device services run under both presets. The logic is the same on both, so it runs once.
 module.exports = {
-  testTimeout: 60_000,
+  // The first screen test on a new machine also compiles React Native.
+  testTimeout: 180_000,
   projects: [
     createProject('ios', ['components', 'services', 'lib', 'stores', 'locales']),
     createProject('android', ['components', 'services']),

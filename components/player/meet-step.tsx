@@ -34,7 +34,7 @@ export function MeetStep({ exercise, onComplete }: ExerciseProps<MeetExercise>):
         </Text>
         <View>
           <Text variant={concept.text.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}>{concept.text}</Text>
-          {concept.ipa !== null && <Text tint="neutral">{concept.ipa}</Text>}
+          {concept.ipa !== null && <Text tint="neutral">{`/${concept.ipa}/`}</Text>}
         </View>
         <ListenChips audioUrl={step.audioUrl} slowAudioUrl={step.slowAudioUrl} />
         <View style={styles.divider} />

@@ -85,7 +85,7 @@ export function PlayerHeader({
 
 const useStyles = createThemedStyles((theme) => ({
   position: { paddingLeft: SPACING.xs },
-  steps: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACING.xs },
+  steps: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACING.sm },
   step: { flexShrink: 1, paddingHorizontal: SPACING.xs, paddingVertical: 6, borderRadius: RADIUS.pill },
   currentStep: { flexShrink: 0, paddingHorizontal: 10, backgroundColor: theme.tints.accent.container },
   stepText: { fontSize: 13, fontWeight: '600' },
