@@ -15,6 +15,7 @@ goal:
   pt: Confirme a decisão, combine quem faz o quê e encerre a reunião.
   th: ยืนยันมติ ตกลงว่าใครทำอะไร และปิดการประชุม
   id: Pastikan keputusan, sepakati siapa mengerjakan apa, dan tutup rapat.
+template: action-item-check-recap
 lessons:
   - id: confirm-a-decision
     title:

@@ -15,6 +15,7 @@ goal:
   pt: Avise cedo, proponha uma nova data e prometa o que pode entregar.
   th: แจ้งแต่เนิ่น ๆ เสนอวันใหม่ และรับปากในสิ่งที่ทำได้
   id: Beri tahu lebih awal, usulkan tanggal baru, dan janjikan yang sanggup dipenuhi.
+template: project-delay-report
 lessons:
   - id: warn-of-a-delay
     title:

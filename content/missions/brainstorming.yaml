@@ -15,6 +15,7 @@ goal:
   pt: Sugira ideias, desenvolva as dos outros e escolha a melhor em equipe.
   th: เสนอไอเดีย ต่อยอดของคนอื่น และเลือกอันที่ดีที่สุดด้วยกัน
   id: Usulkan ide, kembangkan ide orang lain, dan pilih yang terbaik bersama.
+template: brainstorm-recap
 lessons:
   - id: suggest-ideas
     title:
@@ -754,7 +755,7 @@ lessons:
             distractors:
               - simpler
               - simplest
-          - prompt: Say that the box matters just like the lamp. Start with the box.
+          - prompt: Say that the box matters just like the lamp.
             order: The box is / as / important / as the lamp.
             distractors:
               - than the lamp.

@@ -132,6 +132,8 @@ lessons:
         reviews:
           - prompt: Thank Ben for accepting the job.
             order: Thanks / for / taking / this / on.
+            accepted:
+              - Thanks for taking on this.
             distractors:
               - off.
           - prompt: Last month you accepted more work than you could do.

@@ -15,6 +15,7 @@ goal:
   pt: Questione uma ideia, sugira outra e chegue a um plano que todos aceitem.
   th: ตั้งข้อสงสัย เสนอทางเลือก และหาแผนที่ทุกคนยอมรับได้
   id: Pertanyakan gagasan, tawarkan yang lain, dan temukan rencana yang diterima semua.
+template: undecided-meeting-recap
 lessons:
   - id: disagree-softly
     title:
@@ -139,7 +140,7 @@ lessons:
           - gap: Sofia has seen the numbers, but she's not <convinced>.
             distractors:
               - convince
-              - convincing to
+              - convinces
           - prompt: Say that you doubt the lower price will help.
             order: I'm / not / convinced / that a discount / will help.
             distractors:

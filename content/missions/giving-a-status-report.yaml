@@ -15,6 +15,7 @@ goal:
   pt: Diga o que vai bem, o que está atrasado e o que vem a seguir.
   th: บอกว่าอะไรไปได้ดี อะไรล่าช้า และจะทำอะไรต่อ
   id: Sampaikan apa yang lancar, apa yang terlambat, dan langkah berikutnya.
+template: weekly-status-report
 lessons:
   - id: report-progress
     title:

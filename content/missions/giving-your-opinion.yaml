@@ -15,6 +15,7 @@ goal:
   pt: Diga o que pensa, dê seus motivos e peça outras opiniões.
   th: บอกสิ่งที่คิด ให้เหตุผล และถามความเห็นของคนอื่น
   id: Sampaikan pikiran Anda, beri alasan, dan minta pendapat orang lain.
+template: design-review-recap
 lessons:
   - id: state-a-view
     title:

@@ -15,6 +15,7 @@ goal:
   pt: Peça a palavra, pergunte detalhes e retome sua ideia.
   th: ขอโอกาสพูด ถามรายละเอียด และกลับเข้าประเด็นของคุณ
   id: Minta giliran bicara, tanyakan rincian, dan kembali ke pokok Anda.
+template: correction-recap
 lessons:
   - id: interrupt-politely
     title:

@@ -15,6 +15,7 @@ goal:
   pt: Apresente as metas, a equipe, as datas e os riscos de um projeto.
   th: นำเสนอเป้าหมาย ทีมงาน กำหนดเวลา และความเสี่ยงของโครงการใหม่
   id: Paparkan sasaran, tim, jadwal, dan risiko proyek baru.
+template: project-kickoff-recap
 lessons:
   - id: set-project-goals
     title:

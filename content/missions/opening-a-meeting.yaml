@@ -15,6 +15,7 @@ goal:
   pt: Comece a reunião, explique o propósito e mantenha o ritmo.
   th: เริ่มประชุม บอกจุดประสงค์ และดำเนินการประชุมให้ราบรื่น
   id: Mulai rapat, sampaikan tujuannya, dan jaga alurnya.
+template: weekly-team-meeting-recap
 lessons:
   - id: start-the-meeting
     title:
@@ -236,7 +237,7 @@ lessons:
           prompt: Kevin has just fixed the projector. Continue the meeting.
           choice: Now that it works, let's see the design.
           distractors:
-            - Now that is work, let's see the design.
+            - Now that works it, let's see the design.
             - Now that it working, let's see the design.
           hint:
             vi: Vế đầu cần đủ chủ ngữ và động từ đã chia.
@@ -255,8 +256,10 @@ lessons:
             distractors:
               - Now what
               - Because of
-          - prompt: Daniel has returned. Start with that fact, then suggest a meeting.
+          - prompt: Daniel has returned, so suggest a meeting.
             order: Now that / Daniel / is back, / let's / meet.
+            accepted:
+              - Let's meet now that Daniel is back.
             distractors:
               - so
   - id: state-the-purpose

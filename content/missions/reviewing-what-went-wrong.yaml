@@ -15,6 +15,7 @@ goal:
   pt: Descreva uma falha, ache a causa sem culpar ninguém e combine mudanças.
   th: อธิบายความผิดพลาด หาสาเหตุโดยไม่โทษใคร และตกลงว่าจะปรับอะไร
   id: Uraikan kegagalan, cari penyebabnya tanpa menyalahkan, dan sepakati perbaikan.
+template: retrospective-recap
 lessons:
   - id: describe-what-went-wrong
     title:

@@ -15,6 +15,7 @@ goal:
   pt: Explique que está ocupado, combine prioridades e ajude de outro jeito.
   th: อธิบายว่างานล้นมือ ตกลงลำดับความสำคัญ และยังช่วยเท่าที่ทำได้
   id: Jelaskan kesibukan Anda, sepakati prioritas, dan tetap membantu.
+template: priority-meeting-recap
 lessons:
   - id: explain-your-workload
     title:
