@@ -79,7 +79,7 @@ lessons:
             choice: I need a day off on Friday.
             distractors:
               - I need to off on Friday.
-              - I need a day of on Friday.
+              - I need day offs on Friday.
           - prompt: Nina doesn't work tomorrow. Say something nice.
             order: Enjoy / your / day / off!
             distractors:
@@ -303,7 +303,7 @@ lessons:
             - I'm on vacation in July.
           translation:
             vi: Tôi sẽ nghỉ phép vào tháng Bảy.
-            ja: 7月は休暇を取っています。
+            ja: 7月は休暇中の予定です。
             es: Estaré de vacaciones en julio.
             pt: Estarei de férias em julho.
             th: ฉันจะลาพักร้อนในเดือนกรกฎาคมค่ะ
@@ -434,14 +434,14 @@ lessons:
           gap: I took two weeks in May, so I only have three <days left>.
           distractors:
             - left days
-            - days leave
+            - days stay
           hint:
-            vi: Từ chỉ "còn lại" ở dạng phân từ và đứng sau danh từ.
-            ja: 「残っている」を表す語は、形を変えて名詞の後ろに置きます。
-            es: La palabra de "quedar" es un participio y va después del sustantivo.
-            pt: A palavra de "restar" é um particípio e vem após o substantivo.
-            th: คำว่า "เหลือ" เป็นกริยาช่องที่ 3 และอยู่หลังคำนาม
-            id: Kata untuk "sisa" berbentuk ketiga dan ada di belakang kata benda.
+            vi: Từ chỉ "còn lại" đứng sau danh từ và không phải là "ở lại".
+            ja: 「残っている」を表す語は名詞の後ろに置き、「とどまる」の動詞は使いません。
+            es: La palabra va después del sustantivo y no es la de "quedarse".
+            pt: A palavra vem após o substantivo e não é a de "ficar".
+            th: คำว่า "เหลือ" อยู่หลังคำนาม และไม่ใช่คำว่า "อยู่"
+            id: Kata untuk "sisa" ada di belakang kata benda dan bukan "tinggal".
         react:
           question: Can you take another week off this year?
           replies:
@@ -587,7 +587,7 @@ lessons:
           - gap: To take a day off, fill out a <request> form.
             distractors:
               - require
-              - requesting to
+              - requests
           - prompt: You asked for leave last week. Ask Emma for news.
             choice: Is there any news about my request?
             distractors:
