@@ -386,7 +386,7 @@ lessons:
           - prompt: You just saw an error on page two. Tell Ben.
             choice: I noticed a mistake on page two.
             distractors:
-              - I notified a mistake on page two.
+              - I was notice a mistake on page two.
               - I noticed of a mistake on page two.
           - gap: Let me know if you <notice> anything strange.
             distractors:
