@@ -428,7 +428,6 @@ lessons:
         use:
           order: The meeting / will / begin / shortly.
           accepted:
-            - Shortly the meeting will begin.
             - The meeting will shortly begin.
           distractors:
             - short
@@ -703,8 +702,10 @@ lessons:
             distractors:
               - Please, after me, Mr. Davis.
               - Please, before you, Mr. Davis.
-          - prompt: Show Helen the room, then let her go in first.
-            order: This is / our room. / After / you.
+          - prompt: Tell Helen that the door is open, and let her go in first.
+            order: The door / is open. / After / you.
+            accepted:
+              - After you. The door is open.
             distractors:
               - Before
       - id: have-you-ever-participle
