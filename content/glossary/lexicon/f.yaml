@@ -50,4 +50,89 @@ file.noun: tệp | ファイル | archivo | arquivo | ไฟล์ | berkas
 fill.verb: làm đầy | 満たす | llenar | encher | เติมให้เต็ม | mengisi
 film.noun: phim | フィルム、映画 | película | filme | ฟิล์ม, ภาพยนตร์ | film
 filter.noun: bộ lọc | フィルター | filtro | filtro | ฟิลเตอร์ | filter
+final.adjective: cuối cùng | 最終の | final | final | สุดท้าย | terakhir, final
+finally.adverb: cuối cùng | ついに、最後に | por fin, finalmente | finalmente | ในที่สุด, สุดท้าย | akhirnya
+finance.noun: tài chính | 財務 | finanzas | finanças | การเงิน | keuangan
+financial.adjective: thuộc tài chính | 金融の、財務の | financiero | financeiro | ทางการเงิน | finansial
+find.verb: tìm thấy, nhận thấy | 見つける、分かる | encontrar | encontrar, descobrir | หา, พบ | menemukan
+finding.noun: phát hiện | 調査結果 | hallazgo | descoberta | ข้อค้นพบ | temuan
+fine.adjective: ổn, tốt | 問題ない、結構な | bien, bueno | bem, bom | ดี, ไม่มีปัญหา | baik, tidak apa-apa
+fine.verb: phạt tiền | 罰金を科す | multar | multar | ปรับเงิน | mendenda
+finger.noun: ngón tay | 指 | dedo | dedo | นิ้ว | jari
+finish.noun: lúc kết thúc | 終わり | final | fim | ตอนจบ | akhir
+finish.verb: làm xong | 終える | terminar | terminar | ทำเสร็จ | menyelesaikan
+finished.adjective: đã hoàn thành | 完成した | terminado | pronto | เสร็จแล้ว | selesai, jadi
+firm.adjective: dứt khoát | 断固とした | firme | firme | หนักแน่น | tegas
+firm.noun: công ty | 会社 | firma, empresa | firma, empresa | บริษัท | perusahaan
+first.adjective: đầu tiên | 最初の | primero | primeiro | แรก | pertama
+first.adverb: trước tiên, lần đầu | まず、初めて | primero, por primera vez | primeiro, pela primeira vez | ก่อน, ครั้งแรก | pertama-tama, lebih dulu
+fit.verb: vừa, phù hợp | 収まる、合う | caber, encajar | caber, encaixar | พอดี, เข้ากัน | muat, cocok
+fix.verb: sửa, khắc phục | 直す | arreglar | consertar | แก้ไข, ซ่อม | memperbaiki
+fixed.adjective: cố định | 固定の | fijo | fixo | ตายตัว | tetap
+flag.noun: lá cờ | 旗 | bandera | bandeira | ธง | bendera
+flat.adjective: phẳng, dẹt | 平らな | plano | plano | แบน, ราบ | datar, pipih
+flavor.noun: hương vị | 味 | sabor | sabor | รสชาติ | rasa
+flexible.adjective: linh hoạt | 柔軟な | flexible | flexível | ยืดหยุ่น | fleksibel
+flight.noun: chuyến bay | フライト | vuelo | voo | เที่ยวบิน | penerbangan
+flood.verb: làm tràn ngập | あふれさせる | inundar | inundar | ทำให้ท่วมท้น | membanjiri
+floor.noun: sàn, tầng | 床、階 | piso | chão, andar | พื้น, ชั้น | lantai
+flower.noun: bông hoa | 花 | flor | flor | ดอกไม้ | bunga
+fluent.adjective: lưu loát | 流暢な | fluido, con fluidez | fluente | คล่อง | fasih
+fly.verb: bay, chở bằng máy bay | 飛行機で行く、運ぶ | volar, llevar en avión | voar, levar de avião | บิน | terbang, menerbangkan
+focus.verb: tập trung | 集中する | centrarse | focar | มุ่งเน้น | berfokus
+fold.verb: gấp | 折る | doblar | dobrar | พับ | melipat
+folder.noun: thư mục | フォルダー | carpeta | pasta | โฟลเดอร์ | folder
+follow.verb: theo, theo sau | 従う、続く | seguir | seguir | ตาม | mengikuti, menyusul
+following.adjective: tiếp theo | 次の | siguiente | seguinte | ถัดมา | berikutnya
+food.noun: thức ăn | 食べ物 | comida | comida | อาหาร | makanan
+fool.verb: đánh lừa | だます | engañar | enganar | หลอก | mengelabui
+foolish.adjective: dại dột | 愚かな | tonto | tolo | โง่เขลา | bodoh
+foot.noun: bàn chân | 足 | pie | pé | เท้า | kaki
+force.verb: buộc | 強いる | obligar | obrigar | บังคับ | memaksa
+forecast.noun: dự báo | 予報 | pronóstico | previsão | พยากรณ์ | prakiraan
+foreign.adjective: nước ngoài | 外国の | extranjero | estrangeiro | ต่างประเทศ | asing
+foreigner.noun: người nước ngoài | 外国人 | extranjero | estrangeiro | ชาวต่างชาติ | orang asing
+forever.adverb: mãi mãi | 永遠に | para siempre | para sempre | ตลอดไป | selamanya
+forget.verb: quên | 忘れる | olvidar | esquecer | ลืม | lupa
+forgive.verb: tha thứ | 許す | perdonar | perdoar | ให้อภัย | memaafkan
+fork.noun: nĩa | フォーク | tenedor | garfo | ส้อม | garpu
+form.noun: biểu mẫu | 記入用紙 | formulario | formulário | แบบฟอร์ม | formulir
+form.noun.shape: hình thức | 形 | forma | forma | รูปแบบ | bentuk
+form.verb: hình thành | 形作る | formar | formar | ก่อขึ้น | membentuk
+formal.adjective: trang trọng | 堅い | formal | formal | เป็นทางการ | resmi
+formally.adverb: một cách chính thức | 正式に | formalmente | formalmente | อย่างเป็นทางการ | secara resmi
+former.adjective: cũ, cựu | 以前の | antiguo, ex | antigo, ex- | อดีต | mantan
+fortunately.adverb: may thay | 幸い | por suerte | felizmente | โชคดีที่ | untungnya
+fortune.noun: khoản tiền lớn | 大金 | fortuna | fortuna | เงินมหาศาล | uang yang sangat banyak
+forward.adverb: về phía trước | 前へ | hacia adelante | para a frente | ไปข้างหน้า | ke depan
+forward.verb: chuyển tiếp | 転送する | reenviar | encaminhar | ส่งต่อ | meneruskan
+found.verb: sáng lập | 設立する | fundar | fundar | ก่อตั้ง | mendirikan
+foundation.noun: nền tảng | 土台 | base | base | รากฐาน | fondasi
+founder.noun: nhà sáng lập | 創業者 | fundador | fundador | ผู้ก่อตั้ง | pendiri
+fourth.adjective: thứ tư | 4番目の | cuarto | quarto | ที่สี่ | keempat
+frankly.adverb: thẳng thắn | 率直に | con franqueza | francamente | อย่างตรงไปตรงมา | terus terang
+free.adjective: miễn phí | 無料の | gratis | grátis | ฟรี | gratis
+free.adjective.available: rảnh, tự do | 空いている、自由な | libre | livre | ว่าง, อิสระ | luang, bebas
+freedom.noun: sự tự do | 自由 | libertad | liberdade | อิสระ | kebebasan
+freely.adverb: thoải mái | 惜しみなく | libremente | livremente | โดยไม่หวง | dengan bebas
+freeze.verb: bị treo; giữ nguyên (giá) | 固まる、据え置く | congelar(se) | travar, congelar | ค้าง, ตรึง | macet, membekukan
+frequent.adjective: thường xuyên | 頻繁な | frecuente | frequente | บ่อย | sering
+frequently.adverb: thường xuyên | しばしば | con frecuencia | com frequência | บ่อยครั้ง | sering kali
+fresh.adjective: tươi, mới | 新鮮な | fresco, nuevo | fresco, novo | สด, ใหม่ | segar
+fried.adjective: chiên | 揚げた | frito | frito | ทอด | goreng
+friend.noun: bạn | 友人 | amigo | amigo | เพื่อน | teman
+friendly.adjective: thân thiện | 親しみやすい | amable | simpático | เป็นมิตร | ramah
+frightened.adjective: sợ hãi | おびえた | asustado | assustado | ตกใจกลัว | ketakutan
+frightening.adjective: đáng sợ | 恐ろしい | aterrador | assustador | น่ากลัว | menakutkan
+front.noun: phía trước | 前 | frente | frente | ด้านหน้า | depan
+frustrating.adjective: gây bực bội | もどかしい | frustrante | frustrante | น่าหงุดหงิด | membuat frustrasi
+frustration.noun: sự bực bội | いらだち | frustración | frustração | ความหงุดหงิด | rasa frustrasi
+fuel.noun: nhiên liệu | 燃料 | combustible | combustível | เชื้อเพลิง | bahan bakar
+full.adjective: đầy, đầy đủ | いっぱいの、完全な | lleno, completo | cheio, completo | เต็ม | penuh, lengkap
+fully.adverb: đầy đủ | 十分に | por completo | totalmente | อย่างครบถ้วน | sepenuhnya
+fun.adjective: vui | 楽しい | divertido | divertido | สนุก | seru
+funny.adjective: buồn cười | おかしい | gracioso | engraçado | ตลก | lucu
+furious.adjective: giận dữ | 激怒した | furioso | furioso | โกรธจัด | sangat marah
+furniture.noun: đồ nội thất | 家具 | muebles | móveis | เฟอร์นิเจอร์ | mebel
 further.adverb: xa hơn, thêm nữa | さらに先へ | más lejos, más | mais longe, mais | ไกลกว่า, ต่อไป | lebih jauh
+future.noun: tương lai | 将来 | futuro | futuro | อนาคต | masa depan
