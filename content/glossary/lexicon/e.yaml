@@ -81,6 +81,7 @@ eventually.adverb: cuối cùng | 最終的に | con el tiempo, al final | por f
 ever.adverb: từng, bao giờ | これまでに、いつか | alguna vez, jamás | já, jamais | เคย | pernah
 everybody.pronoun: mọi người | みんな | todos | todo mundo | ทุกคน | semua orang
 everyday.adjective: thường ngày | 日常の | cotidiano | cotidiano | ประจำวัน | sehari-hari
+everything's.contraction: mọi thứ đều (everything is) | すべてが〜だ（everything is） | todo está (everything is) | tudo está (everything is) | ทุกอย่างอยู่ (everything is) | semuanya ada (everything is)
 everywhere.adverb: khắp nơi | どこでも | en todas partes | em todo lugar | ทุกที่ | di mana-mana
 evidence.noun: bằng chứng | 証拠 | pruebas | provas | หลักฐาน | bukti
 exact.adjective: chính xác | 正確な | exacto | exato | แน่นอน, เป๊ะ | tepat

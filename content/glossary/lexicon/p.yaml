@@ -173,3 +173,45 @@ process.noun: quy trình | 工程、手順 | proceso | processo | กระบ�
 processor.noun: bộ xử lý | プロセッサー | procesador | processador | หน่วยประมวลผล | prosesor
 produce.verb: sản xuất, tạo ra | 生み出す | producir | produzir | ผลิต | menghasilkan
 producer.noun: nhà sản xuất | 生産者 | productor | produtor | ผู้ผลิต | produsen
+product.noun: sản phẩm | 製品 | producto | produto | สินค้า | produk
+production.noun: sản xuất | 生産 | producción | produção | การผลิต | produksi
+productive.adjective: hiệu quả | 実りのある | productivo | produtivo | ได้ผล | produktif
+professional.adjective: chuyên nghiệp | プロらしい、専門の | profesional | profissional | เป็นมืออาชีพ | profesional
+profit.noun: lợi nhuận | 利益 | ganancia | lucro | กำไร | laba
+profitable.adjective: có lãi | 利益の出る | rentable | lucrativo | ทำกำไร | menguntungkan
+program.noun: chương trình | プログラム | programa | programa | โครงการ, โปรแกรม | program
+programmer.noun: lập trình viên | プログラマー | programador | programador | โปรแกรมเมอร์ | pemrogram
+progress.noun: sự tiến bộ | 進歩 | progreso | progresso | ความก้าวหน้า | kemajuan
+project.noun: dự án | プロジェクト | proyecto | projeto | โครงการ | proyek
+promise.noun: lời hứa | 約束 | promesa | promessa | คำสัญญา | janji
+promise.verb: hứa | 約束する | prometer | prometer | สัญญา | berjanji
+promote.verb: quảng bá | 宣伝する | promocionar | promover | โปรโมต | mempromosikan
+pronounce.verb: phát âm | 発音する | pronunciar | pronunciar | ออกเสียง | melafalkan
+proof.noun: bằng chứng | 証拠 | prueba | prova | หลักฐาน | bukti
+proper.adjective: đúng nghĩa, đúng mức | きちんとした | adecuado, de verdad | adequado, de verdade | เหมาะสม | layak
+properly.adverb: đúng cách | きちんと | bien, debidamente | direito, devidamente | อย่างถูกต้อง | dengan benar
+proposal.noun: đề xuất | 提案 | propuesta | proposta | ข้อเสนอ | usulan
+propose.verb: đề xuất | 提案する | proponer | propor | เสนอ | mengusulkan
+protect.verb: bảo vệ | 守る | proteger | proteger | ปกป้อง | melindungi
+protection.noun: sự bảo vệ | 保護 | protección | proteção | การป้องกัน | perlindungan
+protest.noun: thư phản đối | 抗議 | protesta | protesto | การประท้วง | protes
+protest.verb: phản đối | 抗議する | protestar | protestar | ประท้วง | memprotes
+proud.adjective: tự hào | 誇りに思う | orgulloso | orgulhoso | ภูมิใจ | bangga
+proudly.adverb: một cách tự hào | 誇らしげに | con orgullo | com orgulho | อย่างภูมิใจ | dengan bangga
+prove.verb: chứng minh | 証明する | demostrar | provar | พิสูจน์ | membuktikan
+provide.verb: cung cấp | 提供する | proporcionar | fornecer | จัดให้ | menyediakan
+psychological.adjective: tâm lý | 心理的な | psicológico | psicológico | ทางจิตใจ | psikologis
+psychologist.noun: nhà tâm lý học | 心理学者 | psicólogo | psicólogo | นักจิตวิทยา | psikolog
+public.adjective: công khai, công cộng | 公の | público | público | สาธารณะ | umum, publik
+public.noun: công chúng | 一般の人々 | público | público | สาธารณชน | masyarakat umum
+publicly.adverb: công khai | 公に | públicamente | publicamente | ต่อสาธารณะ | secara terbuka
+publish.verb: công bố, xuất bản | 公表する、出版する | publicar | publicar | เผยแพร่ | menerbitkan
+pull.verb: kéo | 引く | jalar, tirar de | puxar | ดึง | menarik
+punctuation.noun: dấu câu | 句読点 | puntuación | pontuação | เครื่องหมายวรรคตอน | tanda baca
+punish.verb: phạt | 罰する | castigar | punir | ลงโทษ | menghukum
+purchase.noun: khoản mua sắm | 買い物 | compra | compra | การซื้อ | pembelian
+purple.adjective: tím | 紫の | morado | roxo | สีม่วง | ungu
+purpose.noun: mục đích | 目的 | propósito | propósito | จุดประสงค์ | tujuan
+pursue.verb: theo đuổi | 追求する | perseguir | buscar | มุ่งหา | mengejar
+push.verb: đẩy, nhấn, thúc ép | 押す、迫る | empujar, presionar | empurrar, pressionar | ดัน, กด | mendorong, menekan
+put.verb: đặt, để | 置く、入れる | poner | pôr, colocar | วาง, ใส่ | menaruh
