@@ -2,6 +2,19 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND_COLOR = '#CC4710';
 const APPLICATION_ID = 'app.deskspeak';
+const REQUIRED_VARIABLES = [
+  'EXPO_PUBLIC_API_URL',
+  'EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID',
+  'EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID',
+];
+
+const missingVariables = REQUIRED_VARIABLES.filter((name) => !(name in process.env));
+if (missingVariables.length > 0) {
+  throw new Error(`A store build needs ${missingVariables.join(', ')}. See .env.example.`);
+}
+
+// Google's iOS callback scheme is the client id with its parts reversed.
+const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
 
 const config: ExpoConfig = {
   name: 'Deskspeak',
@@ -12,7 +25,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
@@ -33,6 +50,9 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-asset',
     'expo-image',
+    'expo-iap',
+    'expo-apple-authentication',
+    ['react-native-nitro-google-signin', { iosUrlScheme }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'vi', 'ja', 'es', 'pt', 'th', 'id'] }],
     ['expo-secure-store', { faceIDPermission: false }],

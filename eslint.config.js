@@ -25,6 +25,8 @@ module.exports = defineConfig([
   { ignores: ['**/dist/**', '**/.expo/**', 'server/**', 'var/**', 'lib/api/schema.d.ts'] },
   expoConfig,
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  // The browser tests run in Node, where process.env is not inlined by the bundler.
+  { files: ['e2e/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   forbidImports(['*.{ts,tsx}', '{constants,context,locales,services}/**'], TOOLING),
   ...LAYERS.map((layer, index) => forbidImports([`${layer}/**`], [...LAYERS.slice(0, index), ...TOOLING])),
 ]);

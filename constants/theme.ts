@@ -80,6 +80,7 @@ export const DECORATIVE_TINTS: readonly TintName[] = ['blue', 'violet', 'yellow'
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32, giant: 48 };
 export const GUTTER = SPACING.lg;
 export const RADIUS = { word: 8, tile: 12, button: 14, list: 16, card: 20, sheet: 28, pill: 999 };
+export const BUTTON_HEIGHT = 52;
 export const TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.7;
 

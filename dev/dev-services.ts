@@ -13,6 +13,9 @@ import { browserFileStorage } from './browser/file-storage';
 import { browserSystemSettings } from './browser/system-settings';
 import { BrowserTimePicker } from './browser/time-picker';
 import { browserTokenStorage } from './browser/token-storage';
+import { chooseOutcomeInBrowser, chooseOutcomeOnPhone } from './fakes/choose-purchase-outcome';
+import { createFakeIdentityProviders } from './fakes/fake-identity-providers';
+import { FakePurchaseService } from './fakes/fake-purchase-service';
 import { FakePushService } from './fakes/fake-push-service';
 
 const isBrowser = Platform.OS === 'web';
@@ -26,8 +29,11 @@ function getApiUrl(): string {
 }
 
 export function createDevServices(): Services {
+  const apiUrl = getApiUrl();
   return {
-    apiUrl: getApiUrl(),
+    apiUrl,
+    ...createFakeIdentityProviders(apiUrl),
+    purchases: new FakePurchaseService(isBrowser ? chooseOutcomeInBrowser : chooseOutcomeOnPhone),
     audioPlayer: createAudioPlayer(),
     tokenStorage: isBrowser ? browserTokenStorage : deviceTokenStorage,
     files: isBrowser ? browserFileStorage : deviceFileStorage,

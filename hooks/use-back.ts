@@ -8,6 +8,12 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+/** Replaces the current screen with `route`, or returns to Home without one. */
+export function leaveResults(route?: string): void {
+  if (route) router.replace(route);
+  else router.dismissTo('/');
+}
+
 /** Runs `onBack` in place of the default action of Android's back button. */
 export function useHardwareBack(onBack: () => void): void {
   useFocusEffect(

@@ -1,5 +1,8 @@
-import { useProgress } from './use-progress';
+import { isProActive } from '@/lib/progress/entitlement';
+
+import { useLearner } from './use-app-context';
+import { useNow, useProgress } from './use-progress';
 
 export function useIsPro(): boolean {
-  return useProgress().entitlement.pro;
+  return isProActive(useProgress().entitlement, useLearner().progress.getSyncedAt(), useNow());
 }

@@ -13,7 +13,7 @@ export interface Locale {
   formatDate(instant: number | string, options?: Intl.DateTimeFormatOptions): string;
   /** Formats a time that is given as HH:MM. */
   formatTime(time: string): string;
-  formatNumber(value: number): string;
+  formatNumber(value: number, options?: Intl.NumberFormatOptions): string;
   formatFileSize(byteCount: number): string;
 }
 
@@ -26,7 +26,7 @@ function createLocale(language: InterfaceLanguage): Locale {
       new Date(instant).toLocaleDateString(locale, options),
     formatTime: (time) =>
       createDateAtTime(time).toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' }),
-    formatNumber: (value) => value.toLocaleString(locale),
+    formatNumber: (value, options) => value.toLocaleString(locale, options),
     formatFileSize: (byteCount) =>
       `${(byteCount / BYTES_PER_MEGABYTE).toLocaleString(locale, { maximumFractionDigits: 1 })} MB`,
   };

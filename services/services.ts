@@ -1,5 +1,7 @@
 import type { AudioPlayer } from './audio-player';
 import type { FileStorage } from './file-storage';
+import type { AppleCredential, GoogleCredential, IdentityProvider } from './identity-provider';
+import type { PurchaseService } from './purchase-service';
 import type { PushService } from './push-service';
 import type { SystemSettings } from './system-settings';
 import type { TimePickerComponent } from './time-picker';
@@ -12,6 +14,10 @@ export interface Services {
   files: FileStorage;
   audioPlayer: AudioPlayer;
   push: PushService;
+  purchases: PurchaseService;
+  /** Null on Android, which has no native Sign in with Apple. */
+  appleSignIn: IdentityProvider<AppleCredential> | null;
+  googleSignIn: IdentityProvider<GoogleCredential>;
   systemSettings: SystemSettings;
   TimePicker: TimePickerComponent;
 }

@@ -20,6 +20,7 @@ export interface LearnerStorage {
   openCollection<Item>(name: string): Promise<Collection<Item>>;
   /** Holds true from a failed write until the next write that succeeds. */
   hasWriteError: StoreApi<boolean>;
+  /** Also refuses later writes, such as those of a sync that is still in flight. */
   deleteAll(): Promise<void>;
 }
 
@@ -27,6 +28,7 @@ export function createLearnerStorage(userId: string): LearnerStorage {
   const learnerPrefix = `v${STORAGE_VERSION}/${userId}/`;
   const hasWriteError = createStore(() => false);
   const unsavedValues = new Map<string, string>();
+  let isDeleted = false;
 
   async function listKeys(prefix: string): Promise<string[]> {
     return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
@@ -34,6 +36,7 @@ export function createLearnerStorage(userId: string): LearnerStorage {
 
   /** Also writes the values that earlier calls could not, so that freeing space recovers them. */
   async function writeValue(key: string, value: string): Promise<boolean> {
+    if (isDeleted) return false;
     unsavedValues.set(key, value);
     const entries = [...unsavedValues];
     try {
@@ -84,6 +87,9 @@ export function createLearnerStorage(userId: string): LearnerStorage {
   return {
     openCollection,
     hasWriteError,
-    deleteAll: async () => deleteValues([...unsavedValues.keys(), ...(await listKeys(learnerPrefix))]),
+    async deleteAll() {
+      isDeleted = true;
+      await deleteValues(await listKeys(learnerPrefix));
+    },
   };
 }

@@ -30,13 +30,13 @@ export function createSessionStore(tokenStorage: TokenStorage): StoreApi<Session
       set({ session, hasExpired: false });
     },
     async endSession() {
-      set({ session: null });
+      set({ session: null, hasExpired: false });
       await tokenStorage.clearSession();
     },
     async expireSession(session) {
       if (get().session?.token !== session.token) return;
-      set({ hasExpired: true });
-      await get().endSession();
+      set({ session: null, hasExpired: true });
+      await tokenStorage.clearSession();
     },
   }));
 }

@@ -1,3 +1,5 @@
+import { createFakeIdentityProviders } from '@/dev/fakes/fake-identity-providers';
+import { FakePurchaseService } from '@/dev/fakes/fake-purchase-service';
 import { FakePushService } from '@/dev/fakes/fake-push-service';
 import type { Session } from '@/lib/api/types';
 import type { AudioPlayer, PlaybackResult, TimeRange } from '@/services/audio-player';
@@ -84,6 +86,7 @@ export interface FakeServices extends Services {
   files: FakeFileStorage;
   audioPlayer: FakeAudioPlayer;
   push: FakePushService;
+  purchases: FakePurchaseService;
 }
 
 export function createFakeServices(session: Session | null): FakeServices {
@@ -93,6 +96,8 @@ export function createFakeServices(session: Session | null): FakeServices {
     files: new FakeFileStorage(),
     audioPlayer: new FakeAudioPlayer(),
     push: new FakePushService(),
+    purchases: new FakePurchaseService(async () => 'purchased'),
+    ...createFakeIdentityProviders(API_URL),
     systemSettings: { openAppSettings: jest.fn(async () => undefined) },
     TimePicker: () => null,
   };

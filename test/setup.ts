@@ -14,6 +14,7 @@ jest.mock('expo-audio', () => jest.requireActual('./fake-expo-audio'));
 jest.mock('expo-video', () => jest.requireActual('./fake-expo-video'));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
+  digestStringAsync: async (_algorithm: string, text: string) => `sha256(${text})`,
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));

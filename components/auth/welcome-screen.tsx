@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LegalLinks } from '@/components/legal/legal-links';
 import { GradedText } from '@/components/speech/graded-text';
 import { Scene } from '@/components/ui/artwork';
 import { Button } from '@/components/ui/button';
@@ -16,6 +17,8 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useSession } from '@/hooks/use-app-context';
 import { createThemedStyles } from '@/hooks/use-theme';
+
+import { ProviderButtons } from './provider-buttons';
 
 const GREETING = [
   { text: 'Nice', color: 'green' },
@@ -47,7 +50,11 @@ export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { hasExpired } = useSession();
   const footer = (
-    <Button icon="mail" label={t('welcome.continueWithEmail')} onPress={() => router.push('/sign-in')} />
+    <>
+      <Button icon="mail" label={t('welcome.continueWithEmail')} onPress={() => router.push('/sign-in')} />
+      <ProviderButtons />
+      <LegalLinks />
+    </>
   );
   return (
     <Screen hero={<WelcomeScene />} footer={footer}>

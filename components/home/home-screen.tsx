@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProRow } from '@/components/pro/pro-row';
 import { STAT_ICONS } from '@/components/rewards/stat-tile';
 import { Icon, IconTile } from '@/components/ui/icon';
 import { Fill, Row } from '@/components/ui/layout';
@@ -14,6 +15,7 @@ import { useCourses, useCurrentCourse } from '@/hooks/use-content';
 import { usePrefetch } from '@/hooks/use-downloads';
 import { useDueConcepts } from '@/hooks/use-due-concepts';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsPro } from '@/hooks/use-is-pro';
 import { useLocale } from '@/hooks/use-locale';
 import { useNow, useProgress } from '@/hooks/use-progress';
 import { useRecordings } from '@/hooks/use-run';
@@ -107,6 +109,7 @@ export function HomeScreen(): ReactNode {
   const courses = useCourses();
   const course = useCurrentCourse();
   const isOnline = useIsOnline();
+  const isPro = useIsPro();
   // Results and the Speak Sheet need these, offline too.
   usePrefetch('/badges');
   usePrefetch('/tips');
@@ -121,6 +124,7 @@ export function HomeScreen(): ReactNode {
       <Tasks />
       <GoalAndLevel />
       <WeekCard />
+      {!isPro && <ProRow />}
     </Screen>
   );
 }

@@ -11,11 +11,20 @@ import { useLearner } from '@/hooks/use-app-context';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useOpenLearner } from '@/hooks/use-open-learner';
 import { useDailyReminder, useInterfaceLanguage, useStorageWarning } from '@/hooks/use-profile-effects';
+import { useEntitlementCheck } from '@/hooks/use-purchases';
 
 const LAUNCH_SKELETON = [44, 360, 68, 76];
 /** A swipe must not leave these screens without their own close action. */
 const MODAL_OPTIONS = { gestureEnabled: false, animation: 'fade_from_bottom' } as const;
-const MODAL_ROUTES = ['lesson/[id]', 'roleplay/[id]', 'review-now', 'drill/[phoneme]', 'results/[runId]'];
+const MODAL_ROUTES = [
+  'lesson/[id]',
+  'roleplay/[id]',
+  'review-now',
+  'drill/[phoneme]',
+  'results/[runId]',
+  'ad',
+  'paywall',
+];
 
 function LaunchScreen(): ReactNode {
   return (
@@ -29,6 +38,7 @@ function LearnerStack(): ReactNode {
   useInterfaceLanguage();
   useDailyReminder();
   useStorageWarning();
+  useEntitlementCheck();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProRow } from '@/components/pro/pro-row';
 import { LevelCard } from '@/components/rewards/level-card';
 import { StatRow, StatTile } from '@/components/rewards/stat-tile';
 import { Card } from '@/components/ui/card';
@@ -68,6 +69,7 @@ export function ProfileScreen(): ReactNode {
     <Screen isTab header={<TabHeader title={t('tabs.profile')} />}>
       <AccountCard />
       <Statistics />
+      <ProRow />
       <ListGroup>
         <ListRow
           leading={<IconTile name="emoji-events" tint="yellow" size={36} />}

@@ -1,4 +1,4 @@
-import { type Href, Redirect, router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,12 +13,14 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useActivityLink } from '@/hooks/use-activity-link';
-import { useHardwareBack } from '@/hooks/use-back';
+import { leaveResults, useHardwareBack } from '@/hooks/use-back';
 import { useCourses, useMissionOf } from '@/hooks/use-content';
+import { useIsPro } from '@/hooks/use-is-pro';
 import { useLocale } from '@/hooks/use-locale';
 import { useProgress } from '@/hooks/use-progress';
 import { useRecordings, useRun } from '@/hooks/use-run';
 import { calculateRunScore, listPracticeWords, type Run, type RunFinish } from '@/lib/lesson/run';
+import { isAdDue } from '@/lib/progress/entitlement';
 import { findNextActivity } from '@/lib/progress/unlocking';
 
 import { Confetti } from './confetti';
@@ -68,10 +70,12 @@ function Results({ run, finish }: { run: Run; finish: RunFinish }): ReactNode {
   const nextActivity = course && findNextActivity(progress, course);
   const nextLink = useActivityLink(nextActivity);
   const practiceWords = listPracticeWords(run, useRecordings());
+  const isPro = useIsPro();
 
-  function leave(destination?: Href): void {
-    if (destination) router.replace(destination);
-    else router.dismissTo('/');
+  function leave(next?: string): void {
+    if (run.kind === 'lesson' && isAdDue(progress, isPro))
+      router.replace({ pathname: '/ad', params: { next } });
+    else leaveResults(next);
   }
   useHardwareBack(leave);
 

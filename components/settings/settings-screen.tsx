@@ -14,6 +14,7 @@ import { EXPLANATION_LANGUAGES, type InterfaceLanguage, LANGUAGES } from '@/lib/
 import type { ProfileChanges } from '@/lib/sync/events';
 import { showToast } from '@/stores/toast-store';
 
+import { DeleteAccountRow, LegalRows, RestoreRow } from './account-rows';
 import { OptionRow } from './option-row';
 import { ReminderSettings } from './reminder-settings';
 import { SignOutRow } from './sign-out-row';
@@ -91,8 +92,11 @@ export function SettingsScreen(): ReactNode {
       <SectionHeader title={t('settings.account')} />
       <SyncStatus />
       <ListGroup>
+        <RestoreRow />
         <SignOutRow />
+        <DeleteAccountRow />
       </ListGroup>
+      <LegalRows />
     </Screen>
   );
 }

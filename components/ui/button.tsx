@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { COLORS, RADIUS, SPACING, type Theme, type TintName, TOUCH_TARGET } from '@/constants/theme';
+import {
+  BUTTON_HEIGHT,
+  COLORS,
+  RADIUS,
+  SPACING,
+  type Theme,
+  type TintName,
+  TOUCH_TARGET,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
@@ -86,7 +94,7 @@ export function IconButton({ icon, label, onPress, tint, color, isRaised }: Icon
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52,
+    minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

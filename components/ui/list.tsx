@@ -85,7 +85,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         )}
       </Fill>
       {value !== undefined && (
-        <Text tint="neutral" style={styles.value}>
+        <Text variant="detail" tint="neutral" style={styles.value}>
           {value}
         </Text>
       )}

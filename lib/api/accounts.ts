@@ -1,6 +1,8 @@
+import type { Receipt } from '@/services/purchase-service';
+
 import type { InterfaceLanguage } from '../languages';
 import type { ApiClient } from './client';
-import type { Session } from './types';
+import type { AppleSignInRequest, Entitlement, GoogleSignInRequest, Session } from './types';
 
 export async function requestEmailCode(
   client: ApiClient,
@@ -16,4 +18,20 @@ export async function verifyEmailCode(client: ApiClient, email: string, code: st
 
 export async function revokeToken(client: ApiClient): Promise<void> {
   await client.post('/auth/signout');
+}
+
+export async function verifyIdentityToken(
+  client: ApiClient,
+  provider: 'apple' | 'google',
+  request: AppleSignInRequest | GoogleSignInRequest,
+): Promise<Session> {
+  return (await client.post<Session>(`/auth/${provider}`, request)).data;
+}
+
+export async function deleteAccount(client: ApiClient): Promise<void> {
+  await client.delete('/account');
+}
+
+export async function verifyReceipt(client: ApiClient, { platform, receipt }: Receipt): Promise<Entitlement> {
+  return (await client.post<Entitlement>('/entitlement/verify', { platform, receipt })).data;
 }

@@ -47,6 +47,8 @@ export type Token = Schemas['Token'];
 export type Turn = Schemas['Turn'];
 export type WeakPhoneme = Schemas['WeakPhoneme'];
 
+export type AppleSignInRequest = Schemas['AppleSignInRequest'];
+export type GoogleSignInRequest = Schemas['GoogleSignInRequest'];
 export type AttemptRequest = Schemas['AttemptSubmissionRequest'];
 export type SyncEvent = Schemas['SyncEvent'];
 

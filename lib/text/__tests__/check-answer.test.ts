@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { checkAnswer } from '../check-answer';
 import { findDropIndex } from '../tiles';
