@@ -1,11 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { Challenge } from '@/lib/api/types';
 import { type Exercise, getReferenceSentence } from '@/lib/lesson/exercises';
+import type { Run } from '@/lib/lesson/run';
 import { solveChallenge } from '@/test/solve-challenge';
 
 import type { Account } from './account';
+import type { PlayableContent } from './content';
 import { getRunSetting } from './environment';
 import { takeSignInCode } from './mailbox';
 import type { Microphone } from './microphone';
@@ -29,12 +33,31 @@ export class Phone {
 
   /** Opens the app with the account's session already stored. */
   async launchAs(account: Account, path = '/'): Promise<void> {
-    await this.page.goto(`${getRunSetting('E2E_APP_URL')}/metadata.json`);
-    await this.page.evaluate(
-      (json) => localStorage.setItem('session', json),
-      JSON.stringify(account.session),
-    );
+    await this.store('session', account.session);
     await this.launch(account.apiUrl, path);
+  }
+
+  /** Opens `content` at the exercise `index`, by storing the run that the app would have saved there. */
+  async launchAt(account: Account, { id, kind, exercises }: PlayableContent, index: number): Promise<void> {
+    const run: Run = {
+      id: randomUUID(),
+      kind,
+      contentId: id,
+      exercises,
+      index,
+      missCounts: {},
+      skippedIds: [],
+    };
+    await this.store(`v1/${account.session.user.id}/runs/${run.id}`, run);
+    await this.launchAs(account, `/${kind}/${id}`);
+  }
+
+  private async store(key: string, value: object): Promise<void> {
+    await this.page.goto(`${getRunSetting('E2E_APP_URL')}/metadata.json`);
+    await this.page.evaluate((item) => localStorage.setItem(item.key, item.json), {
+      key,
+      json: JSON.stringify(value),
+    });
   }
 
   getButton(name: string | RegExp): Locator {
