@@ -12,3 +12,4 @@ million.number: millions
 billion.number: billions
 hi.interjection: Hi
 oh.interjection: Oh
+dare.verb: dares | dared

@@ -40,6 +40,7 @@ fee.noun: phí | 料金 | cuota, tarifa | taxa | ค่าธรรมเนี�
 feedback.noun: góp ý | フィードバック | retroalimentación | feedback | ข้อเสนอแนะ | umpan balik
 feel.verb: cảm thấy | 感じる | sentir(se) | sentir(-se) | รู้สึก | merasa, terasa
 feeling.noun: cảm giác | 気持ち | sensación, sentimiento | sensação, sentimento | ความรู้สึก | perasaan
+fewer.adjective: ít hơn | より少ない | menos | menos | น้อยกว่า | lebih sedikit
 field.noun: lĩnh vực | 分野 | campo, sector | área | สายงาน | bidang
 fifth.noun: một phần năm; thứ năm | 5分の1、5番目 | quinto | quinto | หนึ่งในห้า, ที่ห้า | seperlima, kelima
 fiftieth.adjective: thứ năm mươi | 50番目の | quincuagésimo | quincuagésimo | ที่ห้าสิบ | kelima puluh

@@ -56,6 +56,7 @@ Colombian.noun: người Colombia | コロンビア人 | colombiano | colombiano
 Customer Information.name: tiêu đề "Thông tin khách hàng" | 題名「顧客情報」 | título "Información del cliente" | título "Informações do cliente" | หัวข้อ "ข้อมูลลูกค้า" | judul "Informasi Pelanggan"
 Customer Service Information.name: tiêu đề "Thông tin dịch vụ khách hàng" | 題名「顧客サービス情報」 | título "Información de atención al cliente" | título "Informações de atendimento ao cliente" | หัวข้อ "ข้อมูลบริการลูกค้า" | judul "Informasi Layanan Pelanggan"
 Customer Service Overview.name: tiêu đề "Tổng quan dịch vụ khách hàng" | 題名「顧客サービスの概要」 | título "Resumen de atención al cliente" | título "Visão geral do atendimento ao cliente" | หัวข้อ "ภาพรวมบริการลูกค้า" | judul "Ikhtisar Layanan Pelanggan"
+Dali.name: họa sĩ Tây Ban Nha | スペインの画家 | pintor español | pintor espanhol | จิตรกรชาวสเปน | pelukis Spanyol
 Daniel.name: tên nam | 男性の名前 | nombre de hombre | nome de homem | ชื่อผู้ชาย | nama laki-laki
 Danish.adjective: của Đan Mạch | デンマークの | danés | dinamarquês | ของเดนมาร์ก | dari Denmark
 Dave Carroll.name: nhạc sĩ Canada | カナダの音楽家 | músico canadiense | músico canadense | นักดนตรีชาวแคนาดา | musisi Kanada

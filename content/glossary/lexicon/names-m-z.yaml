@@ -112,6 +112,7 @@ Teruo Yabe.name: lãnh đạo đổi mới công ty Tessei | 矢部輝夫、テ�
 Tessei.name: công ty vệ sinh tàu cao tốc Nhật Bản | 新幹線の清掃会社 | empresa japonesa de limpieza de trenes | empresa japonesa de limpeza de trens | บริษัททำความสะอาดรถไฟญี่ปุ่น | perusahaan pembersih kereta Jepang
 Texas.name: một bang của Mỹ | 米国の州 | estado de EE. UU. | estado dos EUA | รัฐหนึ่งในสหรัฐฯ | negara bagian AS
 Thai.adjective: của Thái Lan | タイの | tailandés | tailandês | ของไทย | dari Thailand
+Thai Life.name: công ty bảo hiểm nhân thọ Thái Lan | タイの生命保険会社 | aseguradora tailandesa | seguradora tailandesa | ไทยประกันชีวิต | perusahaan asuransi jiwa Thailand
 Thai Life Insurance.name: công ty bảo hiểm nhân thọ Thái Lan | タイの生命保険会社 | aseguradora tailandesa | seguradora tailandesa | ไทยประกันชีวิต | perusahaan asuransi jiwa Thailand
 Thailand.name: Thái Lan | タイ | Tailandia | Tailândia | ประเทศไทย | Thailand
 The New York Times.name: một nhật báo Mỹ | 米国の新聞 | periódico estadounidense | jornal americano | หนังสือพิมพ์อเมริกัน | surat kabar AS

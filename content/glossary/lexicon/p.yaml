@@ -12,6 +12,7 @@ paper.noun: giấy | 紙 | papel | papel | กระดาษ | kertas
 paragraph.noun: đoạn văn | 段落 | párrafo | parágrafo | ย่อหน้า | paragraf
 parent.noun: cha mẹ | 親 | padre o madre | pai ou mãe | พ่อแม่ | orang tua
 park.noun: công viên | 公園、テーマパーク | parque | parque | สวน, สวนสนุก | taman
+park.verb: đỗ xe | 駐車する | estacionar | estacionar | จอด | memarkir
 parking.noun: việc đỗ xe | 駐車 | estacionamiento | estacionamento | การจอดรถ | parkir
 part.noun: phần, bộ phận | 部分、部品 | parte, pieza | parte, peça | ส่วน, ชิ้นส่วน | bagian, komponen
 part-time.adjective: bán thời gian | パートの | de medio tiempo | de meio período | พาร์ตไทม์ | paruh waktu

@@ -86,6 +86,7 @@ shelf.noun: kệ | 棚 | estante | prateleira | ชั้นวาง | rak
 shift.noun: ca làm | 勤務シフト | turno | turno | กะทำงาน | giliran kerja
 shift.verb: chuyển | 移す、移る | cambiar, desplazar | mudar, deslocar | เปลี่ยน, ย้าย | beralih, mengalihkan
 ship.noun: tàu thủy | 船 | barco | navio | เรือ | kapal
+ship.verb: vận chuyển | 発送する | enviar | enviar | จัดส่ง | mengirim
 shipping.noun: vận tải biển | 海運 | transporte marítimo | transporte marítimo | การขนส่งทางเรือ | pelayaran
 shock.noun: cú sốc | 衝撃 | conmoción | choque | เรื่องน่าตกใจ | kejutan besar
 shocked.adjective: sốc | ショックを受けた | impactado | chocado | ตกใจ | terkejut
@@ -148,6 +149,7 @@ slightly.adverb: hơi | わずかに | un poco | um pouco | เล็กน้�
 slip.noun: sơ suất | うっかりミス | desliz | deslize | ความพลั้งเผลอ | kekhilafan
 slip.verb: trượt, tụt | 滑る、ずれ込む | resbalar, decaer | escorregar, decair | ลื่น, เลื่อนถอย | tergelincir, merosot
 slow.adjective: chậm | 遅い | lento | lento | ช้า | lambat
+slow.verb: làm chậm | 遅らせる | frenar | retardar | ทำให้ช้า | memperlambat
 slowly.adverb: chậm rãi | ゆっくり | despacio | devagar | อย่างช้า ๆ | perlahan
 small.adjective: nhỏ | 小さい | pequeño | pequeno | เล็ก | kecil
 smart.adjective: thông minh | 頭のよい | inteligente | inteligente | ฉลาด | pintar

@@ -71,6 +71,7 @@ tiny.adjective: rất nhỏ | ごく小さい | diminuto | minúsculo | เล�
 tire.noun: lốp xe | タイヤ | neumático | pneu | ยางรถ | ban
 tired.adjective: mệt, chán | 疲れた | cansado | cansado | เหนื่อย | lelah
 tiredness.noun: sự mệt mỏi | 疲れ | cansancio | cansaço | ความเหนื่อย | kelelahan
+tiring.adjective: gây mệt mỏi | 疲れさせる | agotador | cansativo | น่าเหนื่อย | melelahkan
 title.noun: tiêu đề; chức danh | 題名、肩書き | título; cargo | título; cargo | ชื่อเรื่อง; ชื่อตำแหน่ง | judul; jabatan
 today.adverb: hôm nay, ngày nay | 今日、現在 | hoy | hoje | วันนี้, ปัจจุบัน | hari ini, kini
 together.adverb: cùng nhau | 一緒に | juntos | juntos | ด้วยกัน | bersama
