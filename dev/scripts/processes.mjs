@@ -8,6 +8,10 @@ export const rootDirectory = fileURLToPath(new URL('../..', import.meta.url));
 
 const STOP_TIMEOUT_MS = 5000;
 
+// Detached processes would outlive this one, even if it exits while they are still starting.
+const startedProcesses = new Set();
+process.once('exit', () => startedProcesses.forEach(killProcessGroup));
+
 /** Runs a command to its end and resolves to its exit code. */
 export async function runProcess(command, args, options) {
   const child = spawn(command, args, { cwd: rootDirectory, stdio: 'inherit', ...options });
@@ -17,12 +21,14 @@ export async function runProcess(command, args, options) {
 
 /** Starts a long-running command as the leader of its own process group. */
 export function startProcess(command, args, options) {
-  return spawn(command, args, {
+  const child = spawn(command, args, {
     cwd: rootDirectory,
     stdio: ['ignore', 'inherit', 'inherit'],
     detached: true,
     ...options,
   });
+  startedProcesses.add(child);
+  return child;
 }
 
 export function isRunning(child) {
@@ -36,6 +42,11 @@ export async function stopProcess(child, signal = 'SIGTERM') {
     child.kill(signal);
     await Promise.race([exited, sleep(STOP_TIMEOUT_MS, undefined, { ref: false })]);
   }
+  killProcessGroup(child);
+}
+
+function killProcessGroup(child) {
+  if (!startedProcesses.delete(child)) return;
   try {
     process.kill(-child.pid, 'SIGKILL');
   } catch (error) {

@@ -195,6 +195,9 @@ LOGGING: dict[str, Any] = {
     "root": {"handlers": ["console"], "level": LOG_LEVEL},
     "loggers": {
         "django": {"handlers": [], "propagate": True},
+        "uvicorn": {"handlers": [], "propagate": True, "level": "WARNING"},
+        # config.access_log replaces this log, which holds query strings.
+        "uvicorn.access": {"handlers": [], "propagate": False},
         # At DEBUG these log request URLs and headers, which hold purchase tokens and signatures.
         "botocore": {"level": "WARNING"},
         "google": {"level": "WARNING"},
