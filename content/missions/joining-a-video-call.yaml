@@ -63,7 +63,7 @@ lessons:
             - in mute
             - on the mute
           hint:
-            vi: Dùng giới từ như trong "on vacation", và không có mạo từ.
+            vi: Dùng cùng giới từ với "đang nghỉ phép", và không có mạo từ.
             ja: 「休暇中」と同じ前置詞を使い、冠詞は付けません。
             es: Use la misma preposición que con "vacation", sin artículo.
             pt: Use a mesma preposição de "vacation", sem artigo.
@@ -756,7 +756,7 @@ lessons:
             - No, it's <too dark>.
             - Not really. It's <too small> on my phone.
         reviews:
-          - gap: I can't talk here. This café is <too noisy>.
+          - gap: I can't talk here. This room is <too noisy>.
             distractors:
               - too much noisy
               - too noise
