@@ -307,8 +307,6 @@ lessons:
             id: Boleh saya lihat pas naik pesawat Anda?
         use:
           order: My / boarding / pass / is / on my phone.
-          accepted:
-            - On my phone is my boarding pass.
           distractors:
             - board
           translation:
@@ -928,7 +926,7 @@ lessons:
           gap: Thanks for buying my ticket. I'll <pay you back> tomorrow.
           distractors:
             - pay back you
-            - back you pay
+            - pay to you back
           hint:
             vi: Hãy chú ý vị trí của người nhận tiền.
             ja: お金を受け取る人の位置に注意しましょう。
