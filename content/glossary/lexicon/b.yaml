@@ -46,10 +46,13 @@ beneath.preposition: không xứng tầm | 〜に値しない | indigno de | ind
 benefit.noun: lợi ích | 利点 | beneficio | benefício | ประโยชน์ | manfaat
 benefit.verb: hưởng lợi | 恩恵を受ける | beneficiarse | beneficiar-se | ได้ประโยชน์ | mendapat manfaat
 beside.preposition: bên cạnh | 〜のそばに | al lado de | ao lado de | ข้าง | di samping
-best.adjective: tốt nhất | 最も良い、最も良く | (el) mejor | (o) melhor | ดีที่สุด | terbaik
+best.adjective: tốt nhất | 最も良い | el mejor | o melhor | ดีที่สุด | terbaik
+best.adverb: tốt nhất | 最も良く | mejor (superlativo) | melhor (superlativo) | ได้ดีที่สุด | paling baik
+best.noun: hết sức, điều tốt nhất | 最善 | lo mejor posible | o melhor possível | สุดความสามารถ | yang terbaik
 bet.noun: sự đánh cược | 賭け | apuesta | aposta | การเดิมพัน | taruhan
 bet.verb: đặt cược | 賭ける | apostar | apostar | เดิมพัน | bertaruh
-better.adjective: tốt hơn | より良い、より良く | mejor | melhor | ดีกว่า, ดีขึ้น | lebih baik
+better.adjective: tốt hơn | より良い | mejor | melhor | ดีกว่า, ดีขึ้น | lebih baik
+better.adverb: tốt hơn, rõ hơn | より良く | mejor | melhor | ดีกว่า, ดีขึ้น | lebih baik
 beyond.preposition: vượt ra ngoài | 〜を越えて | más allá de | além de | เกินกว่า | melampaui
 big.adjective: lớn | 大きい | grande | grande | ใหญ่ | besar
 bill.noun: hóa đơn | 請求書 | factura | fatura, conta | ใบแจ้งหนี้ | tagihan

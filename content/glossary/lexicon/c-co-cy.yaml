@@ -101,7 +101,10 @@ cool.verb: nguội đi | 冷める | enfriarse | esfriar | เย็นลง | 
 cooperation.noun: sự hợp tác | 協力 | cooperación | cooperação | ความร่วมมือ | kerja sama
 cope.verb: xoay xở | 対処する | arreglárselas | dar conta | รับมือ | mengatasi
 copy.noun: bản sao, bản | コピー、部 | copia | cópia | สำเนา, ฉบับ | salinan
+copy.noun.book: bản in | 部 | ejemplar | exemplar | เล่ม | eksemplar
+copy.noun.email: đồng gửi (CC) | CC | copia (CC) | cópia (CC) | สำเนาถึง (CC) | tembusan (CC)
 copy.verb: sao chép, bắt chước | 写す、まねる | copiar | copiar | คัดลอก, เลียนแบบ | menyalin, meniru
+copy.verb.email: đồng gửi (CC) | CCに入れる | poner en copia | colocar em cópia | ใส่สำเนาถึง (CC) | menembuskan (CC)
 cord.noun: sợi dây | ひも | cordón | corda | เชือก | tali
 corner.noun: góc | 隅 | esquina, rincón | canto | มุม | sudut
 correct.adjective: đúng | 正しい | correcto | correto | ถูกต้อง | benar

@@ -131,7 +131,10 @@ drive.noun: chuyến lái xe | ドライブ | viaje en auto | viagem de carro | 
 drive.verb: lái xe | 運転する | conducir | dirigir | ขับรถ | mengemudi
 driver.noun: tài xế | 運転手 | conductor | motorista | คนขับ | pengemudi
 drop.noun: sự sụt giảm | 落ち込み | caída | queda | การลดลง | penurunan
+drop.noun.liquid: giọt | 滴 | gota | gota | หยด | tetes
 drop.verb: giảm, rớt | 下がる、落ちる | caer, bajar | cair | ลดลง, หลุด | turun, jatuh
+drop.verb.abandon: bỏ | やめる、外す | abandonar, quitar | abandonar, tirar | เลิก, ตัดออก | meninggalkan, mencoret
+drop.verb.put: thả | 入れる、落とす | echar, dejar caer | jogar, deixar cair | หย่อน | memasukkan
 dry.adjective: khô | 乾いた | seco | seco | แห้ง | kering
 dull.adjective: tẻ nhạt | 退屈な | aburrido | sem graça | น่าเบื่อ | membosankan
 dust.noun: bụi | ほこり | polvo | poeira | ฝุ่น | debu

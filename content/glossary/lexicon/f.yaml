@@ -136,4 +136,5 @@ funny.adjective: buồn cười | おかしい | gracioso | engraçado | ตล�
 furious.adjective: giận dữ | 激怒した | furioso | furioso | โกรธจัด | sangat marah
 furniture.noun: đồ nội thất | 家具 | muebles | móveis | เฟอร์นิเจอร์ | mebel
 further.adverb: xa hơn, thêm nữa | さらに先へ | más lejos, más | mais longe, mais | ไกลกว่า, ต่อไป | lebih jauh
+future.adjective: trong tương lai | 今後の | futuro | futuro | ในอนาคต | mendatang
 future.noun: tương lai | 将来 | futuro | futuro | อนาคต | masa depan

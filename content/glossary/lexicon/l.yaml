@@ -8,8 +8,9 @@ land.verb: đến, đáp xuống | 届く、着陸する | llegar, aterrizar | c
 language.noun: ngôn ngữ | 言語、言葉 | idioma, lenguaje | idioma, linguagem | ภาษา | bahasa
 laptop.noun: máy tính xách tay | ノートパソコン | computadora portátil | notebook | แล็ปท็อป | laptop
 large.adjective: lớn | 大きい | grande | grande | ใหญ่ | besar
-last.adjective: cuối cùng | 最後の、最後に | último | último | สุดท้าย | terakhir
+last.adjective: cuối cùng | 最後の | último | último | สุดท้าย | terakhir
 last.adjective.previous: trước, vừa qua | この前の | pasado | passado | ที่แล้ว | lalu
+last.adverb: sau cùng | 最後に | al final, por último | por último | เป็นลำดับสุดท้าย | terakhir
 last.verb: kéo dài | 続く | durar | durar | คงอยู่, กินเวลา | berlangsung, bertahan
 lasting.adjective: lâu dài | 長続きする | duradero | duradouro | ยั่งยืน | langgeng
 late.adjective: muộn, trễ | 遅い、遅れて | tarde, atrasado | tarde, atrasado | สาย, ช้า, ดึก | terlambat, larut
@@ -29,9 +30,12 @@ leading.adjective: hàng đầu | トップの | líder | líder | ชั้น�
 lean.verb: nghiêng người | 身を乗り出す | inclinarse | inclinar-se | โน้มตัว | mencondongkan badan
 learn.verb: học, biết được | 学ぶ、知る | aprender, enterarse | aprender, ficar sabendo | เรียนรู้, ได้รู้ | belajar, mengetahui
 learn-it-all.adjective: ham học mọi thứ | 何でも学ぼうとする | de aprenderlo todo | de aprender tudo | พร้อมเรียนรู้ทุกอย่าง | mau belajar segalanya
-leave.verb: rời đi; để lại | 去る、残す | irse; dejar | sair; deixar | ออกไป; ทิ้งไว้ | pergi; meninggalkan
+leave.verb: rời đi | 去る、出る | irse, salir de | sair, ir embora | ออกจาก | pergi, meninggalkan
+leave.verb.keep: để lại, để nguyên | 残す、〜のままにする | dejar | deixar | ทิ้งไว้, ปล่อยไว้ | meninggalkan, membiarkan
 lecture.noun: bài thuyết giảng | 説教 | sermón | sermão | การเทศนา | ceramah
 left.adjective: bên trái | 左の、左へ | izquierdo, a la izquierda | esquerdo, à esquerda | ซ้าย | kiri
+left.adjective.remaining: còn lại | 残っている | restante | restante | ที่เหลือ | tersisa
+left.noun: bên trái | 左 | izquierda | esquerda | ด้านซ้าย | kiri
 leg.noun: chân | 脚 | pata, pierna | perna | ขา | kaki
 lend.verb: cho mượn, cho vay | 貸す | prestar | emprestar | ให้ยืม | meminjamkan
 lender.noun: bên cho vay | 貸し手 | prestamista | credor | ผู้ให้กู้ | pemberi pinjaman
@@ -47,6 +51,7 @@ life.noun: cuộc sống | 生活、人生 | vida | vida | ชีวิต | keh
 lift.verb: nhấc | 持ち上げる | levantar | levantar | ยก | mengangkat
 light.adjective: nhẹ | 軽い | ligero | leve | เบา | ringan
 light.noun: đèn, ánh sáng | 明かり、光 | luz | luz | ไฟ, แสง | lampu, cahaya
+like.verb.would: muốn (would like) | 〜したい（would like） | querer (would like) | gostar de (would like) | อยาก (would like) | ingin (would like)
 likely.adjective: có khả năng | ありそうな | probable | provável | น่าจะ | mungkin
 limit.noun: giới hạn | 上限、限度 | límite | limite | ขีดจำกัด | batas
 limit.verb: hạn chế | 制限する | limitar | limitar | จำกัด | membatasi
@@ -80,6 +85,7 @@ look.verb.seem: trông có vẻ | 〜に見える | parecer, verse | parecer | �
 loose.adjective: lỏng | 緩んだ | suelto | solto | หลวม | longgar
 lose.verb: mất, thua | 失う、負ける | perder | perder | เสีย, แพ้ | kehilangan, rugi, kalah
 loss.noun: khoản lỗ, tổn thất | 損失 | pérdida | perda, prejuízo | การขาดทุน, ความสูญเสีย | kerugian
+loud.adjective: to (tiếng) | 大きな声の | fuerte | alto | เสียงดัง | keras
 loudly.adverb: to tiếng | 大声で | en voz alta | alto | เสียงดัง | dengan keras
 love.noun: tình yêu thương | 愛 | amor | amor | ความรัก | kasih sayang
 love.verb: rất thích | 大好きである | encantar, amar | adorar | ชอบมาก | sangat menyukai

@@ -61,6 +61,7 @@ military.adjective: quân sự | 軍用の | militar | militar | ทางทห
 milk.noun: sữa | 牛乳 | leche | leite | นม | susu
 million.number: triệu | 100万 | millón | milhão | ล้าน | juta
 mind.noun: tâm trí | 頭、心 | mente | mente | ใจ, ความคิด | pikiran
+mind.noun.opinion: ý (change one's mind: đổi ý) | 考え（change one's mind で気が変わる） | opinión (cambiar de opinión) | ideia (mudar de ideia) | ใจ (เปลี่ยนใจ) | pikiran (berubah pikiran)
 mind.verb: thấy phiền | 気にする | molestarle a uno | importar-se | ถือสา | keberatan
 mine.pronoun: của tôi | 私のもの | mío | meu | ของฉัน | milik saya
 minor.adjective: nhỏ | ささいな | menor | pequeno | เล็กน้อย | kecil

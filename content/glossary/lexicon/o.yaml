@@ -30,6 +30,7 @@ only.adjective: duy nhất | 唯一の | único | único | เพียงหน
 only.adverb: chỉ | 〜だけ | solo | só, apenas | เท่านั้น | hanya
 onto.preposition: lên trên | 〜の上へ | a, sobre | para cima de | ขึ้นไปบน | ke atas
 open.adjective: mở, cởi mở, còn ngỏ | 開いた、率直な | abierto | aberto | เปิด, เปิดเผย | terbuka
+open.adjective.unresolved: còn dang dở | 未解決の | pendiente | pendente | ยังค้างอยู่ | belum selesai
 open.verb: mở | 開く | abrir | abrir | เปิด | membuka
 opening.noun: phần mở đầu | 出だし | inicio, apertura | abertura | การเปิดเรื่อง | pembuka
 openly.adverb: công khai | 率直に | abiertamente | abertamente | อย่างเปิดเผย | secara terbuka
@@ -43,7 +44,10 @@ optimistic.adjective: lạc quan | 楽観的な | optimista | otimista | มอ�
 option.noun: phương án | 選択肢 | opción | opção | ทางเลือก | pilihan
 orange.noun: quả cam | オレンジ | naranja | laranja | ส้ม | jeruk
 order.noun: đơn hàng | 注文 | pedido | pedido | คำสั่งซื้อ | pesanan
+order.noun.command: mệnh lệnh | 命令 | orden, mandato | ordem, comando | คำสั่ง | perintah
+order.noun.sequence: thứ tự | 順序 | orden | ordem | ลำดับ | urutan
 order.verb: đặt hàng | 注文する | pedir, encargar | pedir, encomendar | สั่งซื้อ | memesan
+order.verb.command: ra lệnh | 命じる | ordenar | ordenar | สั่ง | memerintahkan
 ordinary.adjective: bình thường | 普通の | común y corriente | comum | ธรรมดา | biasa
 organization.noun: tổ chức | 組織 | organización | organização | องค์กร | organisasi
 organize.verb: tổ chức, sắp xếp | 企画する、整理する | organizar | organizar | จัด | mengatur, menyelenggarakan

@@ -79,6 +79,7 @@ pillow.noun: gối | 枕 | almohada | travesseiro | หมอน | bantal
 pilot.noun: phi công | パイロット | piloto | piloto | นักบิน | pilot
 pizza.noun: bánh pizza | ピザ | pizza | pizza | พิซซ่า | piza
 place.noun: nơi, chỗ | 場所 | lugar | lugar | ที่, สถานที่ | tempat
+place.noun.rank: hạng, vị trí | 順位、地位 | puesto | posição | อันดับ | peringkat
 place.verb: đặt | 置く | colocar | colocar | วาง | menempatkan
 plain.adjective: đơn giản | 簡素な、平易な | sencillo | simples | เรียบง่าย | sederhana
 plainly.adverb: rõ ràng | はっきりと | claramente | claramente | อย่างชัดเจน | dengan gamblang
@@ -88,6 +89,7 @@ plane.noun: máy bay | 飛行機 | avión | avião | เครื่องบิ
 planner.noun: người lập kế hoạch | 計画を立てる人 | planificador | planejador | นักวางแผน | perencana
 planning.noun: việc lập kế hoạch | 計画立案 | planificación | planejamento | การวางแผน | perencanaan
 plant.noun: cây | 植物 | planta | planta | ต้นไม้, พืช | tanaman
+plant.noun.factory: nhà máy | 工場 | planta, fábrica | fábrica | โรงงาน | pabrik
 plant.verb: đặt vững | しっかり据える | plantar | firmar | วางให้มั่น | menapakkan
 plastic.noun: nhựa | プラスチック | plástico | plástico | พลาสติก | plastik
 plate.noun: đĩa | 皿 | plato | prato | จาน | piring
@@ -102,6 +104,9 @@ pleasure.noun: niềm vui | 喜び | placer | prazer | ความเพลิ�
 plenty.noun: nhiều, thừa đủ | たくさん、十分 | mucho, de sobra | muito, de sobra | มากมาย | banyak
 pocket.noun: túi áo, túi quần | ポケット | bolsillo | bolso | กระเป๋าเสื้อ | saku
 point.noun: ý, điểm | 要点、点 | punto, idea | ponto | ประเด็น, จุด | poin, inti
+point.noun.moment: thời điểm | 時点 | momento | momento | ช่วงเวลา | saat
+point.noun.purpose: ích gì, mục đích | 意味、狙い | sentido, propósito | sentido, propósito | ประโยชน์, จุดมุ่งหมาย | gunanya, tujuan
+point.noun.score: điểm thưởng | ポイント | punto (de premio) | ponto (de prêmio) | แต้ม | poin
 point.verb: chỉ, hướng | 指す | señalar | apontar | ชี้ | menunjuk
 poison.noun: chất độc | 毒 | veneno | veneno | ยาพิษ | racun
 poison.verb: bỏ độc | 毒を入れる | envenenar | envenenar | วางยาพิษ | meracuni
@@ -146,6 +151,7 @@ prefer.verb: thích hơn | 〜の方を好む | preferir | preferir | ชอบ�
 preference.noun: sự ưu tiên | 優先 | preferencia | preferência | การเลือกก่อน | preferensi
 preparation.noun: sự chuẩn bị | 準備 | preparación | preparação | การเตรียมตัว | persiapan
 prepare.verb: chuẩn bị | 準備する | preparar | preparar | เตรียม | menyiapkan
+present.adjective: có mặt | 出席している | presente | presente | ที่อยู่ในที่นั้น | hadir
 present.noun: món quà | プレゼント | regalo | presente | ของขวัญ | hadiah
 present.verb: trình bày, giới thiệu | 発表する、示す | presentar | apresentar | นำเสนอ | menyajikan
 presentation.noun: bài thuyết trình | プレゼン | presentación | apresentação | การนำเสนอ | presentasi
@@ -216,3 +222,4 @@ purpose.noun: mục đích | 目的 | propósito | propósito | จุดปร�
 pursue.verb: theo đuổi | 追求する | perseguir | buscar | มุ่งหา | mengejar
 push.verb: đẩy, nhấn, thúc ép | 押す、迫る | empujar, presionar | empurrar, pressionar | ดัน, กด | mendorong, menekan
 put.verb: đặt, để | 置く、入れる | poner | pôr, colocar | วาง, ใส่ | menaruh
+put.verb.attribute: quy cho (put … down to) | 〜のせいにする（put … down to） | atribuir (put … down to) | atribuir (put … down to) | โทษว่าเป็นเพราะ (put … down to) | menganggap akibat (put … down to)

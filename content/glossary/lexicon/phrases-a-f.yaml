@@ -5,12 +5,15 @@ a lot.phrase: nhiều | たくさん、大いに | mucho | muito | มาก | b
 above all.phrase: trên hết | 何よりも | sobre todo | acima de tudo | เหนือสิ่งอื่นใด | yang terpenting
 according to.preposition: theo | 〜によると | según | segundo | ตามที่ | menurut
 account for.verb: chiếm | 〜を占める | representar | representar | คิดเป็น | mencakup
+account for.verb.explain: giải trình | 説明する | dar cuenta de | prestar contas de | ชี้แจง | mempertanggungjawabkan
 act on.verb: hành động theo | 〜に基づいて動く | actuar según | agir com base em | ลงมือทำตาม | menindaklanjuti
 add up.verb: cộng lại | 合計する、積み重なる | sumar | somar | รวมกัน | menjumlahkan
+add up to.verb: tổng cộng thành | 合計〜になる | sumar en total | somar no total | รวมเป็น | berjumlah
 after all.phrase: xét cho cùng | 結局のところ | después de todo | afinal | ท้ายที่สุดแล้ว | bagaimanapun
 again and again.phrase: hết lần này đến lần khác | 何度も | una y otra vez | repetidas vezes | ครั้งแล้วครั้งเล่า | berulang-ulang
 all along.phrase: ngay từ đầu | 最初からずっと | desde el principio | desde o início | มาตลอด | sejak awal
 all over.preposition: khắp | 〜の至る所で | por todo | por todo | ทั่ว | di seluruh
+all over again.phrase: lại từ đầu | またしても | otra vez | tudo de novo | ซ้ำอีกครั้ง | lagi dari awal
 all right.adjective: ổn | 大丈夫な | bien | tudo bem | ไม่เป็นไร | tidak apa-apa
 along the way.phrase: trên đường đi, trong quá trình | 途中で | en el camino | no caminho | ระหว่างทาง | di sepanjang jalan
 along with.preposition: cùng với | 〜と一緒に | junto con | junto com | พร้อมกับ | bersama dengan
@@ -50,7 +53,7 @@ break down.verb: hỏng; chia nhỏ | 故障する、分解する | averiarse; d
 breathe in.verb: hít vào | 息を吸う | inhalar | inspirar | หายใจเข้า | menarik napas
 breathe out.verb: thở ra | 息を吐く | exhalar | expirar | หายใจออก | mengembuskan napas
 bring back.verb: đưa trở lại | 戻す | traer de vuelta | trazer de volta | นำกลับมา | mengembalikan
-bring in.verb: mang về, đưa vào | もたらす、取り入れる | aportar, incorporar | trazer | นำเข้ามา | mendatangkan
+bring in.verb: mang về, đưa vào | もたらす、取り入れる | generar, incorporar | trazer | นำเข้ามา | mendatangkan
 bring out.verb: cho ra mắt, đưa ra | 出す | sacar | lançar, tirar | นำออกมา | mengeluarkan
 bring up.verb: nuôi dạy; nêu ra | 育てる、持ち出す | criar; mencionar | criar; mencionar | เลี้ยงดู; หยิบยก | membesarkan; mengangkat
 build on.verb: phát triển dựa trên | 〜を土台にする | basarse en | basear-se em | ต่อยอดจาก | membangun di atas
@@ -77,6 +80,7 @@ chief executive.noun: tổng giám đốc | 最高経営責任者 | director eje
 clean up.verb: dọn dẹp | 片づける | limpiar, ordenar | arrumar | เก็บกวาด | membereskan
 come across.verb: tình cờ gặp | 偶然見つける | toparse con | deparar com | บังเอิญเจอ | menjumpai
 come away.verb: bong ra | はがれる | despegarse | soltar-se | หลุดออก | terlepas
+come away.verb.leave: ra về (với) | 〜を得て帰る | salir (con) | sair (com) | กลับออกมา (พร้อม) | pulang (membawa)
 come back.verb: quay lại | 戻る | volver | voltar | กลับมา | kembali
 come first.verb: được đặt lên trước | 最初に来る、最優先である | ir primero | vir primeiro | มาก่อน | didahulukan
 come from.verb: đến từ, bắt nguồn từ | 〜から来る | venir de | vir de | มาจาก | berasal dari
@@ -107,6 +111,7 @@ ever since.phrase: từ đó đến nay | それ以来ずっと | desde entonces
 face to face.phrase: trực tiếp | 対面で | cara a cara | cara a cara | ต่อหน้า | bertatap muka
 fade away.verb: nhạt dần | 消えていく | desvanecerse | desaparecer aos poucos | ค่อย ๆ หายไป | memudar
 fall asleep.verb: ngủ thiếp đi | 眠り込む | quedarse dormido | pegar no sono | ผล็อยหลับ | tertidur
+fall back on.verb: dựa lại vào | 〜に頼る | recurrir a | recorrer a | หันไปพึ่ง | kembali mengandalkan
 fall out.verb: rơi ra | 抜け落ちる | caerse | cair | หล่นออกมา | terjatuh
 far from.preposition: không hề; xa | 〜どころではない、〜から遠い | lejos de | longe de | ห่างไกลจาก | jauh dari
 fast food.noun: đồ ăn nhanh | ファストフード | comida rápida | fast-food | อาหารจานด่วน | makanan cepat saji

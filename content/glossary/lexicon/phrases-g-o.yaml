@@ -10,14 +10,16 @@ get used to.verb: quen với | 慣れる | acostumbrarse a | acostumar-se com | 
 give away.verb: cho không | 無料で配る | regalar | dar de graça | แจกฟรี | membagikan gratis
 give out.verb: phân phát | 配る | repartir | distribuir | แจก | membagikan
 give up.verb: từ bỏ | あきらめる、手放す | rendirse, renunciar a | desistir, abrir mão de | ยอมแพ้, สละ | menyerah, melepaskan
+give up on.verb: không còn tin vào, bỏ cuộc với | 見切りをつける | dar por perdido | desistir de | เลิกหวังกับ | menyerah pada
 give way.verb: nhường | 譲る | ceder | ceder | ยอมให้ | mengalah
 go ahead.verb: cứ tiến hành | 先へ進める | seguir adelante | ir em frente | เดินหน้า | jalan terus
 go away.verb: biến mất, đi khỏi | 消える、去る | desaparecer, irse | sumir, ir embora | หายไป, จากไป | hilang, pergi
 go back.verb: quay lại | 戻る、さかのぼる | volver, remontarse | voltar, remontar | กลับไป | kembali
 go blank.verb: trở nên trống rỗng | 真っ白になる | quedarse en blanco | dar branco, ficar em branco | ว่างเปล่าไปหมด | mendadak kosong
 go down.verb: giảm, đi xuống | 下がる | bajar | cair, descer | ลดลง | turun
-go off.verb: reo, vang lên | 鳴る | sonar | tocar, disparar | ดังขึ้น | berbunyi
+go off.verb: bị cắt (điện) | （電気が）切れる | cortarse (la luz) | cair (a energia) | (ไฟ) ดับ | padam
 go on.verb: tiếp diễn | 続く | continuar | continuar | ดำเนินต่อ | berlanjut
+go on to.verb: sau đó tiếp tục | その後〜する | pasar después a | vir depois a | ต่อมาได้ | kemudian
 go out.verb: ra ngoài, được gửi đi | 出る、送られる | salir | sair | ออกไป | keluar, terkirim
 go over.verb: xem lại | 見直す | repasar | revisar | ทบทวน | meninjau
 go through.verb: trải qua, xem qua | 経る、目を通す | pasar por, revisar | passar por, revisar | ผ่าน, ไล่ดู | melalui, menelusuri
@@ -25,6 +27,7 @@ go up.verb: tăng, đi lên | 上がる | subir | subir | ขึ้น | naik
 go well.verb: diễn ra tốt đẹp | うまくいく | salir bien | correr bem | เป็นไปด้วยดี | berjalan lancar
 go wrong.verb: gặp trục trặc | うまくいかない | salir mal | dar errado | ผิดพลาด | bermasalah
 going to.verb: sẽ, sắp | 〜するつもりだ | ir a (futuro) | ir (futuro) | กำลังจะ | akan
+had better.verb: tốt hơn là nên | 〜したほうがよい | más vale que | é melhor que | ควรจะ…ดีกว่า | sebaiknya
 hand out.verb: phân phát | 配る | repartir | distribuir | แจก | membagikan
 hand over.verb: bàn giao | 引き渡す | entregar, traspasar | entregar, repassar | ส่งมอบ | menyerahkan
 head office.noun: trụ sở chính | 本社 | sede central | sede | สำนักงานใหญ่ | kantor pusat
@@ -84,6 +87,7 @@ look back.verb: nhìn lại | 振り返る | mirar atrás | olhar para trás | �
 look for.verb: tìm kiếm | 探す | buscar | procurar | มองหา | mencari
 look into.verb: tìm hiểu | 調べる | investigar | investigar | ตรวจสอบ | menyelidiki
 look like.verb: trông giống | 〜のように見える | parecer | parecer | ดูเหมือน | tampak seperti
+look out.verb: để ý tìm | 気をつけて見る | estar atento | ficar atento | คอยสังเกต | memperhatikan
 look through.verb: xem qua | 目を通す | revisar | examinar | ไล่ดู | menelusuri
 look up.verb: ngẩng lên; tra cứu | 顔を上げる、調べる | alzar la vista; consultar | erguer os olhos; consultar | เงยหน้า; ค้นดู | mendongak; mencari
 loose end.noun: việc còn dang dở | やり残し | cabo suelto | ponta solta | เรื่องที่ค้างอยู่ | urusan yang belum tuntas
@@ -111,6 +115,7 @@ off topic.adjective: lạc đề | 本題から外れた | fuera de tema | fora 
 on average.phrase: trung bình | 平均して | en promedio | em média | โดยเฉลี่ย | rata-rata
 on earth.phrase: rốt cuộc (nhấn mạnh) | いったい | diablos (para dar énfasis) | afinal (para dar ênfase) | กันแน่ (ใช้เน้น) | sih (penegas)
 on hand.phrase: có mặt sẵn | 待機して | a mano, disponible | à disposição | พร้อมช่วย | siap sedia
+on offer.phrase: đang được chào | 提供されている | en oferta | disponível | ที่มีให้เลือก | yang ditawarkan
 on purpose.phrase: cố ý | わざと | a propósito | de propósito | โดยเจตนา | dengan sengaja
 on sale.phrase: được bày bán | 販売中で | a la venta | à venda | วางขาย | dijual
 on the other hand.phrase: mặt khác | 一方で | por otro lado | por outro lado | ในทางกลับกัน | di sisi lain
@@ -122,3 +127,5 @@ one by one.phrase: lần lượt từng cái | 一つずつ | uno por uno | um p
 ought to.verb: nên | 〜すべきだ | debería | deveria | ควรจะ | seharusnya
 out loud.phrase: thành tiếng | 声に出して | en voz alta | em voz alta | ออกเสียง | dengan bersuara
 out of business.phrase: phá sản | 倒産して | a la quiebra | à falência | เลิกกิจการ | bangkrut
+out of date.adjective: lỗi thời | 古くなった | desactualizado | desatualizado | ล้าสมัย | usang
+out of the office.phrase: vắng mặt ở văn phòng | 不在で | fuera de la oficina | fora do escritório | ไม่อยู่ที่สำนักงาน | sedang tidak di kantor

@@ -2,10 +2,11 @@ parking lot.noun: bãi đỗ xe | 駐車場 | estacionamiento | estacionamento |
 pass on.verb: chuyển tiếp | 伝える | transmitir | repassar | ส่งต่อ | meneruskan
 pay attention.verb: chú ý | 注意を払う | prestar atención | prestar atenção | ใส่ใจ | memperhatikan
 pay back.verb: trả nợ | 返済する | devolver | pagar de volta | ใช้คืน | melunasi
-pick up.verb: cầm lên, nhận lấy | 手に取る、受け取る | tomar, recoger | pegar | หยิบ, รับ | mengambil
+pick up.verb: cầm lên; làm tiếp | 手に取る、再開する | tomar; retomar | pegar; retomar | หยิบ; ทำต่อ | mengambil; melanjutkan
 pile up.verb: chồng lên | 積み重ねる | apilar | empilhar | ซ้อนกัน | menumpuk
 playing card.noun: bài lá | トランプ、花札 | naipe | carta de baralho | ไพ่ | kartu permainan
 plenty of.determiner: nhiều | たくさんの | mucho | bastante | มากมาย | banyak
+point of view.noun: góc nhìn | 視点 | punto de vista | ponto de vista | มุมมอง | sudut pandang
 point out.verb: chỉ ra | 指摘する | señalar | apontar | ชี้ให้เห็น | menunjukkan
 pop up.verb: hiện lên | ぱっと現れる | aparecer de pronto | aparecer de repente | เด้งขึ้นมา | muncul
 post office.noun: bưu điện | 郵便局 | oficina de correos | correio | ที่ทำการไปรษณีย์ | kantor pos
@@ -19,6 +20,7 @@ put away.verb: cất đi | しまう | guardar | guardar | เก็บ | menyim
 put back.verb: đặt lại | 戻す | volver a poner | recolocar | ใส่คืน | mengembalikan
 put down.verb: đặt xuống | 置く | dejar | largar | วางลง | meletakkan
 put off.verb: trì hoãn | 先延ばしにする | aplazar | adiar | ผัดผ่อน | menunda
+put up.verb: dựng lên | 立てる | colocar, instalar | colocar, instalar | ติดตั้ง | memasang
 put up with.verb: chịu đựng | 我慢する | aguantar | aguentar | ทน | menahan, menoleransi
 raw material.noun: nguyên liệu | 原料 | materia prima | matéria-prima | วัตถุดิบ | bahan baku
 read out.verb: đọc to | 読み上げる | leer en voz alta | ler em voz alta | อ่านออกเสียง | membacakan
@@ -57,6 +59,7 @@ stand up.verb: đứng dậy | 立ち上がる | ponerse de pie | levantar-se | 
 stick to.verb: bám sát | 〜に絞る、守る | ceñirse a | ater-se a | ยึดอยู่กับ | berpegang pada
 sticky note.noun: giấy ghi chú có keo | 付箋 | nota adhesiva | nota adhesiva | กระดาษโน้ตมีกาว | kertas catatan tempel
 stock market.noun: thị trường chứng khoán | 株式市場 | bolsa de valores | bolsa de valores | ตลาดหุ้น | pasar saham
+stop by.verb: ghé qua | 立ち寄る | pasar un momento | dar uma passada | แวะมา | mampir
 strictly speaking.phrase: nói đúng ra | 厳密に言えば | en rigor | a rigor | ว่ากันตามจริง | tepatnya
 subject line.noun: dòng tiêu đề thư | 件名 | línea de asunto | linha de assunto | หัวเรื่องอีเมล | baris subjek
 supposed to.adjective: lẽ ra phải, được cho là | 〜するはずの | que se supone que debe | que deveria | ควรจะ | seharusnya
@@ -75,7 +78,7 @@ take notice.verb: để ý | 注目する | prestar atención | prestar atençã
 take off.verb: tháo ra | 外す | quitar | tirar | ถอดออก | melepas
 take on.verb: đảm nhận | 引き受ける | asumir | assumir | รับทำ | mengemban
 take out.verb: lấy ra | 取り出す | sacar | tirar | เอาออก | mengeluarkan
-take over.verb: tiếp quản | 引き継ぐ | hacerse cargo de | assumir | รับช่วง | mengambil alih
+take over.verb: tiếp quản, chiếm ưu thế | 引き継ぐ、取って代わる | hacerse cargo, imponerse | assumir, dominar | รับช่วง, เข้ามาแทน | mengambil alih
 take part.verb: tham gia | 参加する | participar | participar | เข้าร่วม | ikut serta
 take place.verb: diễn ra | 行われる | tener lugar | acontecer | เกิดขึ้น | berlangsung
 take turns.verb: thay phiên | 交代でする | turnarse | revezar-se | ผลัดกัน | bergiliran
@@ -86,7 +89,7 @@ team player.noun: người có tinh thần đồng đội | 協調性のある�
 tend to.verb: có xu hướng | 〜しがちだ | tender a | tender a | มักจะ | cenderung
 thank you.interjection: cảm ơn | ありがとう | gracias | obrigado | ขอบคุณ | terima kasih
 thanks to.preposition: nhờ | 〜のおかげで | gracias a | graças a | เพราะ, ด้วยความช่วยเหลือของ | berkat
-think of.verb: nghĩ đến, nghĩ ra | 考える、思いつく | pensar en | pensar em | นึกถึง | memikirkan
+think of.verb: nghĩ đến, nghĩ ra, coi là | 考える、思いつく、みなす | pensar en, considerar | pensar em, considerar | นึกถึง, มองว่า | memikirkan, menganggap
 throw away.verb: vứt bỏ | 捨てる | tirar, desechar | jogar fora | ทิ้ง | membuang
 time clock.noun: máy chấm công | タイムレコーダー | reloj checador | relógio de ponto | เครื่องตอกบัตร | mesin absensi
 time zone.noun: múi giờ | タイムゾーン | zona horaria | fuso horário | เขตเวลา | zona waktu
@@ -98,6 +101,8 @@ turn into.verb: biến thành | 〜に変わる | convertir(se) en | transformar
 turn off.verb: tắt | オフにする | apagar | desligar | ปิด | mematikan
 turn on.verb: bật | つける | encender | ligar, acender | เปิด | menyalakan
 turn out.verb: hóa ra | 〜だと分かる | resultar | revelar-se | ปรากฏว่า | ternyata
+turn over.verb: lật lại | 裏返す | voltear | virar | พลิก | membalik
+turn to.verb: chuyển sang; tìm đến | 〜に移る、頼る | pasar a; acudir a | passar a; recorrer a | หันไปที่; หันไปพึ่ง | beralih ke; meminta bantuan
 turn up.verb: xuất hiện | 現れる | aparecer | aparecer | โผล่มา | muncul
 turning point.noun: bước ngoặt | 転機 | punto de inflexión | ponto de virada | จุดเปลี่ยน | titik balik
 up to.preposition: tối đa, lên đến | 最大〜まで | hasta | até | มากถึง | hingga

@@ -18,6 +18,7 @@ rainbow.noun: cầu vồng | 虹 | arcoíris | arco-íris | สายรุ้�
 rainy.adjective: có mưa | 雨の | lluvioso | chuvoso | ที่ฝนตก | hujan
 raise.noun: sự tăng lương | 昇給 | aumento de sueldo | aumento de salário | การขึ้นเงินเดือน | kenaikan gaji
 raise.verb: nâng, tăng | 上げる | subir, levantar | aumentar, levantar | ยก, เพิ่ม | menaikkan, mengangkat
+raise.verb.mention: nêu ra | （話題に）持ち出す | plantear | levantar (um assunto) | หยิบยก | mengemukakan
 range.noun: khoảng, phạm vi | 幅、範囲 | rango, gama | faixa, gama | ช่วง | rentang
 rank.verb: xếp thứ tự | 順位を付ける | ordenar por importancia | classificar | จัดลำดับ | mengurutkan
 rare.adjective: hiếm | まれな | poco común | raro | หายาก | jarang
@@ -51,6 +52,7 @@ recipe.noun: công thức | レシピ | receta | receita | สูตร | resep
 recognize.verb: nhận ra, ghi nhận | 認識する、認める | reconocer | reconhecer | จำได้, ยอมรับ | mengenali, mengakui
 recommend.verb: khuyên, giới thiệu | 勧める | recomendar | recomendar | แนะนำ | merekomendasikan
 recommendation.noun: đề xuất, lời giới thiệu | 提言、推薦 | recomendación | recomendação | ข้อเสนอแนะ, คำรับรอง | rekomendasi
+record.adjective: kỷ lục | 記録的な | récord | recorde | สูงเป็นประวัติการณ์ | rekor
 record.noun: hồ sơ, bản ghi | 記録 | registro, historial | registro, histórico | บันทึก, ประวัติ | catatan
 record.verb: ghi lại | 記録する、録音する | registrar, grabar | registrar, gravar | บันทึก | mencatat, merekam
 recorder.noun: máy ghi âm | 録音機 | grabadora | gravador | เครื่องบันทึกเสียง | perekam
@@ -168,6 +170,8 @@ ridiculous.adjective: lố bịch | ばかげた | ridículo | ridículo | น�
 right.adjective: đúng, phù hợp | 正しい、適切な | correcto, adecuado | certo | ถูกต้อง | benar, tepat
 right.adjective.side: bên phải | 右の、右へ | derecho, a la derecha | direito, à direita | ขวา | kanan
 right.adverb: ngay | すぐ、ちょうど | justo | logo, bem | ทันที, พอดี | tepat, langsung
+right.interjection: phải không | ですよね | ¿verdad? | certo? | ใช่ไหม | benar, kan?
+right.noun: quyền | 権利 | derecho | direito | สิทธิ์ | hak
 ring.verb: đổ chuông | 鳴る | sonar | tocar | ดัง | berdering
 rise.verb: tăng lên | 上がる | subir | subir | เพิ่มขึ้น | naik
 risk.noun: rủi ro | リスク | riesgo | risco | ความเสี่ยง | risiko

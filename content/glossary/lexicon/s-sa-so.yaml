@@ -36,6 +36,7 @@ season.noun: mùa | 時期 | temporada | temporada | ฤดู, ช่วง | m
 seat.noun: ghế ngồi | 座席 | asiento | assento | ที่นั่ง | kursi
 seaweed.noun: rong biển | 海苔 | alga marina | alga marinha | สาหร่าย | rumput laut
 second.adjective: thứ hai | 2番目の | segundo (2.º) | segundo (2.º) | ที่สอง | kedua
+second.adverb: thứ hai là | 第二に | en segundo lugar | em segundo lugar | ข้อสอง | kedua
 second.noun: giây | 秒 | segundo | segundo | วินาที | detik
 secret.adjective: bí mật | 秘密の | secreto | secreto | ลับ | rahasia
 secret.noun: bí quyết, bí mật | 秘訣、秘密 | secreto | segredo | เคล็ดลับ, ความลับ | rahasia
@@ -77,6 +78,7 @@ shake.verb: run | 震える | temblar | tremer | สั่น | gemetar
 shape.noun: hình dạng | 形 | forma | forma | รูปร่าง | bentuk
 shape.verb: định hình | 左右する | moldear | moldar | กำหนด | membentuk
 share.noun: cổ phiếu | 株 | acción (de bolsa) | ação (da bolsa) | หุ้น | saham
+share.noun.part: phần | 分担 | parte | parte | ส่วน | bagian
 share.verb: chia sẻ | 共有する | compartir | compartilhar | แบ่งปัน | berbagi
 shareholder.noun: cổ đông | 株主 | accionista | acionista | ผู้ถือหุ้น | pemegang saham
 sharp.adjective: gay gắt | とげのある | cortante | ríspido | ห้วน | tajam
@@ -147,6 +149,7 @@ slide.noun: trang trình chiếu | スライド | diapositiva | slide | สไ�
 slight.adjective: nhỏ, nhẹ | わずかな | leve | leve | เล็กน้อย | sedikit
 slightly.adverb: hơi | わずかに | un poco | um pouco | เล็กน้อย | sedikit
 slip.noun: sơ suất | うっかりミス | desliz | deslize | ความพลั้งเผลอ | kekhilafan
+slip.noun.paper: mẩu giấy | 紙切れ | tira de papel | tira de papel | เศษกระดาษ | secarik kertas
 slip.verb: trượt, tụt | 滑る、ずれ込む | resbalar, decaer | escorregar, decair | ลื่น, เลื่อนถอย | tergelincir, merosot
 slow.adjective: chậm | 遅い | lento | lento | ช้า | lambat
 slow.verb: làm chậm | 遅らせる | frenar | retardar | ทำให้ช้า | memperlambat
@@ -179,5 +182,6 @@ sorry.adjective: xin lỗi, lấy làm tiếc | すまなく思う | perdón, lo
 sort.verb: phân loại | 分類する | clasificar | classificar | จัดหมวด | memilah
 sound.noun: âm thanh | 音 | sonido | som | เสียง | suara
 sound.verb: nghe có vẻ | 〜に聞こえる | sonar | soar | ฟังดู | terdengar
+sound.verb.alarm: làm vang lên | 鳴らす | hacer sonar | fazer soar | ทำให้ดัง | membunyikan
 source.noun: nguồn | 出どころ、源 | fuente | fonte | แหล่ง | sumber
 south.noun: miền nam | 南部 | sur | sul | ภาคใต้ | selatan

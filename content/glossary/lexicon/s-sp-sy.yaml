@@ -46,6 +46,7 @@ stick.noun: que | 棒 | palito | palito | ไม้เสียบ | tangkai
 stick.verb: dính, dán, cắm | くっつく、貼る、刺す | pegar(se), clavar | grudar, espetar | ติด, เสียบ | menempel, menancap
 sticky.adjective: dính | べたつく | pegajoso | grudento | เหนียว | lengket
 still.adverb: vẫn | まだ、それでも | todavía, aun así | ainda, mesmo assim | ยังคง | masih, tetap
+still.adverb.comparative: còn hơn nữa | さらに | aún (más) | ainda (mais) | ยิ่งขึ้นไปอีก | lebih lagi
 stock.noun: hàng tồn kho | 在庫 | existencias | estoque | สต็อกสินค้า | stok
 stomach.noun: bụng | 腹 | abdomen | barriga | ท้อง | perut
 stop.noun: lần dừng, điểm dừng | 停止、停車 | parada | parada | การหยุด, จุดจอด | perhentian

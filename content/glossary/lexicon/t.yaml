@@ -4,6 +4,8 @@ tackle.verb: bắt tay giải quyết | 取り組む | abordar | enfrentar | จ
 take.verb: lấy, nhận, đưa đi | 取る、持っていく | tomar, llevar | pegar, levar | เอา, รับ, พาไป | mengambil, membawa
 talent.noun: tài năng | 才能 | talento | talento | พรสวรรค์ | bakat
 talk.noun: bài nói, cuộc nói chuyện | 講演、話 | charla | palestra, conversa | การบรรยาย, การพูดคุย | ceramah, pembicaraan
+talk.noun.negotiation: đàm phán | 交渉 | negociaciones | negociações | การเจรจา | perundingan
+talk.noun.rumor: lời đồn | うわさ | rumores | boatos | ข่าวลือ | desas-desus
 talk.verb: nói chuyện | 話す | hablar | falar | พูดคุย | berbicara
 tall.adjective: cao | 背の高い | alto | alto | สูง | tinggi
 tape.noun: băng từ | テープ | cinta | fita | เทป | pita kaset
@@ -40,6 +42,7 @@ textbook.noun: sách giáo khoa | 教科書 | libro de texto | livro didático |
 thank.verb: cảm ơn | 感謝する | agradecer | agradecer | ขอบคุณ | berterima kasih
 thank-you.noun: lời cảm ơn | お礼 | agradecimiento | agradecimento | คำขอบคุณ | ucapan terima kasih
 thanks.interjection: cảm ơn | ありがとう | gracias | obrigado | ขอบคุณ | terima kasih
+thanks.noun: lời cảm ơn | 感謝の言葉 | agradecimiento | agradecimento | คำขอบคุณ | ucapan terima kasih
 theirs.pronoun: của họ | 彼らのもの | el suyo, de ellos | o deles | ของพวกเขา | milik mereka
 theory.noun: giả thuyết | 仮説 | teoría | teoria | ทฤษฎี | teori
 there's.contraction: có (there is) | 〜がある（there is） | hay (there is) | há (there is) | มี (there is) | ada (there is)
@@ -51,6 +54,7 @@ think.verb: nghĩ | 思う、考える | pensar, creer | pensar, achar | คิ�
 thinking.noun: cách nghĩ, việc suy nghĩ | 考え方、思考 | razonamiento, reflexión | raciocínio, reflexão | การคิด | pemikiran
 thinly.adverb: thưa thớt | まばらに | en pequeñas partes | em pequenas partes | ทีละนิด | tipis-tipis
 third.adjective: thứ ba | 3番目の | tercero | terceiro | ที่สาม | ketiga
+third.adverb: thứ ba là | 第三に | en tercer lugar | em terceiro lugar | ข้อสาม | ketiga
 third.noun: một phần ba | 3分の1 | tercio | terço | หนึ่งในสาม | sepertiga
 though.adverb: tuy nhiên, mặc dù | でも、〜だけれども | sin embargo, aunque | porém, embora | แต่, แม้ว่า | namun, meskipun
 thought.noun: ý nghĩ | 考え | idea, pensamiento | ideia, pensamento | ความคิด | pikiran
@@ -128,7 +132,10 @@ truth.noun: sự thật | 真実 | verdad | verdade | ความจริง |
 try.noun: lần thử | 試み | intento | tentativa | การลอง | percobaan
 try.verb: thử, cố gắng | 試す、〜しようとする | intentar, probar | tentar, experimentar | ลอง, พยายาม | mencoba
 turn.noun: lượt | 順番 | turno | vez | ตา, คิว | giliran
+turn.noun.road: lần rẽ | 曲がること | giro | curva, conversão | การเลี้ยว | belokan
 turn.verb: quay, rẽ | 向く、曲がる | girar | virar | หัน, เลี้ยว | berbelok, berpaling
+turn.verb.change: biến, chuyển thành | 変える、変わる | convertir, volverse | transformar, ficar | เปลี่ยนเป็น | mengubah, berubah
+turn.verb.flip: lật | 裏返す | voltear | virar | พลิก | membalik
 twice.adverb: hai lần | 2回、2倍 | dos veces | duas vezes | สองครั้ง, สองเท่า | dua kali
 type.noun: loại | 種類 | tipo | tipo | ประเภท | jenis
 type.verb: gõ | 入力する | teclear | digitar | พิมพ์ | mengetik

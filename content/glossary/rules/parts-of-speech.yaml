@@ -1,0 +1,144 @@
+annoyed.adjective: feeling _
+annoying.adjective: how _ | _ STOP
+answer.verb: colleague _ immediately | client _ STOP
+attack.verb: than _
+before.adverb: people _ that | than _ STOP
+beginning.noun: from _ to
+best.adjective: DETERMINER _ | is/are _ | five _
+best.adverb: do/work _ STOP | work _ when | STOP _ of all
+best.noun: try/do my/our/his _ STOP/with | only his _
+better.adjective: DETERMINER _ NOUN/ADJECTIVE/ING/way | be/get/feel/look/sound/seem _ | be no/little/much/far/even/also _ | little _ | _ NOUN/way/pay/digital | something/nothing/them/it/one/lives _ | felt/feels _ | the _ she | no _ | take _ pictures
+better.adverb: _ known | work/do _ | work even _ | subject/area/schedules/process/this _ | far _ than | predict/say/any _ | the _ you | did much _ | talk a little _
+broken.adjective: be _ STOP
+build.verb: _ passenger
+building.noun: special/bigger/small/a/the _ | in _ materials
+calm.adjective: stay _
+can.verb: neither _ | _ we/you/I
+care.verb: people _
+cleaning.noun: only _
+complete.adjective: and _ | _ strangers/amateur/beginners
+confused.adjective: feel/be _ STOP
+confusing.adjective: be _
+cooking.noun: in _ | _ pot
+correct.adjective: and _ STOP | already _
+cost.verb: one/loading _ between/almost | this _ STOP | them/music _ less/money | day _ you
+count.verb: opinion _
+demand.noun: enough _
+demanding.adjective: _ users
+design.noun: teaching _ | his _ | _ software/firm/team
+design.verb: _ for hands
+drop.verb: connection _
+end.noun: to _ STOP | beginning to _ | the _ | an _
+end.verb: never _ | really _ | meeting/paragraph/call/review/idea/discussion _ STOP/and/with/without
+existing.adjective: _ stores/ones
+experience.noun: passengers' _
+fine.adjective: STOP _
+finish.noun: start to _
+finish.verb: let her _
+fixed.adjective: as _ avoid
+forward.adverb: you _
+help.noun: for _ | _ page/desk | offer/offered/got/need/needs/wants _ | does _ come
+help.verb: answer all _ | work _ that | colleague _ | company _ out | _ you/them/him/her/me/us | can/could/would/will/to _
+interested.adjective: _ in
+interesting.adjective: _ STOP/it
+kind.adjective: feel/both/be _ STOP/and | few/a _ words/word/young
+kind.noun: what/which _ | _ of
+last.adjective.previous: _ week/week's/year/year's/month/month's/Tuesday/summer/time | _ century | my/your _ company | her _ vacation | their _ trip
+last.adverb: STOP _ STOP | come/vote/choose/address _ STOP | was _ done
+last.verb: should/to/not _ and/longer/for/long | trip/otherwise _ for | batteries _
+late.adjective: the/and _ messages/phone
+later.adverb: _ STOP | or two _ | that _
+lead.verb: action than _ | _ it
+leave.verb: many _
+left.adjective: turn _ | _ turns
+left.adjective.remaining: minutes/nothing/energy/attention _ STOP/to/for | enthusiasm was _ | number are _
+left.noun: on the _
+light.noun: the _
+like.preposition: words/word/openings/stories/relationships/problems/expressions/claims/sounds/sound/service/verb/meeting/always _ | not always _ | other people _
+like.verb: not/don't/didn't _ | you/I/they/people/customers/will/may/us/someone _ to/about/it/this/the/Ana's/your/and | don't I _
+like.verb.would: I'd/you'd/we'd _ | would you/person _
+limit.noun: the _ applied
+list.noun: the _
+live.verb: sentences _
+look.verb: reader/both/file _
+mark.verb: really/physically _
+matter.verb: did _ | that _ most/to | ask/question/choose/understood/look/timing/line/one/work/thing _ as/far/more/less/too/STOP/to/most
+meeting.noun: o'clock _ | for a _
+mind.verb: rarely _ | would/do you _
+miss.verb: I'm/I _ | of _
+missing.adjective: be _ STOP/from/information | always _
+move.verb: replaced _
+name.verb: _ it/a/the
+named.adjective: NOUN _ NAME
+need.noun: no _
+note.verb: please _
+notice.verb: all/actually _
+number.noun: to _ two
+offer.verb: morning _ three
+once.adverb: price _ | STOP _ a/again | _ or twice/STOP/again/more | building _
+once.conjunction: words _ we | came _ the | STOP _ PRONOUN/that/the/people/English/Linh | _ a discussion
+only.adverb: is/has _ half
+open.adjective: position/unusually/as/email _ STOP/to/all
+order.verb: and _ office
+own.adjective: the supermarket's _
+picture.noun: take better _
+plan.noun: sales _
+planning.noun: in/on/and _ now/STOP/effort
+pleased.adjective: rather _
+point.verb: they all _
+present.adjective: everyone _
+public.adjective: _ ones
+public.noun: to the _ in
+race.verb: starts _
+racing.noun: _ drivers
+record.adjective: _ loss/levels
+reply.verb: culture/meeting/ends/half/train/sympathy _ that/STOP | meeting/ends/half/train/sympathy and _
+report.noun: the _
+right.adjective: be _ STOP/about/to/for | go _ | get/put ... _ STOP | look _ | date/guess _ STOP | everything _ | is that _
+right.adjective.side: on/to the _ STOP | turn _ | _ turn/turns
+right.interjection: first/Thursday _ STOP
+right.noun: the/every _ to
+search.verb: person _ for
+second.adjective: DETERMINER _ STOP | the _ deserves/had/does/will/to | your _ may | in _ place
+second.adverb: STOP _ STOP | come _
+second.noun: NUMBER _ | a _ after/or | one _
+secret.adjective: them _
+set.verb: now _ an
+share.verb: she _
+show.verb: contrast/once _ that
+sign.noun: which/up _
+sound.verb: other/leaving/fifteen/address/English _ nice/like/as/better
+sound.verb.alarm: _ an alarm
+start.verb: one/day _ with/at
+stay.verb: half/fit _ in/out
+stop.noun: truck _
+store.verb: to _ and/what/tasks
+sweet.adjective: less _ | _ yellow
+talk.noun.negotiation: years of _
+talk.noun.rumor: loss and _
+talk.verb: stop typing and _ | decide or _ | next _ STOP | her _ a | and _ to
+taste.verb: clean and _
+test.noun: sales _
+test.verb: and _ soap
+thank.verb: morning _ Daniel | she/he _ | and _ his/colleagues
+thanks.interjection: say _ | STOP _ STOP/for
+thanks.noun: enjoy/most/your/the/customer's/of _
+think.verb: some/arrived _ that/STOP
+thinking.noun: best/same/this _
+third.adjective: send/do/in a/the _ STOP/in | a _ probably/wondered
+third.adverb: STOP _ STOP | arriving _
+transport.noun: _ companies
+transport.verb: and _ that
+travel.noun: _ plans/section/costs/expenses
+turn.noun.road: left/right _ | make _ all | one _ takes
+turn.verb: and _ straight/about
+type.noun: _ of
+type.verb: one _ it
+upset.adjective: so/less _
+use.noun: find/new _ for
+wait.verb: message/and _ before/STOP
+walk.verb: and _ around
+waste.verb: late _
+work.noun: at/after/of/own/your/the/their/his/her/my/our/good/hard/office _ | back to _ | attention to _ that
+work.verb: team/idea/note/question/five/approach/early/here/floor/service/Spain/always/this/that/Thursday/product/reader _ STOP/for/because/in/even/almost/well/like/differently/is/instead/anywhere/harder
+yet.conjunction: and _ be | STOP _
