@@ -78,7 +78,7 @@ lessons:
             choice: We're running out of coffee.
             distractors:
               - We're running out coffee.
-              - Coffee is running out of us.
+              - We are run out of coffee.
           - prompt: You can't find any tape. Ask if it is all gone.
             order: Did we / run / out / of / tape?
             distractors:
@@ -693,7 +693,7 @@ lessons:
             accepted:
               - Send it back, please.
             distractors:
-              - return
+              - sending
           - gap: Last week we <sent back> two broken keyboards.
             distractors:
               - send back
