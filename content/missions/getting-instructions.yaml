@@ -690,8 +690,6 @@ lessons:
         reviews:
           - prompt: Show a client where to sign.
             order: Your / signature / goes / here.
-            accepted:
-              - Here goes your signature.
             distractors:
               - sign
           - prompt: Robert didn't sign the letter. Tell Nina.
