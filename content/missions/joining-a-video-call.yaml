@@ -206,7 +206,7 @@ lessons:
             choice: Where can I find the link?
             distractors:
               - Where I can find the link?
-              - Where can I find the linked?
+              - Where can find the link?
       - id: can-hear-see
         kind: grammar
         text: can + hear, see
@@ -448,7 +448,7 @@ lessons:
           - prompt: Sofia's voice is too quiet. Ask her politely.
             choice: Sofia, can you speak up, please?
             distractors:
-              - Sofia, can you speak down, please?
+              - Sofia, can you speak more high, please?
               - Sofia, can you say up, please?
           - prompt: Ask if your voice needs to be louder.
             order: Do I / need / to / speak / up?
