@@ -140,7 +140,7 @@ lessons:
             choice: No, Ben, it's my fault.
             distractors:
               - No, Ben, it's your fault.
-              - No, Ben, I'm my fault.
+              - No, Ben, I have the fault.
       - id: apologize
         kind: verb
         text: apologize
@@ -581,7 +581,7 @@ lessons:
           - gap: If you see a mistake, tell your manager <right away>.
             distractors:
               - right way
-              - now away
+              - immediate
       - id: happen-again
         kind: phrase
         text: happen again
