@@ -332,7 +332,7 @@ lessons:
           - gap: You can't get on the plane without a <boarding pass>.
             distractors:
               - pass boarding
-              - boring pass
+              - board pass
           - prompt: Your phone battery is dead. Ask for a paper copy.
             choice: Could you print my boarding pass?
             distractors:
