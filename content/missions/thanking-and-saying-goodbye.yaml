@@ -644,7 +644,7 @@ lessons:
             choice: All the best to you and your family!
             distractors:
               - All the better to you and your family!
-              - Every the best to you and your family!
+              - All the good to you and your family!
           - prompt: Tell Laura what you said to Tom on his last day.
             order: I / wished / him / all / the best.
             distractors:
