@@ -112,10 +112,12 @@ apologize.verb: xin lỗi | 謝る | disculparse | pedir desculpas | ขอโ�
 apology.noun: lời xin lỗi | 謝罪 | disculpa | pedido de desculpas | คำขอโทษ | permintaan maaf
 app.noun: ứng dụng | アプリ | aplicación | aplicativo | แอป | aplikasi
 appear.verb: xuất hiện | 現れる | aparecer | aparecer | ปรากฏ | muncul
+appear.verb.seem: có vẻ | 〜のように見える | parecer | parecer | ดูเหมือน | tampak
 applaud.verb: vỗ tay | 拍手する | aplaudir | aplaudir | ปรบมือ | bertepuk tangan
 apple.noun: quả táo | りんご | manzana | maçã | แอปเปิล | apel
 application.noun: đơn xin, hồ sơ ứng tuyển | 応募、申請 | solicitud | candidatura, pedido | การสมัคร, คำขอ | lamaran, permohonan
 apply.verb: áp dụng | 当てはめる、当てはまる | aplicar | aplicar | นำไปใช้, ใช้ได้กับ | menerapkan, berlaku
+apply.verb.request: nộp đơn | 応募する、申し込む | postularse, solicitar | candidatar-se, solicitar | สมัคร | melamar, mendaftar
 appreciate.verb: trân trọng | ありがたく思う | valorar | valorizar | เห็นคุณค่า | menghargai
 approach.noun: cách làm | やり方 | enfoque | abordagem | แนวทาง | pendekatan
 approach.verb: đến gần, tìm đến | 近づく | acercarse | aproximar-se | เข้าใกล้, เข้าหา | mendekati

@@ -2,6 +2,7 @@ back.adverb: lại, trở lại | 戻って | de vuelta | de volta | กลั�
 back.noun: phía sau | 後ろ | parte de atrás | parte de trás | ด้านหลัง | bagian belakang
 back.verb: hỗ trợ | 裏付ける | respaldar | apoiar | สนับสนุน | mendukung
 background.noun: bối cảnh, nền tảng | 背景、経歴 | contexto, antecedentes | contexto, histórico | ความเป็นมา, พื้นฐาน | latar belakang
+background.noun.sound: nền (nhạc nền) | 背景（BGM） | de fondo | de fundo, ambiente | พื้นหลัง (เพลงคลอ) | latar
 backup.noun: bản dự phòng | 予備 | respaldo | reserva, backup | สำรอง | cadangan
 backward.adverb: lùi lại | 後ろへ | hacia atrás | para trás | ถอยหลัง | mundur
 bad.adjective: xấu, tệ | 悪い | malo | ruim | แย่ | buruk
@@ -71,6 +72,7 @@ block.verb: làm tắc, chặn | ふさぐ | obstruir, bloquear | entupir, bloqu
 blue.adjective: xanh dương | 青い | azul | azul | สีน้ำเงิน | biru
 blunt.adjective: thẳng thừng | 率直な | tajante | direto | ขวานผ่าซาก | blak-blakan
 board.noun: bảng | ボード | pizarra | quadro | กระดาน | papan
+board.noun.directors: hội đồng quản trị | 取締役会 | junta directiva | conselho de administração | คณะกรรมการบริษัท | dewan direksi
 board.verb: lên (máy bay, tàu) | 乗り込む | abordar | embarcar em | ขึ้น (เครื่องบิน, รถ) | naik
 boast.verb: khoe khoang | 自慢する | presumir | gabar-se | โอ้อวด | menyombong
 body.noun: cơ thể | 体 | cuerpo | corpo | ร่างกาย | tubuh

@@ -34,6 +34,7 @@ carrier.noun: hãng vận tải | 運送会社 | transportista | transportadora 
 carry.verb: mang, chở | 運ぶ | llevar | levar, carregar | ถือ, ขน | membawa
 cart.noun: xe đẩy | カート | carrito | carrinho | รถเข็น | troli
 case.noun: trường hợp | 場合、事例 | caso | caso | กรณี | kasus
+case.noun.argument: lý lẽ | 主張、論拠 | argumento | argumento | ข้อสนับสนุน | argumen
 cash.noun: tiền mặt | 現金 | efectivo | dinheiro | เงินสด | uang tunai
 cat.noun: con mèo | 猫 | gato | gato | แมว | kucing
 catch.verb: bắt, nhận ra | とらえる、気づく | atrapar, captar | pegar, captar | จับ, จับได้ | menangkap

@@ -52,6 +52,7 @@ concerned.adjective: lo ngại | 心配して | preocupado | preocupado | กั
 conclude.verb: kết luận | 結論づける | concluir | concluir | สรุป | menyimpulkan
 conclusion.noun: kết luận | 結論 | conclusión | conclusão | ข้อสรุป | kesimpulan
 condition.noun: điều kiện, tình trạng | 条件、状態 | condición | condição | เงื่อนไข, สภาพ | syarat, kondisi
+condition.noun.illness: chứng bệnh | 持病 | afección | problema de saúde | โรค, อาการ | penyakit
 conference.noun: hội nghị | 会議、大会 | congreso | conferência | งานประชุม | konferensi
 confession.noun: lời thú nhận | 告白 | confesión | confissão | คำสารภาพ | pengakuan
 confidence.noun: lòng tin | 信頼 | confianza | confiança | ความเชื่อมั่น | kepercayaan
@@ -102,7 +103,7 @@ cooperation.noun: sự hợp tác | 協力 | cooperación | cooperação | ค�
 cope.verb: xoay xở | 対処する | arreglárselas | dar conta | รับมือ | mengatasi
 copy.noun: bản sao, bản | コピー、部 | copia | cópia | สำเนา, ฉบับ | salinan
 copy.noun.book: bản in | 部 | ejemplar | exemplar | เล่ม | eksemplar
-copy.noun.email: đồng gửi (CC) | CC | copia (CC) | cópia (CC) | สำเนาถึง (CC) | tembusan (CC)
+copy.noun.email: đồng gửi (CC) | 写しの送信先（CC） | copia (CC) | cópia (CC) | สำเนาถึง (CC) | tembusan (CC)
 copy.verb: sao chép, bắt chước | 写す、まねる | copiar | copiar | คัดลอก, เลียนแบบ | menyalin, meniru
 copy.verb.email: đồng gửi (CC) | CCに入れる | poner en copia | colocar em cópia | ใส่สำเนาถึง (CC) | menembuskan (CC)
 cord.noun: sợi dây | ひも | cordón | corda | เชือก | tali
@@ -123,6 +124,8 @@ courage.noun: lòng can đảm | 勇気 | valor | coragem | ความกล�
 course.noun: khóa học | 講座 | curso | curso | หลักสูตร | kursus
 cover.noun: bìa | 表紙 | portada | capa | ปก | sampul
 cover.verb: bao gồm, đề cập, bao phủ | 扱う、カバーする | cubrir, abarcar | cobrir, abordar | ครอบคลุม | mencakup
+cover.verb.pay: trang trải | まかなう | cubrir (gastos) | cobrir (custos) | ครอบคลุม (ค่าใช้จ่าย) | menutup (biaya)
+cover.verb.substitute: làm thay | 代わりを務める | cubrir, suplir | cobrir, substituir | ทำแทน | menggantikan
 coworker.noun: đồng nghiệp | 同僚 | compañero de trabajo | colega de trabalho | เพื่อนร่วมงาน | rekan kerja
 crash.noun: vụ va chạm | 衝突事故 | choque | batida | การชน | tabrakan
 crash.verb: bị sập | ダウンする | caerse | sair do ar | ล่ม | tumbang

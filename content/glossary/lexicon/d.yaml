@@ -34,6 +34,7 @@ delicate.adjective: dễ hỏng | 壊れやすい | delicado | delicado | บอ
 delight.verb: làm vui thích | 喜ばせる | encantar | encantar | ทำให้ปลื้ม | menyenangkan
 delighted.adjective: rất vui | 大喜びの | encantado | encantado | ดีใจมาก | sangat senang
 deliver.verb: giao | 届ける | entregar | entregar | ส่ง | mengantar
+deliver.verb.speak: trình bày, nói ra | （話を）する、伝える | pronunciar, comunicar | apresentar, comunicar | กล่าว, แจ้ง | menyampaikan
 delivery.noun: việc giao hàng | 配達 | entrega | entrega | การจัดส่ง | pengiriman
 demand.noun: nhu cầu, đòi hỏi | 需要、要求 | demanda, exigencia | demanda, exigência | ความต้องการ, ข้อเรียกร้อง | permintaan, tuntutan
 demand.verb: đòi hỏi | 要求する | exigir | exigir | เรียกร้อง | menuntut
@@ -116,11 +117,13 @@ double.adjective: gấp đôi | 二重の | doble | duplo | สองเท่�
 double.verb: tăng gấp đôi | 倍になる | duplicarse | dobrar | เพิ่มเป็นสองเท่า | berlipat dua
 doubt.noun: sự nghi ngờ | 疑い | duda | dúvida | ข้อสงสัย | keraguan
 doubt.verb: nghi ngờ | 疑う | dudar | duvidar | สงสัย | meragukan
+down.adjective: ngừng hoạt động | 停止している | caído, fuera de servicio | fora do ar | ล่ม | mati, tidak aktif
 down.adverb: xuống | 下へ | abajo | para baixo | ลง | ke bawah, turun
 dozen.noun: tá; (số nhiều) hàng chục | ダース、（複数形で）数十 | docena, decenas | dúzia, dezenas | โหล, หลายสิบ | lusin, puluhan
 draft.noun: bản nháp | 下書き | borrador | rascunho | ฉบับร่าง | draf
 dramatic.adjective: kịch tính | 劇的な | dramático | dramático | น่าตื่นเต้น | dramatis
 draw.verb: vẽ | 描く | dibujar | desenhar | วาด | menggambar
+draw.verb.attract: rút ra, thu hút | 引き出す、引く | sacar, atraer | tirar, chamar | ดึง, สรุป | menarik
 drawer.noun: ngăn kéo | 引き出し | cajón | gaveta | ลิ้นชัก | laci
 drawing.noun: bản vẽ | 図、絵 | dibujo | desenho | ภาพวาด | gambar
 dreadful.adjective: rất tệ | ひどい | espantoso | péssimo | แย่มาก | sangat buruk

@@ -49,13 +49,16 @@ fight.verb: tranh đấu | 争う | pelear | brigar, lutar | ต่อสู้ 
 figure.noun: con số | 数字 | cifra | número | ตัวเลข | angka
 file.noun: tệp | ファイル | archivo | arquivo | ไฟล์ | berkas
 fill.verb: làm đầy | 満たす | llenar | encher | เติมให้เต็ม | mengisi
-film.noun: phim | フィルム、映画 | película | filme | ฟิล์ม, ภาพยนตร์ | film
+film.noun: phim (điện ảnh) | 映画 | película, video | filme | ภาพยนตร์ | film
+film.noun.camera: phim chụp ảnh | 写真フィルム | rollo fotográfico | filme fotográfico | ฟิล์มถ่ายรูป | film kamera
 filter.noun: bộ lọc | フィルター | filtro | filtro | ฟิลเตอร์ | filter
 final.adjective: cuối cùng | 最終の | final | final | สุดท้าย | terakhir, final
 finally.adverb: cuối cùng | ついに、最後に | por fin, finalmente | finalmente | ในที่สุด, สุดท้าย | akhirnya
 finance.noun: tài chính | 財務 | finanzas | finanças | การเงิน | keuangan
 financial.adjective: thuộc tài chính | 金融の、財務の | financiero | financeiro | ทางการเงิน | finansial
 find.verb: tìm thấy, nhận thấy | 見つける、分かる | encontrar | encontrar, descobrir | หา, พบ | menemukan
+find.verb.consider: thấy (là) | 〜だと感じる | parecerle a uno | achar | รู้สึกว่า | merasa
+find.verb.discover: nhận thấy, phát hiện | 分かる、気づく | descubrir | descobrir | พบว่า | mendapati
 finding.noun: phát hiện | 調査結果 | hallazgo | descoberta | ข้อค้นพบ | temuan
 fine.adjective: ổn, tốt | 問題ない、結構な | bien, bueno | bem, bom | ดี, ไม่มีปัญหา | baik, tidak apa-apa
 fine.verb: phạt tiền | 罰金を科す | multar | multar | ปรับเงิน | mendenda
@@ -68,10 +71,13 @@ firm.noun: công ty | 会社 | firma, empresa | firma, empresa | บริษั
 first.adjective: đầu tiên | 最初の | primero | primeiro | แรก | pertama
 first.adverb: trước tiên, lần đầu | まず、初めて | primero, por primera vez | primeiro, pela primeira vez | ก่อน, ครั้งแรก | pertama-tama, lebih dulu
 fit.verb: vừa, phù hợp | 収まる、合う | caber, encajar | caber, encaixar | พอดี, เข้ากัน | muat, cocok
+fit.verb.install: lắp | 取り付ける | equipar | equipar | ติดตั้ง | memasangi
 fix.verb: sửa, khắc phục | 直す | arreglar | consertar | แก้ไข, ซ่อม | memperbaiki
 fixed.adjective: cố định | 固定の | fijo | fixo | ตายตัว | tetap
 flag.noun: lá cờ | 旗 | bandera | bandeira | ธง | bendera
 flat.adjective: phẳng, dẹt | 平らな | plano | plano | แบน, ราบ | datar, pipih
+flat.adjective.direct: thẳng thừng | きっぱりした | rotundo | categórico | ตรง ๆ | tegas
+flat.adjective.unchanged: đi ngang | 横ばいの | estancado | estagnado | ทรงตัว | stagnan
 flavor.noun: hương vị | 味 | sabor | sabor | รสชาติ | rasa
 flexible.adjective: linh hoạt | 柔軟な | flexible | flexível | ยืดหยุ่น | fleksibel
 flight.noun: chuyến bay | フライト | vuelo | voo | เที่ยวบิน | penerbangan

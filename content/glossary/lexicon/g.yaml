@@ -15,6 +15,9 @@ gently.adverb: một cách nhẹ nhàng | やんわりと | con suavidad | com d
 genuine.adjective: thật sự | 本物の | auténtico | genuíno | แท้จริง | sungguh-sungguh
 genuinely.adverb: thật sự | 本当に | de verdad | realmente | อย่างแท้จริง | benar-benar
 get.verb: nhận được, có được | 得る、もらう | obtener, recibir | conseguir, receber | ได้, ได้รับ | mendapat
+get.verb.arrive: đến | 着く | llegar | chegar | ไปถึง | sampai
+get.verb.become: trở nên, bị | 〜になる、〜される | ponerse, volverse, ser | ficar, ser | กลายเป็น, ถูก | menjadi, di-
+get.verb.cause: làm cho | 〜の状態にする | lograr que, dejar | fazer com que, deixar | ทำให้ | membuat
 giant.noun: gã khổng lồ | 巨大企業 | gigante | gigante | ยักษ์ใหญ่ | raksasa
 gift.noun: món quà | 贈り物 | regalo | presente | ของขวัญ | hadiah
 girl.noun: bé gái | 女の子 | niña | menina | เด็กหญิง | anak perempuan
@@ -28,7 +31,11 @@ global.adjective: toàn cầu | 世界的な | global | global | ระดับ
 globally.adverb: trên toàn cầu | 世界的に | a nivel mundial | globalmente | ทั่วโลก | secara global
 glue.noun: keo dán | 接着剤 | pegamento | cola | กาว | lem
 go.verb: đi | 行く | ir | ir | ไป | pergi
+go.verb.become: trở nên | 〜になる | ponerse, quedarse | ficar | กลายเป็น | menjadi
+go.verb.belong: được đưa vào, được đặt | 入る、置かれる | ir (colocarse) | ir (ser colocado) | ถูกใส่ไว้ | ditaruh, masuk
+go.verb.progress: diễn ra | 進む | ir, marchar (bien o mal) | ir, correr (bem ou mal) | ดำเนินไป | berjalan
 goal.noun: mục tiêu | 目標 | meta | meta | เป้าหมาย | tujuan
+gone.adjective: không còn, đi vắng | なくなった、不在の | desaparecido, ausente | esgotado, ausente | หมดไป, ไม่อยู่ | habis, pergi
 good.adjective: tốt, giỏi | 良い | bueno | bom | ดี | baik
 goodbye.noun: lời tạm biệt | 別れのあいさつ | adiós | adeus | คำลา | salam perpisahan
 goods.noun: hàng hóa | 商品 | mercancías | mercadorias | สินค้า | barang

@@ -11,6 +11,7 @@ hang.verb: treo | つるす、下がる | colgar | pendurar | แขวน | men
 happen.verb: xảy ra | 起こる | ocurrir, pasar | acontecer | เกิดขึ้น | terjadi
 happily.adverb: vui vẻ | 楽しそうに | con gusto | alegremente | อย่างมีความสุข | dengan gembira
 happy.adjective: vui, sẵn lòng | うれしい、満足な | feliz, contento | feliz, contente | ยินดี, มีความสุข | senang
+happy.adjective.lucky: may mắn | 幸運な | afortunado | feliz | โชคดี | menguntungkan
 hard.adjective: khó | 難しい | difícil | difícil | ยาก | sulit
 hard.adjective.effort: chăm chỉ, hết sức | 懸命な、懸命に | duro, con empeño | duro, com empenho | หนัก, เต็มที่ | keras, giat
 hardly.adverb: hầu như không | ほとんど〜ない | apenas, casi no | quase não | แทบจะไม่ | hampir tidak
@@ -25,8 +26,10 @@ health.noun: sức khỏe | 健康 | salud | saúde | สุขภาพ | keseh
 healthy.adjective: tốt, vững | 健全な | sólido | saudável | ที่น่าพอใจ | sehat
 hear.verb: nghe | 聞く | oír | ouvir | ได้ยิน, ฟัง | mendengar
 heart.noun: trái tim | 心臓 | corazón | coração | หัวใจ | jantung
+heart.noun.core: cốt lõi | 核心 | núcleo | essência | หัวใจหลัก | inti
 heat.noun: nhiệt | 熱 | calor | calor | ความร้อน | panas
 heavy.adjective: nặng | 重い | pesado | pesado | หนัก | berat
+heavy.adjective.traffic: đông đúc | 渋滞した | denso | intenso | หนาแน่น | padat
 height.noun: chiều cao | 高さ | altura | altura | ความสูง | tinggi
 hello.interjection: xin chào | こんにちは | hola | olá | สวัสดี | halo
 help.noun: sự giúp đỡ | 助け | ayuda | ajuda | ความช่วยเหลือ | bantuan
@@ -46,6 +49,8 @@ hire.verb: tuyển, thuê | 雇う | contratar | contratar | จ้าง | mere
 history.noun: lịch sử, quá trình | 歴史、経緯 | historia, historial | história, histórico | ประวัติ | sejarah, riwayat
 hit.verb: đụng phải | ぶつかる | chocar con | bater em | ชน | menabrak
 hold.verb: giữ, chứa | 保つ、持つ | sostener, contener | segurar, conter | ถือ, เก็บ, ยึด | memegang, menampung
+hold.verb.event: tổ chức | 開催する | celebrar, realizar | realizar | จัด | mengadakan
+hold.verb.own: nắm giữ | 保有する、就く | tener, ocupar | deter, ocupar | ถือครอง | memegang
 hole.noun: lỗ | 穴 | agujero | furo | รู | lubang
 holiday.noun: ngày lễ | 祝日、休暇 | día festivo | feriado | วันหยุด | hari libur
 home.noun: nhà | 家 | casa, hogar | casa, lar | บ้าน | rumah
@@ -66,6 +71,7 @@ hour.noun: giờ | 時間 | hora | hora | ชั่วโมง | jam
 house.noun: ngôi nhà | 家 | casa | casa | บ้าน | rumah
 household.noun: hộ gia đình | 世帯 | hogar | lar | ครัวเรือน | rumah tangga
 however.adverb: tuy nhiên | しかし | sin embargo | no entanto | อย่างไรก็ตาม | namun
+however.adverb.degree: dù … đến đâu | どんなに〜でも | por muy … que | por mais … que | ไม่ว่าจะ…แค่ไหน | betapa pun
 huge.adjective: rất lớn | 巨大な | enorme | enorme | ใหญ่มาก | sangat besar
 human.adjective: của con người | 人間の、人間らしい | humano | humano | ของมนุษย์ | manusia, manusiawi
 human.noun: con người | 人間 | ser humano | ser humano | มนุษย์ | manusia

@@ -15,11 +15,16 @@ juice.noun: nước ép | ジュース | jugo | suco | น้ำผลไม้ 
 jump.noun: bước nhảy vọt | 飛躍、急増 | salto | salto | การก้าวกระโดด | lompatan, lonjakan
 jump.verb: nhảy, tăng vọt | 跳ぶ、急増する | saltar, dispararse | saltar, disparar | กระโดด, พุ่งขึ้น | melompat, melonjak
 just.adverb: chỉ | ただ〜だけ | solo, simplemente | só, apenas | แค่ | hanya
+just.adverb.exactly: đúng, ngay, hệt | ちょうど、まったく | justo, igual de | bem, exatamente | พอดี, เช่นเดียวกัน | tepat, persis
+just.adverb.recent: vừa mới | たった今、〜したばかり | recién (acabar de) | agora há pouco (acabar de) | เพิ่งจะ | baru saja
 justify.verb: giải trình, biện minh | 正当化する | justificar | justificar | ให้เหตุผลรองรับ | membenarkan
 keep.verb: giữ | 保つ、取っておく | mantener, guardar | manter, guardar | เก็บ, รักษา | menjaga, menyimpan
+keep.verb.continue: cứ, tiếp tục | 〜し続ける | seguir (haciendo) | continuar (fazendo) | ทำต่อไปเรื่อย ๆ | terus
+keep.verb.record: ghi, lập (danh sách, nhật ký) | （記録を）つける | llevar (un registro) | manter (um registro) | จด (บันทึก) | membuat (catatan)
 ketchup.noun: xốt cà chua | ケチャップ | kétchup | ketchup | ซอสมะเขือเทศ | saus tomat
 key.adjective: then chốt | 重要な | clave | principal, chave | สำคัญ | kunci, utama
-key.noun: phím; chìa khóa | キー、鍵 | tecla; llave | tecla; chave | ปุ่ม; กุญแจ | tombol; kunci
+key.noun: phím | キー | tecla | tecla | ปุ่ม | tombol
+key.noun.door: chìa khóa | 鍵 | llave | chave | กุญแจ | kunci
 keyboard.noun: bàn phím | キーボード | teclado | teclado | แป้นพิมพ์ | papan ketik
 kill.verb: làm chết, dập tắt | 死なせる、つぶす | matar | matar | ฆ่า, ทำให้ตาย | menewaskan, mematikan
 kind.adjective: tử tế | 親切な | amable | gentil | ใจดี | baik hati

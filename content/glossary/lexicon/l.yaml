@@ -47,6 +47,7 @@ letter.noun.alphabet: chữ cái | 文字 | letra | letra | ตัวอัก�
 level.noun: mức, trình độ | 水準 | nivel | nível | ระดับ | tingkat
 license.noun: giấy phép | 免許 | licencia | licença | ใบอนุญาต | izin
 lie.verb: nằm, nằm ở | ある、横になる | estar, radicar | estar, ficar | อยู่, นอน | terletak, berbaring
+lie.verb.deceive: nói dối | うそをつく | mentir | mentir | โกหก | berbohong
 life.noun: cuộc sống | 生活、人生 | vida | vida | ชีวิต | kehidupan
 lift.verb: nhấc | 持ち上げる | levantar | levantar | ยก | mengangkat
 light.adjective: nhẹ | 軽い | ligero | leve | เบา | ringan
@@ -57,6 +58,8 @@ limit.noun: giới hạn | 上限、限度 | límite | limite | ขีดจำ�
 limit.verb: hạn chế | 制限する | limitar | limitar | จำกัด | membatasi
 limited.adjective: hạn chế | 限られた | limitado | limitado | จำกัด | terbatas
 line.noun: dòng, đường | 行、線 | línea | linha | บรรทัด, เส้น | baris, garis
+line.noun.production: dây chuyền | 生産ライン | línea de producción | linha de produção | สายการผลิต | lini produksi
+line.noun.queue: hàng | 列 | fila | fila | แถว | barisan, antrean
 link.noun: đường dẫn | リンク | enlace | link | ลิงก์ | tautan
 lip.noun: môi | 唇 | labio | lábio | ริมฝีปาก | bibir
 list.noun: danh sách | リスト | lista | lista | รายการ | daftar
@@ -79,6 +82,7 @@ logic.noun: lý lẽ | 理屈 | lógica | lógica | เหตุผล | logika
 logo.noun: biểu trưng | ロゴ | logotipo | logotipo | โลโก้ | logo
 lonely.adjective: trơ trọi | ぽつんとした | solitario | solitário | โดดเดี่ยว | sendirian
 long.adjective: dài, lâu | 長い、長く | largo, mucho tiempo | longo, muito tempo | ยาว, นาน | panjang, lama
+longer.adjective: dài hơn, lâu hơn | より長い、より長く | más largo, más tiempo | mais longo, mais tempo | ยาวกว่า, นานกว่า | lebih panjang, lebih lama
 look.noun: cái nhìn, vẻ ngoài | 見ること、外観 | vistazo, aspecto | olhada, visual | การดู, รูปลักษณ์ | pandangan, tampilan
 look.verb: nhìn | 見る | mirar | olhar | มอง, ดู | melihat
 look.verb.seem: trông có vẻ | 〜に見える | parecer, verse | parecer | ดูเหมือน | tampak

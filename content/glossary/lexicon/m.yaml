@@ -8,6 +8,10 @@ main.adjective: chính | 主な | principal | principal | หลัก | utama
 mainly.adverb: chủ yếu | 主に | principalmente | principalmente | เป็นหลัก | terutama
 major.adjective: lớn, quan trọng | 主要な | importante | importante | ใหญ่, สำคัญ | besar
 make.verb: làm, tạo ra | 作る、する | hacer | fazer | ทำ, สร้าง | membuat
+make.verb.attend: đến dự được | 都合がつく | poder asistir | conseguir comparecer | ไปได้ | bisa hadir
+make.verb.cause: khiến, làm cho | 〜させる、〜にする | hacer que, volver | fazer com que, tornar | ทำให้ | membuat (menjadi)
+make.verb.earn: kiếm được | 稼ぐ | ganar (dinero) | ganhar, faturar | ทำเงินได้ | menghasilkan
+make.verb.perform: thực hiện, đưa ra, mắc (lỗi) | （決定・誤りなどを）する | hacer, tomar (decisión), cometer (error) | fazer, tomar (decisão), cometer (erro) | ทำ (การตัดสินใจ, ความผิดพลาด ฯลฯ) | membuat, melakukan
 maker.noun: nhà sản xuất | メーカー、作り手 | fabricante, creador | fabricante, criador | ผู้ผลิต | pembuat
 man.noun: người đàn ông | 男性 | hombre | homem | ผู้ชาย | pria
 manage.verb: quản lý, xoay xở | 管理する、何とかやる | gestionar, lograr | gerenciar, conseguir | บริหาร, จัดการ | mengelola
@@ -32,6 +36,7 @@ mature.adjective: đã hoàn thiện | 成熟した | maduro | maduro | ที�
 maybe.adverb: có lẽ | たぶん | quizá | talvez | บางที | mungkin
 meal.noun: bữa ăn | 食事 | comida | refeição | มื้ออาหาร | makanan
 mean.verb: có nghĩa là, có ý | 意味する | significar, querer decir | significar, querer dizer | หมายความว่า | berarti, bermaksud
+mean.verb.intend: định, dành cho, nói thật lòng | 意図する、本気で言う | tener la intención, decir en serio | ter a intenção, falar sério | ตั้งใจ, หมายตามนั้นจริง | bermaksud, bersungguh-sungguh
 meaning.noun: ý nghĩa | 意味 | significado | significado | ความหมาย | makna
 meanwhile.adverb: trong khi đó | 一方、その間に | mientras tanto | enquanto isso | ขณะเดียวกัน | sementara itu
 measure.noun: biện pháp | 措置 | medida | medida | มาตรการ | langkah
@@ -41,10 +46,13 @@ mechanically.adverb: máy móc | 機械的に | mecánicamente | mecanicamente |
 medical.adjective: y tế | 医療の | médico | médico | ทางการแพทย์ | medis
 medicine.noun: thuốc | 薬 | medicamento | remédio | ยา | obat
 meet.verb: gặp | 会う | reunirse, conocer | encontrar, conhecer | พบ | bertemu
+meet.verb.gather: họp | 集まる | reunirse | reunir-se | ประชุม | berapat
+meet.verb.satisfy: đáp ứng | （期限などを）守る | cumplir | cumprir | ทำได้ตาม | memenuhi
 meeting.noun: cuộc họp | 会議 | reunión | reunião | การประชุม | rapat
 member.noun: thành viên | メンバー | miembro | membro | สมาชิก | anggota
 memorable.adjective: dễ nhớ | 記憶に残る | memorable | memorável | น่าจดจำ | mudah diingat
 memory.noun: trí nhớ, ký ức; bộ nhớ | 記憶、メモリー | memoria, recuerdo | memória, lembrança | ความจำ | ingatan, memori
+memory.noun.computer: bộ nhớ máy tính | メモリー | memoria (de computadora) | memória (de computador) | หน่วยความจำ | memori komputer
 mention.verb: nhắc đến | 言及する | mencionar | mencionar | เอ่ยถึง | menyebut
 menu.noun: thực đơn | メニュー | menú | cardápio | เมนู | menu
 merely.adverb: chỉ | 単に | simplemente | apenas | เพียงแค่ | sekadar
@@ -61,7 +69,7 @@ military.adjective: quân sự | 軍用の | militar | militar | ทางทห
 milk.noun: sữa | 牛乳 | leche | leite | นม | susu
 million.number: triệu | 100万 | millón | milhão | ล้าน | juta
 mind.noun: tâm trí | 頭、心 | mente | mente | ใจ, ความคิด | pikiran
-mind.noun.opinion: ý (change one's mind: đổi ý) | 考え（change one's mind で気が変わる） | opinión (cambiar de opinión) | ideia (mudar de ideia) | ใจ (เปลี่ยนใจ) | pikiran (berubah pikiran)
+mind.noun.opinion: ý (trong change one's mind, đổi ý) | 考え（change one's mind で気が変わる） | opinión (cambiar de opinión) | ideia (mudar de ideia) | ใจ (เปลี่ยนใจ) | pikiran (berubah pikiran)
 mind.verb: thấy phiền | 気にする | molestarle a uno | importar-se | ถือสา | keberatan
 mine.pronoun: của tôi | 私のもの | mío | meu | ของฉัน | milik saya
 minor.adjective: nhỏ | ささいな | menor | pequeno | เล็กน้อย | kecil
@@ -69,6 +77,7 @@ minute.noun: phút | 分 | minuto | minuto | นาที | menit
 miserable.adjective: khổ sở | みじめな | muy triste | arrasado | ทุกข์ใจ | merana
 mislead.verb: gây hiểu lầm | 誤解させる | engañar | enganar | ทำให้เข้าใจผิด | menyesatkan
 miss.verb: bỏ lỡ, bỏ sót | 逃す、見落とす | perderse, pasar por alto | perder, deixar passar | พลาด | melewatkan
+miss.verb.lack: thấy thiếu, nhớ | ないと困る | echar de menos | sentir falta de | รู้สึกขาด | merasa kehilangan
 missing.adjective: còn thiếu | 欠けている | faltante | que falta | ที่ขาดไป | hilang, kurang
 mistake.noun: lỗi | 間違い | error | erro | ความผิดพลาด | kesalahan
 mistake.verb: nhầm | 取り違える | confundir | confundir | เข้าใจผิด | salah mengira

@@ -12,6 +12,7 @@ occur.verb: xảy ra | 起こる | ocurrir | ocorrer | เกิดขึ้น 
 odd.adjective: kỳ lạ | 奇妙な | raro | estranho | แปลก | aneh
 oddly.adverb: lạ thay | 妙なことに | curiosamente | curiosamente | น่าแปลกที่ | anehnya
 off.adverb: ra khỏi, tắt | 離れて、外れて | fuera, apagado | fora, desligado | ออก, ปิด | lepas, mati
+off.preposition: khỏi | 〜から離れて | fuera de | para fora de | ออกจาก | dari, lepas dari
 offend.verb: làm phật lòng | 気を悪くさせる | ofender | ofender | ทำให้ขุ่นเคือง | menyinggung
 offense.noun: sự phật lòng | 不快感 | ofensa | ofensa | ความขุ่นเคือง | rasa tersinggung
 offer.noun: lời đề nghị, ưu đãi | 申し出、提示 | oferta | oferta | ข้อเสนอ | tawaran
@@ -23,6 +24,7 @@ offline.adjective: ngoại tuyến | オフラインの | desconectado | descone
 often.adverb: thường | よく | a menudo | muitas vezes | บ่อย | sering
 oh.interjection: ồ | ああ | ah | ah | อ้อ | oh
 old.adjective: cũ, già | 古い、年を取った | viejo, antiguo | velho, antigo | เก่า, แก่ | lama, tua
+old.adjective.age: tuổi; đã được (bao lâu) | 〜歳の、〜前の | de edad, de antigüedad | de idade | อายุ | berumur
 once.adverb: một lần; từng | 一度、かつて | una vez | uma vez | ครั้งหนึ่ง | sekali; pernah
 once.conjunction: một khi | いったん〜すると | una vez que | assim que | เมื่อ…แล้ว | begitu, setelah
 online.adjective: trực tuyến | オンラインの、ネットで | en línea | on-line | ออนไลน์ | daring

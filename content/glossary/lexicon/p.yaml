@@ -23,6 +23,7 @@ partner.noun: đối tác, cộng sự | パートナー | socio | sócio, parce
 partnership.noun: quan hệ hợp tác | 提携 | alianza | parceria | การเป็นพันธมิตร | kemitraan
 party.noun: bữa tiệc | パーティー | fiesta | festa | งานเลี้ยง | pesta
 pass.verb: trôi qua, vượt qua, chuyển | 過ぎる、渡す | pasar | passar | ผ่าน, ส่งต่อ | berlalu, melewati, meneruskan
+pass.verb.skip: xin bỏ lượt | パスする | pasar (el turno) | passar (a vez) | ขอผ่าน | melewatkan giliran
 passenger.noun: hành khách | 乗客 | pasajero | passageiro | ผู้โดยสาร | penumpang
 passport.noun: hộ chiếu | パスポート | pasaporte | passaporte | หนังสือเดินทาง | paspor
 password.noun: mật khẩu | パスワード | contraseña | senha | รหัสผ่าน | kata sandi
@@ -136,6 +137,7 @@ pour.verb: rót | 注ぐ | verter | despejar | เท | menuang
 poverty.noun: sự nghèo | 貧困 | pobreza | pobreza | ความยากจน | kemiskinan
 powder.noun: bột | 粉 | polvo | pó | ผง | bubuk
 power.noun: sức mạnh, điện | 力、電力 | poder, potencia | poder, potência | พลัง, กำลัง | kekuatan, daya
+power.noun.electricity: điện | 電力 | electricidad | energia elétrica | ไฟฟ้า | listrik
 powerful.adjective: mạnh mẽ | 強力な | poderoso | poderoso | ทรงพลัง | kuat
 practical.adjective: thiết thực | 実用的な | práctico | prático | ใช้ได้จริง | praktis
 practically.adverb: gần như | ほとんど | prácticamente | praticamente | แทบจะ | hampir
@@ -223,3 +225,4 @@ pursue.verb: theo đuổi | 追求する | perseguir | buscar | มุ่งห�
 push.verb: đẩy, nhấn, thúc ép | 押す、迫る | empujar, presionar | empurrar, pressionar | ดัน, กด | mendorong, menekan
 put.verb: đặt, để | 置く、入れる | poner | pôr, colocar | วาง, ใส่ | menaruh
 put.verb.attribute: quy cho (put … down to) | 〜のせいにする（put … down to） | atribuir (put … down to) | atribuir (put … down to) | โทษว่าเป็นเพราะ (put … down to) | menganggap akibat (put … down to)
+put.verb.express: diễn đạt | 言い表す | expresar | expressar | พูด, เรียบเรียง | mengungkapkan

@@ -1,6 +1,7 @@
 a couple of.determiner: một vài | 2、3の | un par de | alguns | สองสาม | beberapa
 a great deal.phrase: rất nhiều | たくさん | muchísimo | muitíssimo | อย่างมาก | banyak sekali
 a little.phrase: một chút | 少し | un poco | um pouco | เล็กน้อย | sedikit
+a long way.phrase: rất xa | 遠く離れて | muy lejos | muito longe | ไกลมาก | jauh sekali
 a lot.phrase: nhiều | たくさん、大いに | mucho | muito | มาก | banyak
 above all.phrase: trên hết | 何よりも | sobre todo | acima de tudo | เหนือสิ่งอื่นใด | yang terpenting
 according to.preposition: theo | 〜によると | según | segundo | ตามที่ | menurut
@@ -15,14 +16,17 @@ all along.phrase: ngay từ đầu | 最初からずっと | desde el principio 
 all over.preposition: khắp | 〜の至る所で | por todo | por todo | ทั่ว | di seluruh
 all over again.phrase: lại từ đầu | またしても | otra vez | tudo de novo | ซ้ำอีกครั้ง | lagi dari awal
 all right.adjective: ổn | 大丈夫な | bien | tudo bem | ไม่เป็นไร | tidak apa-apa
+all the time.phrase: luôn luôn | いつも | todo el tiempo | o tempo todo | ตลอดเวลา | sepanjang waktu
 along the way.phrase: trên đường đi, trong quá trình | 途中で | en el camino | no caminho | ระหว่างทาง | di sepanjang jalan
 along with.preposition: cùng với | 〜と一緒に | junto con | junto com | พร้อมกับ | bersama dengan
 apart from.preposition: ngoài | 〜を除いて | aparte de | além de, exceto | นอกจาก | selain
 apply for.verb: nộp đơn xin | 応募する、申請する | solicitar | candidatar-se a | สมัคร | melamar, mengajukan
 as a result.phrase: kết quả là | その結果 | como resultado | como resultado | ผลก็คือ | akibatnya
 as a whole.phrase: nói chung, toàn bộ | 全体として | en conjunto | como um todo | โดยรวม | secara keseluruhan
+as far as.preposition: đến mức, xa đến | 〜まで、〜の限り | hasta (el punto de) | até (o ponto de) | ไกลถึง, ถึงขั้น | sejauh
 as for.preposition: còn về | 〜については | en cuanto a | quanto a | ส่วนเรื่อง | adapun
 as if.conjunction: như thể | まるで〜のように | como si | como se | ราวกับว่า | seolah-olah
+as in.preposition: như trong | 例えば〜のように | como en | como em | อย่างเช่นใน | seperti dalam
 as long as.conjunction: miễn là; lâu bằng | 〜する限り、〜と同じ長さ | siempre que; tanto tiempo como | desde que; tanto tempo quanto | ตราบใดที่; นานเท่า | asalkan; selama
 as opposed to.preposition: khác với | 〜ではなく | a diferencia de | em oposição a | ซึ่งต่างจาก | berbeda dengan
 as soon as.conjunction: ngay khi | 〜するとすぐに | en cuanto | assim que | ทันทีที่ | segera setelah
@@ -46,6 +50,7 @@ at the same time.phrase: cùng lúc | 同時に | al mismo tiempo | ao mesmo tem
 at the time.phrase: vào lúc đó | 当時 | en ese entonces | na época | ในตอนนั้น | pada waktu itu
 bar code.noun: mã vạch | バーコード | código de barras | código de barras | บาร์โค้ด | kode batang
 bear in mind.verb: ghi nhớ | 心に留める | tener en cuenta | ter em mente | จำไว้ว่า | mengingat
+before long.phrase: chẳng bao lâu | まもなく | al poco tiempo | em pouco tempo | ไม่นานนัก | tak lama kemudian
 best known.adjective: nổi tiếng nhất | 最も有名な | más conocido | mais conhecido | เป็นที่รู้จักมากที่สุด | paling terkenal
 best seller.noun: hàng bán chạy nhất | 一番の売れ筋 | el más vendido | o mais vendido | สินค้าขายดีที่สุด | produk terlaris
 blind spot.noun: điểm mù | 盲点 | punto ciego | ponto cego | จุดบอด | titik buta
@@ -98,6 +103,7 @@ customer service.noun: dịch vụ khách hàng | 顧客サービス | atención
 cut off.verb: cắt ngang, ngắt | さえぎる、切る | cortar | cortar | ตัด | memotong
 deal with.verb: xử lý, làm việc với | 対処する | ocuparse de, tratar con | lidar com | รับมือกับ | menangani
 depend on.verb: phụ thuộc vào | 〜次第である、頼る | depender de | depender de | ขึ้นอยู่กับ, พึ่งพา | bergantung pada
+door to door.phrase: từng nhà một | 一軒ずつ | de puerta en puerta | de porta em porta | ตามบ้าน | dari pintu ke pintu
 dress code.noun: quy định trang phục | 服装規定 | código de vestimenta | código de vestimenta | ระเบียบการแต่งกาย | aturan berpakaian
 drift off.verb: lơ đãng | ぼんやりする | distraerse | distrair-se | ใจลอย | melamun
 dry up.verb: cạn kiệt | 尽きる | agotarse | secar, acabar | เหือดหาย | habis
@@ -112,7 +118,9 @@ face to face.phrase: trực tiếp | 対面で | cara a cara | cara a cara | ต
 fade away.verb: nhạt dần | 消えていく | desvanecerse | desaparecer aos poucos | ค่อย ๆ หายไป | memudar
 fall asleep.verb: ngủ thiếp đi | 眠り込む | quedarse dormido | pegar no sono | ผล็อยหลับ | tertidur
 fall back on.verb: dựa lại vào | 〜に頼る | recurrir a | recorrer a | หันไปพึ่ง | kembali mengandalkan
+fall down.verb: ngã | 倒れる | caerse | cair | ล้มลง | terjatuh
 fall out.verb: rơi ra | 抜け落ちる | caerse | cair | หล่นออกมา | terjatuh
+far away.phrase: ở xa | 遠くに | lejos | longe | ไกลออกไป | jauh
 far from.preposition: không hề; xa | 〜どころではない、〜から遠い | lejos de | longe de | ห่างไกลจาก | jauh dari
 fast food.noun: đồ ăn nhanh | ファストフード | comida rápida | fast-food | อาหารจานด่วน | makanan cepat saji
 feel free.verb: cứ tự nhiên | 遠慮なく〜する | no dudar en | ficar à vontade | เชิญตามสบาย | jangan sungkan
@@ -127,5 +135,6 @@ for example.phrase: ví dụ | 例えば | por ejemplo | por exemplo | ตัว
 for free.phrase: miễn phí | 無料で | gratis | de graça | ฟรี | secara gratis
 for instance.phrase: chẳng hạn | 例えば | por ejemplo | por exemplo | เช่น | misalnya
 for now.phrase: tạm thời | 今のところは | por ahora | por enquanto | สำหรับตอนนี้ | untuk sekarang
+free of charge.phrase: miễn phí | 無料で | sin costo | sem custo | โดยไม่คิดเงิน | tanpa biaya
 front desk.noun: quầy lễ tân | 受付 | recepción | recepção | แผนกต้อนรับ | meja resepsionis
 full time.phrase: toàn thời gian | フルタイムで | a tiempo completo | em tempo integral | เต็มเวลา | penuh waktu

@@ -1,8 +1,11 @@
 get back.verb: trở lại, lấy lại | 戻る、取り戻す | volver, recuperar | voltar, recuperar | กลับ, ได้คืน | kembali, mendapat kembali
 get back to.verb: phản hồi lại; quay lại với | 返事をする、〜に戻る | responder a; volver a | dar retorno a; voltar a | ติดต่อกลับ; กลับไปที่ | mengabari lagi; kembali ke
+get behind.verb: ủng hộ | 支持する | respaldar | apoiar | สนับสนุน | mendukung
 get by.verb: xoay xở được | 何とかやっていく | arreglárselas | virar-se | พอเอาตัวรอด | bertahan seadanya
+get in the way.verb: cản trở | 邪魔になる | interponerse | atrapalhar | ขัดขวาง | menghalangi
 get into.verb: lọt vào, đi vào | 入り込む | entrar en | entrar em | เข้าไปใน | masuk ke
 get lost.verb: bị lạc, thất lạc | 迷う、埋もれる | perderse | perder-se | หลง, สูญหาย | tersesat, hilang
+get off.verb: xuống (xe, tàu) | 降りる | bajarse | descer | ลง (รถ) | turun
 get rid of.verb: loại bỏ | なくす | deshacerse de | livrar-se de | กำจัด | menyingkirkan
 get started.verb: bắt đầu | 取りかかる | empezar | começar | เริ่มลงมือ | memulai
 get through.verb: lọt qua, vượt qua | 通り抜ける、切り抜ける | pasar, superar | passar, superar | ผ่านไปได้ | lolos, melewati
@@ -35,6 +38,7 @@ hear from.verb: nghe ý kiến, nhận tin từ | 〜から話を聞く、連絡
 hear of.verb: nghe nói đến | 〜のことを耳にする | oír hablar de | ouvir falar de | เคยได้ยินเรื่อง | mendengar tentang
 help desk.noun: bộ phận hỗ trợ | ヘルプデスク | mesa de ayuda | central de suporte | ฝ่ายช่วยเหลือ | meja bantuan
 hold back.verb: kìm lại | 抑える | contener, frenar | conter, segurar | ยั้งไว้ | menahan
+hold on to.verb: bám giữ | しがみつく、保持する | aferrarse a | segurar-se a | ยึดไว้ | berpegang pada
 home town.noun: quê | 故郷 | ciudad natal | cidade natal | บ้านเกิด | kampung halaman
 how about.phrase: hay là | 〜はどう | qué tal | que tal | …ดีไหม | bagaimana kalau
 how long.phrase: bao lâu | どのくらいの間 | cuánto tiempo | quanto tempo | นานเท่าไร | berapa lama
@@ -56,6 +60,7 @@ in front of.preposition: trước | 〜の前で | delante de | na frente de | �
 in mind.phrase: trong đầu, ghi nhớ | 念頭に | en mente | em mente | ไว้ในใจ | dalam pikiran
 in order to.preposition: để | 〜するために | para | para | เพื่อที่จะ | untuk
 in particular.phrase: nói riêng | 特に | en particular | em particular | โดยเฉพาะ | khususnya
+in passing.phrase: tiện thể | ついでに | de pasada | de passagem | แบบผ่าน ๆ | sambil lalu
 in place.phrase: đúng chỗ, sẵn có | 所定の位置に | en su lugar | no lugar | อยู่กับที่ | pada tempatnya
 in private.phrase: riêng | 人のいない所で | en privado | em particular | เป็นการส่วนตัว | secara pribadi
 in return.phrase: đổi lại | 見返りに | a cambio | em troca | เป็นการตอบแทน | sebagai imbalan
@@ -64,6 +69,7 @@ in the end.phrase: cuối cùng | 結局 | al final | no fim | ในที่�
 in the least.phrase: chút nào | 少しも | en lo más mínimo | nem um pouco | แม้แต่น้อย | sedikit pun
 in the long run.phrase: về lâu dài | 長い目で見れば | a largo plazo | a longo prazo | ในระยะยาว | dalam jangka panjang
 in the short run.phrase: trong ngắn hạn | 短期的には | a corto plazo | a curto prazo | ในระยะสั้น | dalam jangka pendek
+in the short term.phrase: trong ngắn hạn | 短期的には | a corto plazo | a curto prazo | ในระยะสั้น | dalam jangka pendek
 in time.phrase: kịp lúc | 間に合って | a tiempo | a tempo | ทันเวลา | tepat pada waktunya
 in touch.phrase: giữ liên lạc | 連絡を取って | en contacto | em contato | ติดต่อกัน | tetap berhubungan
 job title.noun: chức danh | 肩書き | nombre del puesto | nome do cargo | ชื่อตำแหน่ง | nama jabatan
@@ -92,10 +98,12 @@ look through.verb: xem qua | 目を通す | revisar | examinar | ไล่ดู
 look up.verb: ngẩng lên; tra cứu | 顔を上げる、調べる | alzar la vista; consultar | erguer os olhos; consultar | เงยหน้า; ค้นดู | mendongak; mencari
 loose end.noun: việc còn dang dở | やり残し | cabo suelto | ponta solta | เรื่องที่ค้างอยู่ | urusan yang belum tuntas
 make a difference.verb: tạo khác biệt | 違いを生む | marcar la diferencia | fazer diferença | สร้างความแตกต่าง | membawa perubahan
+make a point of.verb: chú ý luôn làm | 必ず〜するようにする | procurar siempre | fazer questão de | ตั้งใจทำเสมอ | sengaja selalu
 make money.verb: kiếm tiền | もうける | ganar dinero | ganhar dinheiro | ทำเงิน | menghasilkan uang
 make room.verb: dành chỗ | 場所を空ける | hacer espacio | abrir espaço | เปิดที่ให้ | memberi ruang
 make sense.verb: hợp lý, dễ hiểu | 筋が通る | tener sentido | fazer sentido | สมเหตุสมผล | masuk akal
 make sure.verb: bảo đảm | 必ず〜する | asegurarse | garantir | ทำให้แน่ใจ | memastikan
+make the most of.verb: tận dụng tối đa | 最大限に生かす | aprovechar al máximo | aproveitar ao máximo | ใช้ให้คุ้มที่สุด | memanfaatkan sebaik-baiknya
 make up.verb: chiếm, tạo thành | 〜を占める | constituir | compor | ประกอบเป็น | membentuk
 meeting room.noun: phòng họp | 会議室 | sala de reuniones | sala de reunião | ห้องประชุม | ruang rapat
 memory chip.noun: chip nhớ | メモリーチップ | chip de memoria | chip de memória | ชิปหน่วยความจำ | cip memori
@@ -113,12 +121,14 @@ occur to.verb: chợt nảy ra trong đầu | 思い浮かぶ | ocurrírsele a |
 of course.phrase: tất nhiên | もちろん | por supuesto | claro | แน่นอน | tentu saja
 off topic.adjective: lạc đề | 本題から外れた | fuera de tema | fora do assunto | นอกเรื่อง | di luar topik
 on average.phrase: trung bình | 平均して | en promedio | em média | โดยเฉลี่ย | rata-rata
+on board.phrase: lên tàu | 船上に | a bordo | a bordo | ขึ้นเรือ | ke atas kapal
 on earth.phrase: rốt cuộc (nhấn mạnh) | いったい | diablos (para dar énfasis) | afinal (para dar ênfase) | กันแน่ (ใช้เน้น) | sih (penegas)
 on hand.phrase: có mặt sẵn | 待機して | a mano, disponible | à disposição | พร้อมช่วย | siap sedia
 on offer.phrase: đang được chào | 提供されている | en oferta | disponível | ที่มีให้เลือก | yang ditawarkan
 on purpose.phrase: cố ý | わざと | a propósito | de propósito | โดยเจตนา | dengan sengaja
 on sale.phrase: được bày bán | 販売中で | a la venta | à venda | วางขาย | dijual
 on the other hand.phrase: mặt khác | 一方で | por otro lado | por outro lado | ในทางกลับกัน | di sisi lain
+on the side.phrase.job: làm thêm bên ngoài | 副業で | por su cuenta, aparte | por fora | เป็นงานเสริม | sebagai sampingan
 on the spot.phrase: ngay tại chỗ | その場で | en el acto | na hora | ทันทีตรงนั้น | saat itu juga
 on time.phrase: đúng giờ | 時間どおりに | a tiempo | no prazo | ตรงเวลา | tepat waktu
 once in a while.phrase: thỉnh thoảng | 時々 | de vez en cuando | de vez em quando | นาน ๆ ครั้ง | sesekali
@@ -129,3 +139,4 @@ out loud.phrase: thành tiếng | 声に出して | en voz alta | em voz alta | 
 out of business.phrase: phá sản | 倒産して | a la quiebra | à falência | เลิกกิจการ | bangkrut
 out of date.adjective: lỗi thời | 古くなった | desactualizado | desatualizado | ล้าสมัย | usang
 out of the office.phrase: vắng mặt ở văn phòng | 不在で | fuera de la oficina | fora do escritório | ไม่อยู่ที่สำนักงาน | sedang tidak di kantor
+over time.phrase: theo thời gian | 時がたつにつれて | con el tiempo | com o tempo | เมื่อเวลาผ่านไป | lama-kelamaan

@@ -3,6 +3,7 @@ pass on.verb: chuyển tiếp | 伝える | transmitir | repassar | ส่งต
 pay attention.verb: chú ý | 注意を払う | prestar atención | prestar atenção | ใส่ใจ | memperhatikan
 pay back.verb: trả nợ | 返済する | devolver | pagar de volta | ใช้คืน | melunasi
 pick up.verb: cầm lên; làm tiếp | 手に取る、再開する | tomar; retomar | pegar; retomar | หยิบ; ทำต่อ | mengambil; melanjutkan
+piece by piece.phrase: từng món một | 一つずつ | pieza por pieza | peça por peça | ทีละชิ้น | satu per satu
 pile up.verb: chồng lên | 積み重ねる | apilar | empilhar | ซ้อนกัน | menumpuk
 playing card.noun: bài lá | トランプ、花札 | naipe | carta de baralho | ไพ่ | kartu permainan
 plenty of.determiner: nhiều | たくさんの | mucho | bastante | มากมาย | banyak
@@ -20,6 +21,7 @@ put away.verb: cất đi | しまう | guardar | guardar | เก็บ | menyim
 put back.verb: đặt lại | 戻す | volver a poner | recolocar | ใส่คืน | mengembalikan
 put down.verb: đặt xuống | 置く | dejar | largar | วางลง | meletakkan
 put off.verb: trì hoãn | 先延ばしにする | aplazar | adiar | ผัดผ่อน | menunda
+put on.verb: đeo, mặc vào | 身に着ける | ponerse | colocar, vestir | สวม | mengenakan
 put up.verb: dựng lên | 立てる | colocar, instalar | colocar, instalar | ติดตั้ง | memasang
 put up with.verb: chịu đựng | 我慢する | aguantar | aguentar | ทน | menahan, menoleransi
 raw material.noun: nguyên liệu | 原料 | materia prima | matéria-prima | วัตถุดิบ | bahan baku
@@ -44,9 +46,11 @@ show off.verb: khoe khoang | 見せびらかす | presumir | exibir-se | อว�
 show up.verb: xuất hiện | 現れる | aparecer | aparecer | ปรากฏ | muncul
 shower curtain.noun: rèm phòng tắm | シャワーカーテン | cortina de ducha | cortina de chuveiro | ม่านห้องน้ำ | tirai kamar mandi
 side by side.phrase: cạnh nhau | 並べて | lado a lado | lado a lado | เคียงกัน | berdampingan
+sign off.verb: nghỉ làm, đăng xuất | 仕事を切り上げる | desconectarse | encerrar o expediente | เลิกงาน | pamit selesai kerja
 sign up.verb: đăng ký | 登録する | inscribir(se) | cadastrar(-se) | สมัคร | mendaftar
 sink in.verb: thấm, ngấm | 十分に理解される | calar | ser assimilado | ซึมเข้าใจ | meresap
 sit down.verb: ngồi xuống | 座る | sentarse | sentar-se | นั่งลง | duduk
+sit in on.verb: dự thính | 傍聴する | asistir como oyente a | assistir como ouvinte a | เข้าร่วมสังเกตการณ์ | ikut menyimak
 skin care.noun: chăm sóc da | スキンケア | cuidado de la piel | cuidados com a pele | การดูแลผิว | perawatan kulit
 slow down.verb: chậm lại, làm chậm | 遅くなる、遅らせる | ir más despacio, frenar | desacelerar | ช้าลง, ทำให้ช้า | melambat, memperlambat
 small talk.noun: chuyện phiếm | 雑談 | charla informal | conversa casual | การคุยเรื่องทั่วไป | basa-basi
@@ -56,6 +60,7 @@ sort out.verb: giải quyết | 解決する | resolver | resolver | สะส�
 speak up.verb: lên tiếng | はっきり言う | decirlo, hablar | manifestar-se | พูดออกมา | angkat bicara
 speed up.verb: đẩy nhanh | 速める | acelerar | acelerar | เร่ง | mempercepat
 stand up.verb: đứng dậy | 立ち上がる | ponerse de pie | levantar-se | ลุกขึ้นยืน | berdiri
+step by step.phrase: từng bước | 一歩ずつ | paso a paso | passo a passo | ทีละขั้น | langkah demi langkah
 stick to.verb: bám sát | 〜に絞る、守る | ceñirse a | ater-se a | ยึดอยู่กับ | berpegang pada
 sticky note.noun: giấy ghi chú có keo | 付箋 | nota adhesiva | nota adhesiva | กระดาษโน้ตมีกาว | kertas catatan tempel
 stock market.noun: thị trường chứng khoán | 株式市場 | bolsa de valores | bolsa de valores | ตลาดหุ้น | pasar saham
@@ -70,9 +75,11 @@ take a look.verb: xem qua | 見てみる | echar un vistazo | dar uma olhada | �
 take advantage of.verb: tận dụng | 利用する | aprovechar | aproveitar | ใช้ประโยชน์จาก | memanfaatkan
 take away.verb: lấy đi | 取り去る | quitar | tirar | เอาออกไป | mengambil
 take back.verb: thu hồi, rút lại | 回収する、撤回する | retirar | recolher, retirar | เรียกคืน, ถอนคำ | menarik kembali
+take care.verb: cẩn thận | 気をつける | tener cuidado | tomar cuidado | ระวัง | berhati-hati
 take care of.verb: lo liệu | 面倒を見る | ocuparse de | cuidar de | ดูแล | mengurus
 take charge of.verb: nắm quyền điều hành | 指揮を執る | hacerse cargo de | assumir o comando de | เข้ามาคุม | mengambil kendali
 take for granted.verb: coi là đương nhiên | 当然と思う | dar por sentado | dar como certo | มองเป็นของตาย | menganggap biasa
+take in.verb: tiếp thu | 理解する | asimilar | assimilar | รับรู้เข้าใจ | menyerap
 take notes.verb: ghi chép | メモを取る | tomar notas | fazer anotações | จดบันทึก | mencatat
 take notice.verb: để ý | 注目する | prestar atención | prestar atenção | หันมาสนใจ | memperhatikan
 take off.verb: tháo ra | 外す | quitar | tirar | ถอดออก | melepas
@@ -86,13 +93,16 @@ take up.verb: chiếm | 占める | ocupar | ocupar | กิน (ที่, เ�
 talk down to.verb: nói kiểu bề trên với | 見下して話す | hablar con condescendencia a | falar com condescendência a | พูดข่ม | berbicara merendahkan
 talk over.verb: nói chen lời | かぶせて話す | hablar encima de | falar por cima de | พูดทับ | memotong pembicaraan
 team player.noun: người có tinh thần đồng đội | 協調性のある人 | persona que trabaja bien en equipo | pessoa que trabalha bem em equipe | คนที่ทำงานเป็นทีมได้ดี | orang yang pandai bekerja sama
+tell off.verb: mắng | しかる | regañar | dar bronca em | ดุ | memarahi
 tend to.verb: có xu hướng | 〜しがちだ | tender a | tender a | มักจะ | cenderung
 thank you.interjection: cảm ơn | ありがとう | gracias | obrigado | ขอบคุณ | terima kasih
 thanks to.preposition: nhờ | 〜のおかげで | gracias a | graças a | เพราะ, ด้วยความช่วยเหลือของ | berkat
+the hard way.phrase: qua trải nghiệm cay đắng | 苦い経験を通して | por las malas | do jeito mais difícil | จากบทเรียนราคาแพง | lewat pengalaman pahit
 think of.verb: nghĩ đến, nghĩ ra, coi là | 考える、思いつく、みなす | pensar en, considerar | pensar em, considerar | นึกถึง, มองว่า | memikirkan, menganggap
 throw away.verb: vứt bỏ | 捨てる | tirar, desechar | jogar fora | ทิ้ง | membuang
 time clock.noun: máy chấm công | タイムレコーダー | reloj checador | relógio de ponto | เครื่องตอกบัตร | mesin absensi
 time zone.noun: múi giờ | タイムゾーン | zona horaria | fuso horário | เขตเวลา | zona waktu
+to its credit.phrase: đáng khen là | 立派なことに | hay que reconocerle que | é preciso reconhecer que | น่าชื่นชมที่ | patut dipuji
 tour guide.noun: hướng dẫn viên du lịch | ツアーガイド | guía turístico | guía turístico | มัคคุเทศก์ | pemandu wisata
 turn around.verb: xoay lại, xoay chuyển | 向きを変える、立て直す | dar la vuelta | virar, dar a volta | หมุนกลับ, พลิกฟื้น | memutar balik
 turn back.verb: quay lại | 引き返す | volver atrás | voltar atrás | ย้อนกลับ | berbalik
@@ -105,12 +115,14 @@ turn over.verb: lật lại | 裏返す | voltear | virar | พลิก | memba
 turn to.verb: chuyển sang; tìm đến | 〜に移る、頼る | pasar a; acudir a | passar a; recorrer a | หันไปที่; หันไปพึ่ง | beralih ke; meminta bantuan
 turn up.verb: xuất hiện | 現れる | aparecer | aparecer | โผล่มา | muncul
 turning point.noun: bước ngoặt | 転機 | punto de inflexión | ponto de virada | จุดเปลี่ยน | titik balik
+up and down.preposition: qua lại | 行ったり来たり | de un lado a otro de | de um lado para outro de | ไปมา | mondar-mandir di
 up to.preposition: tối đa, lên đến | 最大〜まで | hasta | até | มากถึง | hingga
 up to date.adjective: cập nhật | 最新の | al día | em dia | เป็นปัจจุบัน | mutakhir
 used to.verb: từng, trước đây thường | 以前は〜していた | solía | costumava | เคย | dulu biasa
 vacuum cleaner.noun: máy hút bụi | 掃除機 | aspiradora | aspirador de pó | เครื่องดูดฝุ่น | penyedot debu
 wake up.verb: bừng tỉnh | 目を覚ます | despertar | acordar | ตื่น | terbangun
 washing machine.noun: máy giặt | 洗濯機 | lavadora | máquina de lavar | เครื่องซักผ้า | mesin cuci
+way out.noun: lối thoát | 抜け道、解決策 | salida | saída | ทางออก | jalan keluar
 wear out.verb: làm kiệt sức, mòn | 疲れさせる、すり減る | agotar, desgastar | esgotar, desgastar | ทำให้หมดแรง | menguras tenaga
 work on.verb: làm, tập trung cải thiện | 取り組む | trabajar en | trabalhar em | ทำ, ลงแรงกับ | mengerjakan
 work out.verb: tính ra, tìm ra | 考え出す、割り出す | calcular, averiguar | calcular, descobrir | คิดหา | mencari tahu, menghitung

@@ -25,6 +25,7 @@ rare.adjective: hiếm | まれな | poco común | raro | หายาก | jara
 rarely.adverb: hiếm khi | めったに〜ない | rara vez | raramente | ไม่ค่อย | jarang
 rate.noun: mức, tỷ lệ | 相場、率 | tarifa, tasa | valor, taxa | อัตรา | tarif, tingkat
 rather.adverb: khá | かなり | bastante | bastante | ค่อนข้าง | agak
+rather.adverb.preference: thà, muốn hơn (would rather) | むしろ〜したい（would rather） | preferir (would rather) | preferir (would rather) | อยากจะ…มากกว่า (would rather) | lebih suka (would rather)
 razor.noun: dao cạo | かみそり | rastrillo de afeitar | barbeador | มีดโกน | pisau cukur
 reach.noun: tầm với | 手の届く範囲 | alcance | alcance | ระยะเอื้อม | jangkauan
 reach.verb: đến được, đạt tới | 届く、達する | llegar a, alcanzar | chegar a, alcançar | ไปถึง | mencapai
@@ -145,6 +146,7 @@ responsibility.noun: trách nhiệm | 責任 | responsabilidad | responsabilidad
 responsible.adjective: chịu trách nhiệm | 責任がある | responsable | responsável | รับผิดชอบ | bertanggung jawab
 responsibly.adverb: có trách nhiệm | 責任を持って | con responsabilidad | com responsabilidade | อย่างรับผิดชอบ | secara bertanggung jawab
 rest.noun: phần còn lại | 残り | resto | resto | ที่เหลือ | sisanya
+rest.noun.break: sự nghỉ ngơi | 休息 | descanso | descanso | การพักผ่อน | istirahat
 restaurant.noun: nhà hàng | レストラン | restaurante | restaurante | ร้านอาหาร | restoran
 restore.verb: khôi phục | 復元する | restaurar | restaurar | กู้คืน | memulihkan
 result.noun: kết quả | 結果 | resultado | resultado | ผลลัพธ์ | hasil
@@ -182,7 +184,10 @@ roasted.adjective: rang | 焼いた | asado | assado | คั่ว | panggang
 rob.verb: cướp | 奪う | asaltar | assaltar | ปล้น | merampok
 role.noun: vai trò | 役割 | función, puesto | função, cargo | บทบาท | peran
 room.noun: phòng | 部屋 | sala, habitación | sala, quarto | ห้อง | ruangan, kamar
+room.noun.audience: mọi người trong phòng | その場の人たち | los presentes | os presentes | คนในห้อง | hadirin
+room.noun.space: chỗ trống | 場所、余地 | espacio | espaço | ที่ว่าง | ruang
 rough.adjective: sơ bộ, thô | 大まかな | preliminar, aproximado | preliminar, aproximado | คร่าว ๆ | kasar
+rough.adjective.bumpy: gồ ghề | でこぼこの | con baches | esburacado | ขรุขระ | bergelombang
 roughly.adverb: khoảng | およそ | aproximadamente | aproximadamente | ราว ๆ | kira-kira
 round.adjective: tròn | 丸い、切りのよい | redondo | redondo | กลม | bulat
 round.noun: vòng, lượt | 回 | ronda | rodada | รอบ | putaran
@@ -196,5 +201,7 @@ rudeness.noun: sự bất lịch sự | 無礼 | grosería | grosseria | คว�
 ruin.verb: làm hỏng | 台無しにする | arruinar | estragar | ทำลาย | merusak
 rule.noun: quy tắc | ルール | regla | regra | กฎ | aturan
 run.verb: điều hành, vận hành | 運営する、動かす | dirigir, funcionar | administrar, rodar | ดำเนินการ, ทำงาน | menjalankan, berjalan
+run.verb.last: kéo dài | 続く、及ぶ | durar, extenderse | durar, estender-se | กินเวลา, ยาวถึง | berlangsung
+run.verb.move: chạy | 走る | correr | correr | วิ่ง | berlari
 rural.adjective: nông thôn | 農村の | rural | rural | ชนบท | pedesaan
 rush.verb: vội vàng | 急ぐ | apresurarse | apressar-se | รีบ | terburu-buru

@@ -54,6 +54,8 @@ seller.noun: người bán | 売り手 | vendedor | vendedor | ผู้ขา�
 send.verb: gửi, cử đi | 送る | enviar | enviar | ส่ง | mengirim
 senior.adjective: cấp cao | 上級の、先輩の | de mayor rango | sênior | อาวุโส | senior
 sense.noun: ý nghĩa, cảm giác | 意味、感覚 | sentido | sentido | ความหมาย, ความรู้สึก | arti, rasa
+sense.noun.judgment: sự sáng suốt | 分別 | sensatez | bom senso | สามัญสำนึก | akal sehat
+sense.verb: cảm nhận | 感じ取る | percibir | perceber | รู้สึกได้ | merasakan
 sensible.adjective: hợp lý | 理にかなった | sensato | sensato | สมเหตุสมผล | masuk akal
 sensibly.adverb: một cách khôn ngoan | 賢明にも | con sensatez | com sensatez | อย่างมีสติ | dengan bijak
 sensitive.adjective: nhạy cảm | デリケートな | delicado | delicado | ละเอียดอ่อน | sensitif
@@ -111,6 +113,7 @@ shut.verb: đóng | 閉める | cerrar | fechar | ปิด | menutup
 shy.adjective: nhút nhát | 内気な | tímido | tímido | ขี้อาย | pemalu
 sick.adjective: ốm | 病気の | enfermo | doente | ป่วย | sakit
 side.noun: phía, bên | 側 | lado | lado | ด้าน, ฝ่าย | sisi, pihak
+side.noun.minor: phụ, bên lề | わきの | secundario, lateral | paralelo, lateral | ย่อย, นอกวง | sampingan, kecil
 sigh.noun: tiếng thở dài | ため息 | suspiro | suspiro | การถอนหายใจ | helaan napas
 sight.noun: thị lực, tầm nhìn | 視力、視界 | vista | visão | สายตา | penglihatan
 sign.noun: dấu hiệu; biển báo | 兆し、表示 | señal; letrero | sinal; placa | สัญญาณ; ป้าย | tanda

@@ -2,6 +2,12 @@ table.noun: cái bàn | テーブル | mesa | mesa | โต๊ะ | meja
 table.noun.data: bảng số liệu | 表 | tabla | tabela | ตาราง | tabel
 tackle.verb: bắt tay giải quyết | 取り組む | abordar | enfrentar | จัดการ | menangani
 take.verb: lấy, nhận, đưa đi | 取る、持っていく | tomar, llevar | pegar, levar | เอา, รับ, พาไป | mengambil, membawa
+take.verb.accept: nhận, tiếp nhận | 引き受ける、受け止める | aceptar, asumir, tomar | aceitar, assumir, receber | รับ | menerima
+take.verb.medicine: uống | 飲む | tomar (medicina, bebida) | tomar (remédio, bebida) | กิน, ดื่ม | minum
+take.verb.perform: thực hiện, làm | （行動を）とる、する | hacer, dar (un paso), adoptar | fazer, dar (um passo), adotar | ทำ, ดำเนิน | melakukan, mengambil
+take.verb.photo: chụp | 撮る | tomar (fotos) | tirar (fotos) | ถ่าย | mengambil (foto)
+take.verb.time: mất, cần (thời gian, công sức) | （時間などが）かかる、要る | tardar, requerir | levar (tempo), exigir | ใช้ (เวลา), ต้องใช้ | memakan (waktu), memerlukan
+take.verb.transport: đi bằng | 乗る | tomar (transporte) | pegar (transporte) | นั่ง (รถ) | naik
 talent.noun: tài năng | 才能 | talento | talento | พรสวรรค์ | bakat
 talk.noun: bài nói, cuộc nói chuyện | 講演、話 | charla | palestra, conversa | การบรรยาย, การพูดคุย | ceramah, pembicaraan
 talk.noun.negotiation: đàm phán | 交渉 | negociaciones | negociações | การเจรจา | perundingan
@@ -34,6 +40,7 @@ temptation.noun: sự cám dỗ | 誘惑 | tentación | tentação | สิ่�
 tempting.adjective: dễ khiến ta muốn làm | ついしたくなる | tentador | tentador | ชวนให้อยากทำ | menggoda
 tense.adjective: căng thẳng | ぎくしゃくした | tenso | tenso | ตึงเครียด | tegang
 term.noun: thuật ngữ | 用語 | término | termo | ศัพท์ | istilah
+term.noun.school: học kỳ | 学期 | semestre | semestre | ภาคเรียน | semester
 terrible.adjective: rất tệ | ひどい | terrible | péssimo | แย่มาก | sangat buruk
 test.noun: bài kiểm tra, thử nghiệm | テスト | prueba | teste | การทดสอบ | tes, uji coba
 test.verb: thử nghiệm | 試す | probar | testar | ทดสอบ | menguji
@@ -121,6 +128,7 @@ trial.noun: đợt thử | 試行 | prueba | teste | การทดลอง | 
 trick.noun: mẹo | コツ | truco | truque | เคล็ดลับ | kiat
 trillion.number: nghìn tỷ | 1兆 | billón | trilhão | ล้านล้าน | triliun
 trip.noun: chuyến đi | 旅、移動 | viaje | viagem | การเดินทาง | perjalanan
+trip.verb: vấp | つまずく | trabarse | tropeçar | สะดุด | tersandung
 triumph.noun: thắng lợi lớn | 大成功 | triunfo | triunfo | ชัยชนะ | kemenangan
 trouble.noun: rắc rối | 問題、面倒 | problemas | problemas | ปัญหา | masalah
 truck.noun: xe tải | トラック | camión | caminhão | รถบรรทุก | truk

@@ -33,7 +33,10 @@ weekly.adjective: hằng tuần | 毎週の | semanal | semanal | รายส�
 weight.noun: trọng lượng | 重さ | peso | peso | น้ำหนัก | berat
 welcome.adjective: được hoan nghênh | 歓迎される | bienvenido | bem-vindo | เป็นที่ต้อนรับ | disambut baik
 welcome.verb: đón nhận | 歓迎する | recibir con gusto | receber bem | ยินดีรับ | menyambut
+well.adjective: khỏe, ổn | 元気な、順調な | bien (de salud) | bem (de saúde) | สบายดี | sehat, baik
 well.adverb: tốt, rõ | うまく、よく | bien | bem | ดี | dengan baik
+well.adverb.degree: khá xa, rất (nhấn mạnh) | かなり、十分に | bastante, muy | bem, muito | มากทีเดียว | jauh, sangat
+well.interjection: à thì | ええと | bueno | bem | ก็ | yah
 wet.adjective: mưa nhiều | 雨の多い | lluvioso | chuvoso | ฝนชุก | banyak hujan
 whatever.pronoun: bất cứ điều gì | 〜するものは何でも | lo que sea que | o que quer que | อะไรก็ตาม | apa pun
 whenever.conjunction: bất cứ khi nào | 〜するたびに | siempre que | sempre que | เมื่อใดก็ตาม | setiap kali
@@ -55,6 +58,7 @@ wine.noun: rượu vang | ワイン | vino | vinho | ไวน์ | minuman angg
 winner.noun: người thắng, thứ thắng cuộc | 勝者 | ganador | vencedor | ผู้ชนะ | pemenang
 winter.noun: mùa đông | 冬 | invierno | inverno | ฤดูหนาว | musim dingin
 wipe.verb: lau | 拭く | limpiar | limpar | เช็ด | mengelap
+wipe.verb.erase: xóa sạch | 消去する | borrar | apagar | ลบจนหมด | menghapus
 wise.adjective: khôn ngoan | 賢明な | sensato | sensato | ฉลาด | bijak
 wisely.adverb: một cách khôn ngoan | 賢明にも | sabiamente | sabiamente | อย่างฉลาด | dengan bijak
 wish.noun: mong muốn | 願望 | deseo | desejo | ความปรารถนา | keinginan
@@ -71,6 +75,7 @@ work.verb: làm việc | 働く | trabajar | trabalhar | ทำงาน | beker
 work.verb.function: hoạt động, có hiệu quả | 機能する、うまくいく | funcionar | funcionar | ใช้ได้, ได้ผล | berfungsi, berhasil
 workday.noun: ngày làm việc | 勤務日 | jornada laboral | dia de trabalho | วันทำงาน | hari kerja
 worker.noun: người lao động | 労働者 | trabajador | trabalhador | คนงาน | pekerja
+working.adjective: làm việc, thuộc công việc | 仕事の、作業の | laboral, de trabajo | de trabalho, útil | ที่เกี่ยวกับการทำงาน | kerja
 workplace.noun: nơi làm việc | 職場 | lugar de trabajo | local de trabalho | ที่ทำงาน | tempat kerja
 world.noun: thế giới | 世界 | mundo | mundo | โลก | dunia
 worried.adjective: lo lắng | 心配して | preocupado | preocupado | กังวล | khawatir

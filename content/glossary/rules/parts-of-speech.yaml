@@ -9,9 +9,11 @@ best.adverb: do/work _ STOP | work _ when | STOP _ of all
 best.noun: try/do my/our/his _ STOP/with | only his _
 better.adjective: DETERMINER _ NOUN/ADJECTIVE/ING/way | be/get/feel/look/sound/seem _ | be no/little/much/far/even/also _ | little _ | _ NOUN/way/pay/digital | something/nothing/them/it/one/lives _ | felt/feels _ | the _ she | no _ | take _ pictures
 better.adverb: _ known | work/do _ | work even _ | subject/area/schedules/process/this _ | far _ than | predict/say/any _ | the _ you | did much _ | talk a little _
+board.verb: _ planes
 broken.adjective: be _ STOP
 build.verb: _ passenger
 building.noun: special/bigger/small/a/the _ | in _ materials
+call.noun: phone _ | take _
 calm.adjective: stay _
 can.verb: neither _ | _ we/you/I
 care.verb: people _
@@ -27,16 +29,19 @@ demand.noun: enough _
 demanding.adjective: _ users
 design.noun: teaching _ | his _ | _ software/firm/team
 design.verb: _ for hands
+down.adjective: was _ for
 drop.verb: connection _
+either.conjunction: _ ... or | STOP _ for | than _ team
 end.noun: to _ STOP | beginning to _ | the _ | an _
 end.verb: never _ | really _ | meeting/paragraph/call/review/idea/discussion _ STOP/and/with/without
 existing.adjective: _ stores/ones
-experience.noun: passengers' _
+experience.noun: the passengers _
 fine.adjective: STOP _
 finish.noun: start to _
 finish.verb: let her _
 fixed.adjective: as _ avoid
 forward.adverb: you _
+gone.adjective: be _
 help.noun: for _ | _ page/desk | offer/offered/got/need/needs/wants _ | does _ come
 help.verb: answer all _ | work _ that | colleague _ | company _ out | _ you/them/him/her/me/us | can/could/would/will/to _
 interested.adjective: _ in
@@ -62,18 +67,22 @@ list.noun: the _
 live.verb: sentences _
 look.verb: reader/both/file _
 mark.verb: really/physically _
+matter.noun: which _ Sofia
 matter.verb: did _ | that _ most/to | ask/question/choose/understood/look/timing/line/one/work/thing _ as/far/more/less/too/STOP/to/most
+measure.verb: chart _
 meeting.noun: o'clock _ | for a _
 mind.verb: rarely _ | would/do you _
 miss.verb: I'm/I _ | of _
 missing.adjective: be _ STOP/from/information | always _
+move.noun: first _
 move.verb: replaced _
-name.verb: _ it/a/the
+name.verb: _ it/a/the | they _ it
 named.adjective: NOUN _ NAME
 need.noun: no _
-note.verb: please _
+note.verb: please _ | and _ one
 notice.verb: all/actually _
 number.noun: to _ two
+off.preposition: _ his/the
 offer.verb: morning _ three
 once.adverb: price _ | STOP _ a/again | _ or twice/STOP/again/more | building _
 once.conjunction: words _ we | came _ the | STOP _ PRONOUN/that/the/people/English/Linh | _ a discussion
@@ -85,7 +94,7 @@ picture.noun: take better _
 plan.noun: sales _
 planning.noun: in/on/and _ now/STOP/effort
 pleased.adjective: rather _
-point.verb: they all _
+point.verb: they all _ | manager/out _ to
 present.adjective: everyone _
 public.adjective: _ ones
 public.noun: to the _ in
@@ -103,6 +112,7 @@ second.adjective: DETERMINER _ STOP | the _ deserves/had/does/will/to | your _ m
 second.adverb: STOP _ STOP | come _
 second.noun: NUMBER _ | a _ after/or | one _
 secret.adjective: them _
+sense.verb: usually _
 set.verb: now _ an
 share.verb: she _
 show.verb: contrast/once _ that
@@ -119,7 +129,7 @@ talk.noun.rumor: loss and _
 talk.verb: stop typing and _ | decide or _ | next _ STOP | her _ a | and _ to
 taste.verb: clean and _
 test.noun: sales _
-test.verb: and _ soap
+test.verb: and _ soap | then/so _
 thank.verb: morning _ Daniel | she/he _ | and _ his/colleagues
 thanks.interjection: say _ | STOP _ STOP/for
 thanks.noun: enjoy/most/your/the/customer's/of _
@@ -130,6 +140,7 @@ third.adverb: STOP _ STOP | arriving _
 transport.noun: _ companies
 transport.verb: and _ that
 travel.noun: _ plans/section/costs/expenses
+trip.verb: _ over
 turn.noun.road: left/right _ | make _ all | one _ takes
 turn.verb: and _ straight/about
 type.noun: _ of
@@ -139,6 +150,9 @@ use.noun: find/new _ for
 wait.verb: message/and _ before/STOP
 walk.verb: and _ around
 waste.verb: late _
-work.noun: at/after/of/own/your/the/their/his/her/my/our/good/hard/office _ | back to _ | attention to _ that
-work.verb: team/idea/note/question/five/approach/early/here/floor/service/Spain/always/this/that/Thursday/product/reader _ STOP/for/because/in/even/almost/well/like/differently/is/instead/anywhere/harder
+well.adjective: you're/is _ STOP
+well.interjection: STOP _ STOP
+work.noun: at/after/of/own/your/the/their/his/her/my/our/good/hard/office _ | back to _ | attention to _ that | that _ is | to _ STOP and how | early _
+work.verb: team/idea/note/question/five/approach/early/here/floor/service/Spain/always/this/that/Thursday/product/reader _ STOP/for/because/in/even/almost/well/like/differently/is/instead/anywhere/harder | have _ hard | stop/stopped _
+working.adjective: _ time/day/days/hours/notes/weeks/language/life/people | a _ machine
 yet.conjunction: and _ be | STOP _
