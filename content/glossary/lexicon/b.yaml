@@ -127,3 +127,5 @@ busy.adjective: bận rộn | 忙しい | ocupado, ajetreado | ocupado, moviment
 button.noun: nút bấm | ボタン | botón | botão | ปุ่ม | tombol
 buy.verb: mua | 買う | comprar | comprar | ซื้อ | membeli
 buyer.noun: người mua | 買い手 | comprador | comprador | ผู้ซื้อ | pembeli
+by.preposition.amount: (tăng, giảm) một mức | 〜だけ（増減の幅） | en (cantidad de cambio) | em (valor da variação) | (เพิ่ม, ลด) ไป | sebesar
+by.preposition.near: cạnh | 〜のそばに | junto a | junto a | ข้าง | di dekat

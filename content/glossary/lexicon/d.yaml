@@ -105,12 +105,14 @@ distant.adjective: ở xa | 遠い | lejano | distante | ห่างไกล |
 distinction.noun: sự phân biệt | 区別 | distinción | distinção | การแยกแยะ | pembedaan
 distinctly.adverb: rõ rệt | 明らかに | claramente | nitidamente | อย่างเห็นได้ชัด | jelas sekali
 divide.verb: chia | 分ける | dividir | dividir | แบ่ง | membagi
+do.verb.emphatic: thực sự (nhấn mạnh động từ) | 本当に、確かに（動詞の強調） | sí (da énfasis al verbo) | de fato (dá ênfase ao verbo) | จริง ๆ (เน้นคำกริยา) | memang (penegas kata kerja)
 doctor.noun: bác sĩ | 医師 | médico | médico | แพทย์ | dokter
 document.noun: tài liệu | 文書 | documento | documento | เอกสาร | dokumen
 document.verb: ghi chép lại | 記録する | documentar | documentar | บันทึก | mendokumentasikan
 dog.noun: con chó | 犬 | perro | cachorro | สุนัข | anjing
 dollar.noun: đô la | ドル | dólar | dólar | ดอลลาร์ | dolar
 dominate.verb: thống trị | 支配する | dominar | dominar | ครอง | mendominasi
+done.adjective: xong | 終わった | terminado | pronto, terminado | เสร็จ | selesai
 door.noun: cửa | ドア | puerta | porta | ประตู | pintu
 dose.noun: liều | 1回分の量 | dosis | dose | ปริมาณต่อครั้ง | dosis
 double.adjective: gấp đôi | 二重の | doble | duplo | สองเท่า | ganda

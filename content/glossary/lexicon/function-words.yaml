@@ -111,7 +111,7 @@ for.preposition.duration: trong (khoảng thời gian) | 〜の間 | durante, po
 with.preposition: với, bằng, có | 〜と、〜で、〜のある | con | com | กับ, ด้วย | dengan
 without.preposition: không có, mà không | 〜なしで | sin | sem | โดยไม่, ปราศจาก | tanpa
 from.preposition: từ, khỏi | 〜から | de, desde | de, desde | จาก | dari
-by.preposition: bởi, bằng cách | 〜によって | por, mediante | por, por meio de | โดย, ด้วยการ | oleh, dengan
+by.preposition: bởi; bằng, bằng cách | 〜によって、〜で | por, mediante | por, por meio de | โดย, ด้วย | oleh; dengan
 by.preposition.deadline: trước, chậm nhất là, tính đến | 〜までに | para, a más tardar | até, no máximo em | ภายใน, เมื่อถึง | paling lambat, menjelang
 about.preposition: về | 〜について | sobre, acerca de | sobre | เกี่ยวกับ | tentang
 about.adverb: khoảng | 約、およそ | aproximadamente | cerca de | ประมาณ | sekitar

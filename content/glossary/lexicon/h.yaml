@@ -17,6 +17,8 @@ hard.adjective.effort: chăm chỉ, hết sức | 懸命な、懸命に | duro, 
 hardly.adverb: hầu như không | ほとんど〜ない | apenas, casi no | quase não | แทบจะไม่ | hampir tidak
 harm.verb: gây hại | 害する | dañar | prejudicar | ทำอันตราย | merugikan
 hate.verb: ghét | 嫌う | odiar | detestar | เกลียด | membenci
+have.verb.cause: để, nhờ (ai làm gì) | 〜させる、〜してもらう | hacer que | fazer com que | ให้ (ใครทำ) | meminta, menyuruh
+have.verb.consume: ăn, uống, dùng | 食べる、飲む | tomar (comida, bebida) | tomar, comer | กิน, ดื่ม | makan, minum
 head.noun: đầu | 頭 | cabeza | cabeça | หัว | kepala
 head.noun.leader: người đứng đầu | トップ | jefe, director | chefe, presidente | หัวหน้า | pimpinan
 headed.adjective: có tiêu đề | 〜という見出しの | titulado | intitulado | มีหัวข้อว่า | berjudul

@@ -36,6 +36,7 @@ next.adjective: tiếp theo | 次の | siguiente, próximo | seguinte, próximo 
 next.adverb: tiếp theo | 次に | luego, a continuación | em seguida | ต่อไป | selanjutnya
 nice.adjective: hay, dễ chịu | 良い、感じのよい | agradable, bonito | agradável, legal | ดี | bagus, menyenangkan
 night.noun: đêm | 夜 | noche | noite | กลางคืน | malam
+no.noun: lời từ chối, câu "không" | ノー、断り | un no, negativa | um não, recusa | คำปฏิเสธ | jawaban tidak
 nod.verb: gật đầu | うなずく | asentir | acenar que sim | พยักหน้า | mengangguk
 noise.noun: tiếng ồn | 音、騒音 | ruido | barulho | เสียง | bunyi
 noisy.adjective: ồn ào | 騒がしい | ruidoso | barulhento | เสียงดัง | bising

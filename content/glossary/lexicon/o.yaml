@@ -64,6 +64,10 @@ outdoor.adjective: ngoài trời | アウトドアの | para el aire libre | par
 outline.noun: dàn ý | 概要 | esquema | esboço | โครงร่าง | kerangka
 outside.preposition: bên ngoài | 〜の外に | fuera (de) | fora (de) | ข้างนอก | di luar
 outsider.noun: người ngoài | 部外者 | persona de fuera | pessoa de fora | คนนอก | orang luar
+over.adjective: kết thúc | 終わって | terminado | encerrado | จบแล้ว | selesai
+over.adverb: lại, qua (phía khác) | ひっくり返して、向こうへ | al otro lado, de nuevo | para o outro lado, de novo | กลับด้าน, ข้ามไป | berbalik, ke sana
+over.preposition.during: trong suốt, trong lúc | 〜の間に、〜しながら | a lo largo de, durante | ao longo de, durante | ตลอด, ระหว่าง | selama, sambil
+over.preposition.more: hơn | 〜を超える | más de | mais de | มากกว่า | lebih dari
 overlook.verb: bỏ sót | 見落とす | pasar por alto | deixar passar | มองข้าม | melewatkan
 overnight.adjective: qua đêm | 翌日着の | de un día para otro | de um dia para o outro | ข้ามคืน | dalam semalam
 overtake.verb: vượt qua | 追い越す | superar | ultrapassar | แซง | menyalip

@@ -3,6 +3,7 @@ a great deal.phrase: rất nhiều | たくさん | muchísimo | muitíssimo | �
 a little.phrase: một chút | 少し | un poco | um pouco | เล็กน้อย | sedikit
 a long way.phrase: rất xa | 遠く離れて | muy lejos | muito longe | ไกลมาก | jauh sekali
 a lot.phrase: nhiều | たくさん、大いに | mucho | muito | มาก | banyak
+about to.adjective: sắp | 今にも〜しようとして | a punto de | prestes a | กำลังจะ | hampir, akan segera
 above all.phrase: trên hết | 何よりも | sobre todo | acima de tudo | เหนือสิ่งอื่นใด | yang terpenting
 according to.preposition: theo | 〜によると | según | segundo | ตามที่ | menurut
 account for.verb: chiếm | 〜を占める | representar | representar | คิดเป็น | mencakup
@@ -112,8 +113,10 @@ end up.verb: rốt cuộc | 結局〜になる | terminar, acabar | acabar | ล
 energy drink.noun: nước tăng lực | エナジードリンク | bebida energética | energético | เครื่องดื่มชูกำลัง | minuman energi
 entrance exam.noun: kỳ thi tuyển sinh | 入学試験 | examen de ingreso | exame de admissão | การสอบเข้า | ujian masuk
 even if.conjunction: ngay cả khi | たとえ〜でも | aunque, incluso si | mesmo que | แม้ว่า | sekalipun
+even so.phrase: dù vậy | それでも | aun así | mesmo assim | ถึงอย่างนั้น | meskipun begitu
 even though.conjunction: mặc dù | 〜だけれども | aunque | embora | ทั้งที่ | meskipun
 ever since.phrase: từ đó đến nay | それ以来ずっと | desde entonces | desde então | นับแต่นั้นมา | sejak itu
+every so often.phrase: thỉnh thoảng | ときどき | de vez en cuando | de vez em quando | เป็นครั้งคราว | sesekali
 face to face.phrase: trực tiếp | 対面で | cara a cara | cara a cara | ต่อหน้า | bertatap muka
 fade away.verb: nhạt dần | 消えていく | desvanecerse | desaparecer aos poucos | ค่อย ๆ หายไป | memudar
 fall asleep.verb: ngủ thiếp đi | 眠り込む | quedarse dormido | pegar no sono | ผล็อยหลับ | tertidur

@@ -33,6 +33,7 @@ going to.verb: sẽ, sắp | 〜するつもりだ | ir a (futuro) | ir (futuro)
 had better.verb: tốt hơn là nên | 〜したほうがよい | más vale que | é melhor que | ควรจะ…ดีกว่า | sebaiknya
 hand out.verb: phân phát | 配る | repartir | distribuir | แจก | membagikan
 hand over.verb: bàn giao | 引き渡す | entregar, traspasar | entregar, repassar | ส่งมอบ | menyerahkan
+have nothing to do with.verb: không liên quan gì đến | 〜とは関係がない | no tener nada que ver con | não ter nada a ver com | ไม่เกี่ยวกับ | tidak ada hubungannya dengan
 head office.noun: trụ sở chính | 本社 | sede central | sede | สำนักงานใหญ่ | kantor pusat
 hear from.verb: nghe ý kiến, nhận tin từ | 〜から話を聞く、連絡をもらう | escuchar a, tener noticias de | ouvir, ter notícias de | ได้ฟังจาก, ได้ข่าวจาก | mendengar dari
 hear of.verb: nghe nói đến | 〜のことを耳にする | oír hablar de | ouvir falar de | เคยได้ยินเรื่อง | mendengar tentang
@@ -72,6 +73,7 @@ in the short run.phrase: trong ngắn hạn | 短期的には | a corto plazo | 
 in the short term.phrase: trong ngắn hạn | 短期的には | a corto plazo | a curto prazo | ในระยะสั้น | dalam jangka pendek
 in time.phrase: kịp lúc | 間に合って | a tiempo | a tempo | ทันเวลา | tepat pada waktunya
 in touch.phrase: giữ liên lạc | 連絡を取って | en contacto | em contato | ติดต่อกัน | tetap berhubungan
+in writing.phrase: bằng văn bản | 書面で | por escrito | por escrito | เป็นลายลักษณ์อักษร | secara tertulis
 job title.noun: chức danh | 肩書き | nombre del puesto | nome do cargo | ชื่อตำแหน่ง | nama jabatan
 jump in.verb: xen vào | 口をはさむ | intervenir | entrar na conversa | ขอแทรก | menyela
 keep an eye on.verb: để mắt đến | 目を配る | estar pendiente de | ficar de olho em | คอยดู | mengawasi
@@ -82,6 +84,7 @@ lay out.verb: trình bày rõ | 整理して示す | exponer | expor | แจก
 lead to.verb: dẫn đến | 〜につながる | llevar a | levar a | นำไปสู่ | mengarah ke
 leave behind.verb: để lại | 後に残す | dejar atrás | deixar para trás | ทิ้งไว้ | meninggalkan
 leave out.verb: bỏ ra, gạt ra | 省く、外す | omitir, excluir | omitir, excluir | ตัดออก | tidak menyertakan
+less than.preposition: ít hơn, chưa đến | 〜より少なく、〜未満 | menos de, menos que | menos de, menos que | น้อยกว่า | kurang dari
 let down.verb: làm thất vọng | 失望させる | defraudar | decepcionar | ทำให้ผิดหวัง | mengecewakan
 let go.verb: buông tay | 手放す | soltar | soltar, deixar ir | ปล่อยมือ | melepaskan
 line up.verb: xếp hàng, căn thẳng | 並ぶ、そろえる | alinear(se) | alinhar(-se) | เรียงแถว, จัดให้ตรง | berbaris, meluruskan
@@ -109,6 +112,7 @@ meeting room.noun: phòng họp | 会議室 | sala de reuniones | sala de reuni�
 memory chip.noun: chip nhớ | メモリーチップ | chip de memoria | chip de memória | ชิปหน่วยความจำ | cip memori
 metal detector.noun: máy dò kim loại | 金属探知機 | detector de metales | detector de metais | เครื่องตรวจโลหะ | detektor logam
 mobile phone.noun: điện thoại di động | 携帯電話 | celular | celular | โทรศัพท์มือถือ | ponsel
+more than.preposition: hơn | 〜より多く、〜以上に | más de, más que | mais de, mais que | มากกว่า | lebih dari
 motorcycle taxi.noun: xe ôm | バイクタクシー | mototaxi | mototáxi | วินมอเตอร์ไซค์ | ojek
 move on.verb: chuyển sang việc khác | 次へ進む | pasar a otra cosa | seguir adiante | ไปเรื่องต่อไป | beralih
 native speaker.noun: người bản ngữ | 母語話者 | hablante nativo | falante nativo | เจ้าของภาษา | penutur asli
@@ -116,6 +120,7 @@ next door.phrase: ngay bên cạnh | 隣の | de al lado | ao lado | ข้า�
 next to.preposition: bên cạnh | 〜の隣に | junto a | ao lado de | ข้าง ๆ | di sebelah
 no longer.phrase: không còn | もはや〜ない | ya no | não mais | ไม่…อีกต่อไป | tidak lagi
 no matter.conjunction: bất kể | たとえ〜でも | sin importar | não importa | ไม่ว่า | tak peduli
+no problem.interjection: không sao, được thôi | 問題ありません | no hay problema | sem problema | ไม่มีปัญหา | tidak masalah
 note down.verb: ghi lại | 書き留める | anotar | anotar | จดไว้ | mencatat
 occur to.verb: chợt nảy ra trong đầu | 思い浮かぶ | ocurrírsele a | ocorrer a | ผุดขึ้นในใจ | terpikir oleh
 of course.phrase: tất nhiên | もちろん | por supuesto | claro | แน่นอน | tentu saja

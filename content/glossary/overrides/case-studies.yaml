@@ -2,14 +2,21 @@
   stick.verb: _ to things/surfaces
 aldi-low-prices:
   go.verb.belong: Products _ on the
+cemex-one-room-at-a-time:
+  make.verb.perform: _ an unusual
 chupa-chups-candy-on-a-stick:
   go.verb.belong: should/to _ on top/your
+  take.verb: it and _ one
+denso-qr-code:
+  make.verb.perform: _ an unusual
 dyson-5127-tries:
   work.verb.function: principle _ on
 fujifilm-from-film-to-skin-care:
   film.noun.camera: _
 gojek-call-center:
   come.verb: _ in 2015/1926/small/a
+google-best-teams:
+  make.verb.perform: you _ a mistake STOP say
 ikea-flat-boxes:
   go.verb: _ well beyond
 indomie-in-nigeria:
@@ -22,12 +29,17 @@ maersk-last-copy:
   that.determiner: so _ computer
 mcdonalds-starts-again:
   carry.verb: _ meals out
+  take.verb: waiters _ food
 michelin-guide-sells-tires:
   come.verb: _ in 2015/1926/small/a
 microsoft-learn-it-all:
   use.verb: he _ to tackle
+netflix-price-change-mistake:
+  make.verb.perform: _ two painful
 nintendo-game-boy:
   look.verb.seem: already _ out
+nubank-easier-banking:
+  take.verb.perform: hours _ more
 nummi-same-workers:
   line.noun.production: _
 pixar-honest-advice:
@@ -35,10 +47,18 @@ pixar-honest-advice:
   way.noun: the _ out
 red-bull-thai-roots:
   come.verb: _ in 2015/1926/small/a
+  mean.verb: should _ to
 ritz-carlton-2000-dollar-rule:
+  get.verb: guests _ help
+  help.noun: guests got _
   well.adverb: just as _ as/with
 sealed-air-bubble-wrap:
   go.verb.belong: should/to _ on top/your
+siam-cement-faces-its-debts:
+  make.verb.perform: _ painful changes
+slack-from-a-failed-game:
+  leave.verb.keep: many _ something
+  make.verb.perform: _ decisions many
 southwest-ten-minute-turn:
   look.verb: ground _ at
   time.noun: at the _ between | waiting _

@@ -1,5 +1,7 @@
 ask-for-help-the-right-way:
   work.verb.function: will _ on the next
+ask-the-interviewer-good-questions:
+  go.verb: she _ into her
 bring-a-meeting-back-on-topic:
   well.adverb: just as _ as/with
 choose-three-tasks-for-today:
@@ -14,6 +16,8 @@ cut-the-words-you-do-not-need:
   time.noun: point in _
 estimate-with-real-numbers:
   as.preposition.comparison: _ long as he/it
+explain-it-to-another-team:
+  mean.verb: _ for me
 finish-with-a-next-step:
   carry.verb: people _ out
 hand-over-your-work:
@@ -26,7 +30,12 @@ keep-a-waiting-list:
   moment.noun: at the _ of/when
 leave-your-job-well:
   last.adjective: his _ weeks | remember your _ month
+look-back-without-blame:
+  look.verb.seem: file _ right
+make-a-short-checklist:
+  make.verb.perform: often _ mistakes
 name-files-so-people-find-them:
+  make.verb.perform: _ her best guess
   moment.noun: at the _ of/when
 one-message-on-each-slide:
   time.noun: waiting _

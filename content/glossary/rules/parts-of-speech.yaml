@@ -1,6 +1,10 @@
+about.preposition: know/worry/complain/talk/think/ask/call/disagree/thinking/story/all/more _ STOP/one/three/next/how/what's | is/was _ STOP/and | are/be _ one/lower
 annoyed.adjective: feeling _
 annoying.adjective: how _ | _ STOP
 answer.verb: colleague _ immediately | client _ STOP
+as.conjunction: messages _ ideas | just _ a traveler | power _ dust | STOP _ IKEA/Grove/Netflix/Red | grow _ its | _ a stranger would | too STOP _ a photograph | folders _ a search
+as.preposition: brand _ something | this _ being
+as.preposition.comparison: just/twice/times/only _ | _ well/revealing/plainly/long as | well/revealing/long _ | _ high STOP
 attack.verb: than _
 before.adverb: people _ that | than _ STOP
 beginning.noun: from _ to
@@ -29,6 +33,7 @@ demand.noun: enough _
 demanding.adjective: _ users
 design.noun: teaching _ | his _ | _ software/firm/team
 design.verb: _ for hands
+done.adjective: be _ STOP/for/by | anything/work/it _ STOP | either _ | already _ STOP | said _ STOP
 down.adjective: was _ for
 drop.verb: connection _
 either.conjunction: _ ... or | STOP _ for | than _ team
@@ -42,8 +47,12 @@ finish.verb: let her _
 fixed.adjective: as _ avoid
 forward.adverb: you _
 gone.adjective: be _
+have.verb: ever/never _ STOP
+have.verb.perfect: _ since/long/each PAST | _ NAME/she ADVERB/PAST PAST/argued/blamed | _ had | _ changed/understood/made/proved/expressed/arrived
 help.noun: for _ | _ page/desk | offer/offered/got/need/needs/wants _ | does _ come
 help.verb: answer all _ | work _ that | colleague _ | company _ out | _ you/them/him/her/me/us | can/could/would/will/to _
+her.determiner: testing _ commitment | or _ name
+her.pronoun: take _ long | takes _ thirty | call/calling _ six | to _ myself | save _ time | sends/sent/gave/shows/showed _ DETERMINER | taught _ more
 interested.adjective: _ in
 interesting.adjective: _ STOP/it
 kind.adjective: feel/both/be _ STOP/and | few/a _ words/word/young
@@ -74,11 +83,17 @@ meeting.noun: o'clock _ | for a _
 mind.verb: rarely _ | would/do you _
 miss.verb: I'm/I _ | of _
 missing.adjective: be _ STOP/from/information | always _
+most.adjective: _ of | and _ will | _ NOUN
+most.adverb: the/its/your/his/their/DETERMINER _ ADJECTIVE/ADVERB
 move.noun: first _
 move.verb: replaced _
+much.adverb: _ larger/quicker/bigger/smaller/better/lower
 name.verb: _ it/a/the | they _ it
 named.adjective: NOUN _ NAME
 need.noun: no _
+no.determiner: there was _ | absolutely _
+no.interjection: say/says/said _ STOP/to/directly | yes or _ | sometimes _ only
+no.noun: a/firm _ hurts/may/in
 note.verb: please _ | and _ one
 notice.verb: all/actually _
 number.noun: to _ two
@@ -89,6 +104,8 @@ once.conjunction: words _ we | came _ the | STOP _ PRONOUN/that/the/people/Engli
 only.adverb: is/has _ half
 open.adjective: position/unusually/as/email _ STOP/to/all
 order.verb: and _ office
+over.adjective: is _ STOP/in
+over.adverb: soles/sandal _ | times _ STOP | it/that _ STOP
 own.adjective: the supermarket's _
 picture.noun: take better _
 plan.noun: sales _
@@ -117,6 +134,8 @@ set.verb: now _ an
 share.verb: she _
 show.verb: contrast/once _ that
 sign.noun: which/up _
+so.adverb: scattered _ | _ much/many
+so.conjunction: and _ | STOP _ will they
 sound.verb: other/leaving/fifteen/address/English _ nice/like/as/better
 sound.verb.alarm: _ an alarm
 start.verb: one/day _ with/at
@@ -133,6 +152,11 @@ test.verb: and _ soap | then/so _
 thank.verb: morning _ Daniel | she/he _ | and _ his/colleagues
 thanks.interjection: say _ | STOP _ STOP/for
 thanks.noun: enjoy/most/your/the/customer's/of _
+that.conjunction: warn/announce/learn/know/see/believe/prove/convinced/show/discover/think/feel/remember/guess/joke/say/predict/reveal/forget/find/explain/sure/report/notice/worried/fear/understand/argue/mean/conclude/doubt/worry/calculate/hope/imagine/saying _ NOUN/ADJECTIVE/most/many/one/other/half/NUMBER/professional/work | is/was _ NOUN/half/busy/good/tiredness | out _ most | tells you _
+that.determiner: _ year/day/evening/night/morning/afternoon/July/December/week STOP | STOP _ year/evening/afternoon/night/July/way/question/distinction | _ way STOP | _ number sounds | _ last step | _ version is | _ same afternoon | _ success had | _ person has/probably | _ stranger will | times _ amount | what _ client | percent _ year | billion _ year
+that.pronoun: is _ clear/right/a | STOP _ doesn't/would/left/meant/took/could/made/gave/failed/did/created/may/happened | would/does _ work/help/match/affect | did _ happen | put/found _ another/out | let _ sink | how _ sounded | learned _ cheaply | make _ your | others/customer/you/results STOP _ would/may/must
+there.adverb: _ STOP | store _ sells/cost | factory _ was | moved _ | people _ | businessman _ | _ quickly/first/in/or | STOP _ she | message _ | everything _ was
+there.pronoun: _ is/are/was/were STOP/no/a/an/only/nothing/two/three/NUMBER | is/are/was _ a/an/some/something/anything/another/someone
 think.verb: some/arrived _ that/STOP
 thinking.noun: best/same/this _
 third.adjective: send/do/in a/the _ STOP/in | a _ probably/wondered
@@ -152,7 +176,7 @@ walk.verb: and _ around
 waste.verb: late _
 well.adjective: you're/is _ STOP
 well.interjection: STOP _ STOP
-work.noun: at/after/of/own/your/the/their/his/her/my/our/good/hard/office _ | back to _ | attention to _ that | that _ is | to _ STOP and how | early _
-work.verb: team/idea/note/question/five/approach/early/here/floor/service/Spain/always/this/that/Thursday/product/reader _ STOP/for/because/in/even/almost/well/like/differently/is/instead/anywhere/harder | have _ hard | stop/stopped _
+work.noun: at/after/of/own/your/the/their/his/her/my/our/good/hard/office _ | back to _ | attention to _ that | that _ is | to _ STOP and how | early _ | daily/real/necessary _ | STOP _ often
+work.verb: team/reader _ STOP/in/harder | Spain _ | about _ here
 working.adjective: _ time/day/days/hours/notes/weeks/language/life/people | a _ machine
 yet.conjunction: and _ be | STOP _

@@ -4,6 +4,9 @@ apply.verb.request: _ through/abroad | him to _
 background.noun.sound: _ music
 beat.verb.heart: heart _ | heart is _
 board.noun.directors: _ replaced
+by.preposition.amount: fall/fell/rose/up/drop/slipped/costs/calls/time/pieces _ NUMBER/about/over/a
+by.preposition.deadline: _ the age | done _ ten | _ December | it _ three for | and/but _ NUMBER/then | _ eleven
+by.preposition.near: stands _
 call.verb.name: _ NAME/Old/Waiting/Proposal/Prices/Question/Lunch | _ it/this bad/the/positioning/question | _ the result/loss/tool | _ something difficult | researchers _ | _ all noodles | _ yourself | _ a team lazy | what we _ | are _ the boss | was _ STOP ... STOP
 care.noun.service: customer _
 case.noun.argument: his _ on | support her _
@@ -18,6 +21,9 @@ cover.verb.pay: _ its costs
 cover.verb.substitute: _ for/mine | _ your calls
 credit.noun.praise: the _ STOP/for
 deliver.verb.speak: _ the ending/speech | _ bad news | satisfying to _ | _ five | _ them while | _ her first
+do.verb: what do we/you _ | what did you _ | they _ STOP he | _ it when | had _ STOP | to _ STOP not | STOP _ the calculation | _ the slides
+do.verb.auxiliary: what/how/where/why/when _ DETERMINER/last/that/I ... VERB/look/mean/affect | _ that match | point _ Linh | _ the other | only ... _ the/he/she | then _ the airline | and _ help
+do.verb.emphatic: it/she/something/thought/meetings/ads/company/they/I/you/he/what/Dubin _ tell/have/slip/turn/need/bring/want/notice/speak/recommend/change/know/prove/matter | finally _ speak
 draw.verb.attract: _ their/attention
 drop.noun.liquid: few _
 drop.verb.abandon: _ it/everything/him/products
@@ -38,6 +44,8 @@ go.verb.belong: _ in the drawer/an/a | _ below/underneath/before/into | _ at the
 go.verb.progress: _ perfectly/smoothly/badly/right | things were _ | keep it _
 happy.adjective.lucky: _ accident
 hard.adjective.effort: work/worked/works/try/thinking/concentrate _ | _ work | works as _ | how _ you
+have.verb.cause: STOP _ people write | she _ people | _ everybody/everyone join/type | O'Neill _ the
+have.verb.consume: _ coffee/lunch | _ a drink | not _ one in
 head.noun.leader: _ of
 heart.noun.core: the _ of
 heavy.adjective.traffic: _ traffic | is very _
