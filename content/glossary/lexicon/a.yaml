@@ -13,6 +13,8 @@ access.noun: sự tiếp cận, truy cập | 利用、アクセス | acceso | ac
 accident.noun: tai nạn; sự tình cờ | 事故、偶然 | accidente, casualidad | acidente, acaso | อุบัติเหตุ, เหตุบังเอิญ | kecelakaan, kebetulan
 accordingly.adverb: theo đó | それに応じて | en consecuencia | de acordo com isso | ตามนั้น | sesuai dengan itu
 account.noun: tài khoản | 口座、アカウント | cuenta | conta | บัญชี | akun, rekening
+account.noun.client: khách hàng (hợp đồng) | 取引先 | cuenta (cliente) | conta (cliente) | ลูกค้าที่ดูแล | akun klien
+account.noun.report: bản tường thuật | 報告、記述 | relato | relato | รายงานเหตุการณ์ | laporan kejadian
 accounting.noun: kế toán | 会計、経理 | contabilidad | contabilidade | การบัญชี | akuntansi
 accuracy.noun: độ chính xác | 正確さ | precisión | precisão | ความแม่นยำ | ketepatan
 accurate.adjective: chính xác | 正確な | preciso | preciso | แม่นยำ | akurat
@@ -132,7 +134,6 @@ arrange.verb: sắp xếp | 手配する、並べる | organizar | organizar | �
 arrive.verb: đến | 着く、届く | llegar | chegar | มาถึง | tiba
 article.noun: bài báo | 記事 | artículo | artigo | บทความ | artikel
 artist.noun: họa sĩ, nghệ sĩ | 芸術家 | artista | artista | ศิลปิน | seniman
-aside.adverb: sang một bên | わきへ | a un lado | de lado | ไว้ต่างหาก | ke samping
 ask.verb: hỏi, nhờ | 尋ねる、頼む | preguntar, pedir | perguntar, pedir | ถาม, ขอ | bertanya, meminta
 assignment.noun: nhiệm vụ | 任務 | encargo | tarefa | งานที่ได้รับมอบหมาย | tugas
 assistant.noun: trợ lý | アシスタント | asistente | assistente | ผู้ช่วย | asisten

@@ -82,6 +82,7 @@ chemical.noun: hóa chất | 化学製品 | producto químico | produto químico
 chest.noun: ngực | 胸 | pecho | peito | หน้าอก | dada
 chestnut.noun: hạt dẻ | 栗 | castaña | castanha | เกาลัด | kastanye
 chicken.noun: thịt gà | 鶏肉 | pollo | frango | ไก่ | ayam
+chief.adjective: trưởng | 主任の | jefe, principal | chefe, principal | หัวหน้า | kepala
 chief.noun: người đứng đầu | 責任者 | jefe | chefe | หัวหน้า | kepala
 child.noun: trẻ em | 子ども | niño | criança | เด็ก | anak
 childhood.noun: tuổi thơ | 子ども時代 | infancia | infância | วัยเด็ก | masa kecil
@@ -110,7 +111,7 @@ click.verb: nhấp chuột | クリックする | hacer clic | clicar | คล�
 client.noun: khách hàng | 顧客 | cliente | cliente | ลูกค้า | klien
 climb.verb: tăng lên | 上昇する | subir | subir | ไต่ขึ้น | naik
 clock.noun: đồng hồ | 時計 | reloj | relógio | นาฬิกา | jam
-close.adjective: gần, sát | 近い | cercano | próximo | ใกล้ | dekat
+close.adjective: gần, sát, thân | 近い、親しい | cercano | próximo | ใกล้, สนิท | dekat
 close.verb: đóng, kết thúc | 閉じる、終える | cerrar | fechar, encerrar | ปิด | menutup
 closed.adjective: đóng cửa | 閉まった | cerrado | fechado | ปิดอยู่ | tutup
 closely.adverb: chặt chẽ, kỹ | 密接に、注意深く | de cerca, estrechamente | de perto, intimamente | อย่างใกล้ชิด | dengan erat, saksama

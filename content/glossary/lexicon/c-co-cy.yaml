@@ -28,6 +28,7 @@ communicate.verb: giao tiếp | 意思疎通する | comunicarse | comunicar-se 
 communication.noun: sự giao tiếp | 意思疎通 | comunicación | comunicação | การสื่อสาร | komunikasi
 community.noun: cộng đồng | 地域社会 | comunidad | comunidade | ชุมชน | masyarakat
 company.noun: công ty | 会社 | empresa | empresa | บริษัท | perusahaan
+company.noun.companionship: sự bầu bạn | 人と一緒にいること | compañía | companhia | การมีคนอยู่ด้วย | teman
 compare.verb: so sánh | 比べる | comparar | comparar | เปรียบเทียบ | membandingkan
 comparison.noun: sự so sánh | 比較 | comparación | comparação | การเปรียบเทียบ | perbandingan
 compete.verb: cạnh tranh | 競争する | competir | competir | แข่งขัน | bersaing
@@ -142,6 +143,7 @@ critic.noun: người chỉ trích | 批判する人 | crítico | crítico | ผ
 criticism.noun: lời phê bình | 批判 | crítica | crítica | คำวิจารณ์ | kritik
 criticize.verb: phê bình | 批判する | criticar | criticar | วิจารณ์ | mengkritik
 cross.verb: vắt qua, băng qua | 横切る | cruzar | cruzar | พาดผ่าน, ข้าม | melintasi
+cross.verb.strike: gạch | 線を引いて消す | tachar | riscar | ขีดฆ่า | mencoret
 crowd.noun: đám đông | 群衆 | multitud | multidão | ฝูงชน | kerumunan
 crowded.adjective: chật kín | 混み合った | abarrotado | lotado | แน่น | padat
 crucially.adverb: điều cốt yếu là | 重要なことに | lo decisivo es que | o essencial é que | ที่สำคัญยิ่ง | yang terpenting
@@ -154,7 +156,6 @@ curious.adjective: tò mò; kỳ lạ | 好奇心の強い、奇妙な | curioso
 currency.noun: tiền tệ | 通貨 | moneda, divisa | moeda | สกุลเงิน | mata uang
 current.adjective: hiện tại | 現在の | actual | atual | ปัจจุบัน | saat ini
 currently.adverb: hiện nay | 現在 | actualmente | atualmente | ขณะนี้ | saat ini
-curtain.noun: rèm | カーテン | cortina | cortina | ม่าน | tirai
 curve.noun: đường cong | 曲線 | curva | curva | เส้นโค้ง | kurva
 custom.noun: tập quán | 慣習 | costumbre | costume | ธรรมเนียม | kebiasaan
 customer.noun: khách hàng | 客 | cliente | cliente | ลูกค้า | pelanggan

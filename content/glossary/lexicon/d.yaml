@@ -42,7 +42,6 @@ demanding.adjective: đòi hỏi cao | 要求の厳しい | exigente | exigente 
 demonstrate.verb: trình diễn | 実演する | demostrar | demonstrar | สาธิต | memperagakan
 demonstration.noun: sự minh họa, trình diễn | 実演 | demostración | demonstração | การสาธิต | peragaan
 department.noun: phòng ban | 部署 | departamento | departamento | แผนก | departemen
-depend.verb: phụ thuộc | 頼る、〜次第である | depender | depender | ขึ้นอยู่กับ, พึ่งพา | bergantung
 describe.verb: mô tả | 説明する | describir | descrever | บรรยาย | menggambarkan
 description.noun: bản mô tả | 説明 | descripción | descrição | คำอธิบาย | deskripsi
 deserve.verb: xứng đáng | 〜に値する | merecer | merecer | สมควรได้ | layak mendapat

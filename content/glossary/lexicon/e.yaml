@@ -98,7 +98,6 @@ excited.adjective: hào hứng | わくわくした | entusiasmado | empolgado |
 exciting.adjective: hấp dẫn | わくわくする | emocionante | empolgante | น่าตื่นเต้น | seru
 excuse.noun: cái cớ | 言い訳、口実 | excusa | desculpa | ข้ออ้าง | dalih
 excuse.verb: bào chữa cho | 正当化する | disculpar | desculpar | เป็นข้อแก้ตัวให้ | membenarkan
-executive.noun: lãnh đạo điều hành | 経営幹部 | ejecutivo | executivo | ผู้บริหาร | eksekutif
 exhausted.adjective: kiệt sức | 疲れ果てた | agotado | exausto | หมดแรง | kelelahan
 exist.verb: tồn tại | 存在する | existir | existir | มีอยู่ | ada
 existing.adjective: hiện có | 既存の | existente | existente | ที่มีอยู่ | yang sudah ada
@@ -122,6 +121,7 @@ export.verb: xuất khẩu | 輸出する | exportar | exportar | ส่งอ�
 expose.verb: làm lộ ra | 明らかにする | revelar | expor | เผยให้เห็น | mengungkap
 express.verb: diễn đạt | 表現する | expresar | expressar | แสดงออก | mengungkapkan
 expression.noun: cách diễn đạt | 表現 | expresión | expressão | สำนวน, การแสดงออก | ungkapan
+expression.noun.face: vẻ mặt | 表情 | expresión (del rostro) | expressão (do rosto) | สีหน้า | raut wajah
 extent.noun: mức độ | 程度 | magnitud | extensão | ขอบเขต | besarnya
 extra.adjective: thêm | 追加の | adicional | extra | เพิ่มเติม | tambahan
 extraordinary.adjective: phi thường | 驚異的な | extraordinario | extraordinário | ไม่ธรรมดา | luar biasa

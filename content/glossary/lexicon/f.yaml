@@ -5,6 +5,7 @@ factor.noun: yếu tố | 要因 | factor | fator | ปัจจัย | faktor
 factory.noun: nhà máy | 工場 | fábrica | fábrica | โรงงาน | pabrik
 fade.verb: phai, giảm dần | 薄れる | desvanecerse | desbotar, diminuir | จางลง | memudar
 fail.verb: thất bại, hỏng | 失敗する | fracasar, fallar | fracassar, falhar | ล้มเหลว | gagal
+failed.adjective: thất bại | 失敗した | fallido | fracassado | ที่ล้มเหลว | yang gagal
 failure.noun: sự thất bại | 失敗 | fracaso, falla | fracasso, falha | ความล้มเหลว | kegagalan
 fair.adjective: công bằng | 公平な | justo | justo | ยุติธรรม | adil
 fairly.adverb: khá | かなり | bastante | bastante | ค่อนข้าง | cukup

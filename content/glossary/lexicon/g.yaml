@@ -6,6 +6,7 @@ garage.noun: nhà để xe | ガレージ | garaje | garagem | โรงรถ |
 garden.noun: khu vườn | 庭 | jardín | jardim | สวน | taman
 gas.noun: xăng | ガソリン | gasolina | gasolina | น้ำมัน | bensin
 gate.noun: cửa ra máy bay | 搭乗口 | puerta de embarque | portão de embarque | ประตูขึ้นเครื่อง | gerbang keberangkatan
+gate.noun.entrance: cổng | 門 | portón | portão | ประตูรั้ว | gerbang
 gather.verb: tụ họp, thu gom | 集まる、集める | reunir(se) | reunir(-se) | รวมตัว, รวบรวม | berkumpul, mengumpulkan
 general.adjective: chung chung, tổng quát | 一般的な | general | geral | ทั่วไป | umum
 generally.adverb: nói chung | 一般に | por lo general | geralmente | โดยทั่วไป | umumnya
@@ -18,6 +19,7 @@ get.verb: nhận được, có được | 得る、もらう | obtener, recibir 
 get.verb.arrive: đến | 着く | llegar | chegar | ไปถึง | sampai
 get.verb.become: trở nên, bị | 〜になる、〜される | ponerse, volverse, ser | ficar, ser | กลายเป็น, ถูก | menjadi, di-
 get.verb.cause: làm cho | 〜の状態にする | lograr que, dejar | fazer com que, deixar | ทำให้ | membuat
+giant.adjective: khổng lồ | 巨大な | gigante | gigante | ยักษ์ใหญ่ | raksasa
 giant.noun: gã khổng lồ | 巨大企業 | gigante | gigante | ยักษ์ใหญ่ | raksasa
 gift.noun: món quà | 贈り物 | regalo | presente | ของขวัญ | hadiah
 girl.noun: bé gái | 女の子 | niña | menina | เด็กหญิง | anak perempuan

@@ -14,6 +14,7 @@ happy.adjective: vui, sẵn lòng | うれしい、満足な | feliz, contento |
 happy.adjective.lucky: may mắn | 幸運な | afortunado | feliz | โชคดี | menguntungkan
 hard.adjective: khó | 難しい | difícil | difícil | ยาก | sulit
 hard.adjective.effort: chăm chỉ, hết sức | 懸命な、懸命に | duro, con empeño | duro, com empenho | หนัก, เต็มที่ | keras, giat
+hard.adjective.harsh: gay gắt | 厳しい | duro | duro | รุนแรง | keras
 hardly.adverb: hầu như không | ほとんど〜ない | apenas, casi no | quase não | แทบจะไม่ | hampir tidak
 harm.verb: gây hại | 害する | dañar | prejudicar | ทำอันตราย | merugikan
 hate.verb: ghét | 嫌う | odiar | detestar | เกลียด | membenci
@@ -81,5 +82,6 @@ humor.noun: sự hài hước | ユーモア | humor | humor | อารมณ�
 hundred.number: trăm | 百 | cien, cientos | cem, centenas | ร้อย | ratus
 hunt.verb: săn tìm | 探し回る | buscar | caçar | ตามหา | memburu
 hurry.verb: vội vã | 急ぐ | apresurarse | apressar-se | รีบ | bergegas
+hurt.adjective: bị tổn thương | 傷ついた | herido, dolido | ferido, magoado | เจ็บ, เสียใจ | terluka
 hurt.verb: làm đau, tổn thương | 痛める、傷つける | doler, herir | doer, magoar | เจ็บ, ทำร้าย | sakit, menyakiti
 husband.noun: chồng | 夫 | esposo | marido | สามี | suami

@@ -37,3 +37,4 @@ knock.verb: gõ | たたく | tocar, golpear | bater | เคาะ | mengetuk
 know.verb: biết | 知っている | saber, conocer | saber, conhecer | รู้, รู้จัก | tahu, mengenal
 know-it-all.adjective: tự cho là biết tuốt | 何でも知っているつもりの | de sabelotodo | de sabe-tudo | รู้ไปหมด | sok tahu
 knowledge.noun: kiến thức | 知識 | conocimiento | conhecimento | ความรู้ | pengetahuan
+known.adjective: được biết đến | 知られた | conocido | conhecido | เป็นที่รู้จัก | dikenal

@@ -12,6 +12,7 @@ make.verb.attend: đến dự được | 都合がつく | poder asistir | conse
 make.verb.cause: khiến, làm cho | 〜させる、〜にする | hacer que, volver | fazer com que, tornar | ทำให้ | membuat (menjadi)
 make.verb.earn: kiếm được | 稼ぐ | ganar (dinero) | ganhar, faturar | ทำเงินได้ | menghasilkan
 make.verb.perform: thực hiện, đưa ra, mắc (lỗi) | （決定・誤りなどを）する | hacer, tomar (decisión), cometer (error) | fazer, tomar (decisão), cometer (erro) | ทำ (การตัดสินใจ, ความผิดพลาด ฯลฯ) | membuat, melakukan
+make.verb.think: nghĩ sao (về) | 〜をどう思う | opinar (de) | achar (de) | คิดอย่างไร (กับ) | berpendapat (tentang)
 maker.noun: nhà sản xuất | メーカー、作り手 | fabricante, creador | fabricante, criador | ผู้ผลิต | pembuat
 man.noun: người đàn ông | 男性 | hombre | homem | ผู้ชาย | pria
 manage.verb: quản lý, xoay xở | 管理する、何とかやる | gestionar, lograr | gerenciar, conseguir | บริหาร, จัดการ | mengelola
@@ -60,6 +61,7 @@ message.noun: tin nhắn, thông điệp | メッセージ | mensaje | mensagem 
 messy.adjective: lộn xộn | 散らかる | desordenado | bagunçado | เลอะเทอะ | berantakan
 metal.noun: kim loại | 金属 | metal | metal | โลหะ | logam
 meter.noun: đồng hồ tính cước | メーター | taxímetro | taxímetro | มิเตอร์ | argometer
+meter.noun.length: mét | メートル | metro | metro | เมตร | meter
 method.noun: phương pháp | 方法 | método | método | วิธี | metode
 microphone.noun: micrô | マイク | micrófono | microfone | ไมโครโฟน | mikrofon
 middle.noun: giữa | 真ん中、半ば | medio, mitad | meio | กลาง | tengah
@@ -76,6 +78,7 @@ minor.adjective: nhỏ | ささいな | menor | pequeno | เล็กน้อ�
 minute.noun: phút | 分 | minuto | minuto | นาที | menit
 miserable.adjective: khổ sở | みじめな | muy triste | arrasado | ทุกข์ใจ | merana
 mislead.verb: gây hiểu lầm | 誤解させる | engañar | enganar | ทำให้เข้าใจผิด | menyesatkan
+misleading.adjective: gây hiểu lầm | 誤解を招く | engañoso | enganoso | ชวนให้เข้าใจผิด | menyesatkan
 miss.verb: bỏ lỡ, bỏ sót | 逃す、見落とす | perderse, pasar por alto | perder, deixar passar | พลาด | melewatkan
 miss.verb.lack: thấy thiếu, nhớ | ないと困る | echar de menos | sentir falta de | รู้สึกขาด | merasa kehilangan
 missing.adjective: còn thiếu | 欠けている | faltante | que falta | ที่ขาดไป | hilang, kurang
@@ -84,7 +87,6 @@ mistake.verb: nhầm | 取り違える | confundir | confundir | เข้าใ
 misunderstand.verb: hiểu lầm | 誤解する | malinterpretar | entender mal | เข้าใจผิด | salah paham
 misunderstanding.noun: sự hiểu lầm | 誤解 | malentendido | mal-entendido | ความเข้าใจผิด | kesalahpahaman
 mix.noun: sự kết hợp | 組み合わせ | mezcla | mistura | ส่วนผสม | perpaduan
-mobile.adjective: di động | 携帯の | móvil | móvel | เคลื่อนที่ | seluler
 model.noun: mẫu, mô hình | モデル、手本 | modelo | modelo | รุ่น, แบบ | model
 modern.adjective: hiện đại | 現代的な | moderno | moderno | ทันสมัย | modern
 modest.adjective: khiêm tốn | 控えめな | modesto | modesto | ถ่อมตัว, พอประมาณ | rendah hati, sederhana
@@ -100,7 +102,6 @@ mostly.adverb: phần lớn | 主に | sobre todo | principalmente | ส่ว�
 mother.noun: mẹ | 母 | madre | mãe | แม่ | ibu
 motivated.adjective: có động lực | やる気のある | motivado | motivado | มีแรงจูงใจ | termotivasi
 motivation.noun: động lực | やる気 | motivación | motivação | แรงจูงใจ | motivasi
-motorcycle.noun: xe máy | バイク | motocicleta | moto | มอเตอร์ไซค์ | sepeda motor
 mountain.noun: núi | 山 | montaña | montanha | ภูเขา | gunung
 mouth.noun: miệng | 口 | boca | boca | ปาก | mulut
 move.noun: việc chuyển đi, bước đi | 移転、動き | traslado, movimiento | mudança, movimento | การย้าย, การขยับ | perpindahan, langkah

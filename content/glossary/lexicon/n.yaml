@@ -6,7 +6,6 @@ narrow.verb: thu hẹp | 絞られる | reducirse | afunilar | แคบลง |
 nation.noun: quốc gia | 国、国民 | nación | nação | ชาติ | bangsa
 national.adjective: quốc gia | 国の | nacional | nacional | แห่งชาติ | nasional
 nationwide.adverb: trên toàn quốc | 全国で | en todo el país | em todo o país | ทั่วประเทศ | di seluruh negeri
-native.adjective: bản ngữ | 母語の | nativo | nativo | เจ้าของภาษา | asli
 natural.adjective: tự nhiên | 自然な | natural | natural | เป็นธรรมชาติ | alami, wajar
 naturally.adverb: một cách tự nhiên | 自然に | con naturalidad | naturalmente | อย่างเป็นธรรมชาติ | secara alami
 nearby.adjective: gần đó | 近くの | cercano | próximo | ใกล้ ๆ | di dekatnya

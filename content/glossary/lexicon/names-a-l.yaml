@@ -83,7 +83,6 @@ English.noun: tiếng Anh | 英語 | inglés | inglês | ภาษาอัง�
 Enric Bernat.name: nhà sáng lập Chupa Chups | チュッパチャプスの創業者 | fundador de Chupa Chups | fundador da Chupa Chups | ผู้ก่อตั้งจูปาจุ๊ปส์ | pendiri Chupa Chups
 Europe.name: châu Âu | ヨーロッパ | Europa | Europa | ยุโรป | Eropa
 Facebook.name: công ty mạng xã hội Mỹ | 米国のSNS企業 | empresa de redes sociales | empresa de redes sociais | บริษัทโซเชียลมีเดีย | perusahaan media sosial
-Farber.name: nhà sáng lập OXO | OXOの創業者 | fundador de OXO | fundador da OXO | ผู้ก่อตั้ง OXO | pendiri OXO
 February.noun: tháng Hai | 2月 | febrero | fevereiro | กุมภาพันธ์ | Februari
 Fields.name: một quản lý của Ford | フォードの幹部 | directivo de Ford | executivo da Ford | ผู้บริหารของฟอร์ด | manajer Ford
 Finance.noun: phòng Tài chính | 財務部 | departamento de Finanzas | setor Financeiro | ฝ่ายการเงิน | bagian Keuangan

@@ -8,7 +8,6 @@ obvious.adjective: hiển nhiên | 明らかな | obvio | óbvio | ชัดเ�
 obviously.adverb: hiển nhiên | 明らかに | obviamente | obviamente | เห็นได้ชัดว่า | jelas
 occasion.noun: dịp | 機会 | ocasión | ocasião | ครั้ง, โอกาส | kesempatan
 occasionally.adverb: thỉnh thoảng | 時折 | de vez en cuando | de vez em quando | เป็นครั้งคราว | sesekali
-occur.verb: xảy ra | 起こる | ocurrir | ocorrer | เกิดขึ้น | terjadi
 odd.adjective: kỳ lạ | 奇妙な | raro | estranho | แปลก | aneh
 oddly.adverb: lạ thay | 妙なことに | curiosamente | curiosamente | น่าแปลกที่ | anehnya
 off.adverb: ra khỏi, tắt | 離れて、外れて | fuera, apagado | fora, desligado | ออก, ปิด | lepas, mati
@@ -41,7 +40,8 @@ operate.verb: vận hành | 操作する、運営する | operar | operar | ใ�
 operation.noun: hoạt động vận hành | 業務 | operación | operação | การปฏิบัติงาน | operasi
 opinion.noun: ý kiến | 意見 | opinión | opinião | ความคิดเห็น | pendapat
 opportunity.noun: cơ hội | 機会 | oportunidad | oportunidade | โอกาส | kesempatan
-opposite.noun: điều ngược lại, ngược lại | 反対（の） | contrario | contrário | ตรงกันข้าม | kebalikan
+opposite.adjective: ngược lại | 反対の | opuesto | oposto | ตรงกันข้าม | berlawanan
+opposite.noun: điều ngược lại | 反対 | lo contrario | o contrário | สิ่งตรงกันข้าม | kebalikan
 optimistic.adjective: lạc quan | 楽観的な | optimista | otimista | มองในแง่ดี | optimistis
 option.noun: phương án | 選択肢 | opción | opção | ทางเลือก | pilihan
 orange.noun: quả cam | オレンジ | naranja | laranja | ส้ม | jeruk

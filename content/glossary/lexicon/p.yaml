@@ -84,7 +84,7 @@ place.noun.rank: hạng, vị trí | 順位、地位 | puesto | posição | อ�
 place.verb: đặt | 置く | colocar | colocar | วาง | menempatkan
 plain.adjective: đơn giản | 簡素な、平易な | sencillo | simples | เรียบง่าย | sederhana
 plainly.adverb: rõ ràng | はっきりと | claramente | claramente | อย่างชัดเจน | dengan gamblang
-plan.noun: kế hoạch | 計画 | plan | plano | แผน | rencana
+plan.noun: kế hoạch; gói dịch vụ | 計画、プラン | plan | plano | แผน, แพ็กเกจ | rencana, paket
 plan.verb: lên kế hoạch | 計画する | planear | planejar | วางแผน | merencanakan
 plane.noun: máy bay | 飛行機 | avión | avião | เครื่องบิน | pesawat
 planner.noun: người lập kế hoạch | 計画を立てる人 | planificador | planejador | นักวางแผน | perencana
@@ -97,6 +97,7 @@ plate.noun: đĩa | 皿 | plato | prato | จาน | piring
 platform.noun: sân ga | ホーム | andén | plataforma | ชานชาลา | peron
 play.verb: chơi, phát (nhạc) | 遊ぶ、再生する | jugar, reproducir | brincar, tocar | เล่น | bermain, memutar
 player.noun: máy phát nhạc | プレーヤー | reproductor | tocador | เครื่องเล่น | pemutar
+player.noun.game: người chơi | プレーヤー（遊ぶ人） | jugador | jogador | ผู้เล่น | pemain
 playful.adjective: tinh nghịch | 遊び心のある | juguetón | brincalhão | ขี้เล่น | jenaka
 pleasant.adjective: dễ chịu | 心地よい | agradable | agradável | น่าพอใจ | menyenangkan
 please.verb: làm hài lòng | 喜ばせる | complacer | agradar | ทำให้พอใจ | menyenangkan
@@ -183,9 +184,9 @@ processor.noun: bộ xử lý | プロセッサー | procesador | processador | 
 produce.verb: sản xuất, tạo ra | 生み出す | producir | produzir | ผลิต | menghasilkan
 producer.noun: nhà sản xuất | 生産者 | productor | produtor | ผู้ผลิต | produsen
 product.noun: sản phẩm | 製品 | producto | produto | สินค้า | produk
-production.noun: sản xuất | 生産 | producción | produção | การผลิต | produksi
 productive.adjective: hiệu quả | 実りのある | productivo | produtivo | ได้ผล | produktif
 professional.adjective: chuyên nghiệp | プロらしい、専門の | profesional | profissional | เป็นมืออาชีพ | profesional
+professional.noun: người chuyên nghiệp | プロ | profesional | profissional | มืออาชีพ | seorang profesional
 profit.noun: lợi nhuận | 利益 | ganancia | lucro | กำไร | laba
 profitable.adjective: có lãi | 利益の出る | rentable | lucrativo | ทำกำไร | menguntungkan
 program.noun: chương trình | プログラム | programa | programa | โครงการ, โปรแกรม | program
@@ -194,6 +195,7 @@ progress.noun: sự tiến bộ | 進歩 | progreso | progresso | ความ�
 project.noun: dự án | プロジェクト | proyecto | projeto | โครงการ | proyek
 promise.noun: lời hứa | 約束 | promesa | promessa | คำสัญญา | janji
 promise.verb: hứa | 約束する | prometer | prometer | สัญญา | berjanji
+promising.adjective: đầy hứa hẹn | 有望な | prometedor | promissor | มีแววดี | menjanjikan
 promote.verb: quảng bá | 宣伝する | promocionar | promover | โปรโมต | mempromosikan
 pronounce.verb: phát âm | 発音する | pronunciar | pronunciar | ออกเสียง | melafalkan
 proof.noun: bằng chứng | 証拠 | prueba | prova | หลักฐาน | bukti

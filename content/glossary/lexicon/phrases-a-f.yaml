@@ -43,13 +43,16 @@ at all.phrase: chút nào | まったく | en absoluto | de modo algum | เล�
 at all times.phrase: mọi lúc | 常に | en todo momento | o tempo todo | ตลอดเวลา | setiap saat
 at best.phrase: cùng lắm | せいぜい | en el mejor de los casos | na melhor das hipóteses | อย่างดีก็แค่ | paling-paling
 at first.phrase: lúc đầu | 最初は | al principio | no início | ตอนแรก | awalnya
+at home.phrase: ở nhà; ở trong nước | 家で、本国で | en casa; en su país | em casa; em seu país | ที่บ้าน; ในประเทศ | di rumah; di dalam negeri
 at last.phrase: cuối cùng | ついに | por fin | finalmente | ในที่สุด | akhirnya
 at least.phrase: ít nhất | 少なくとも | al menos | pelo menos | อย่างน้อย | setidaknya
+at no charge.phrase: miễn phí | 無料で | sin costo | sem custo | โดยไม่คิดเงิน | tanpa biaya
 at once.phrase: cùng lúc; ngay lập tức | 一度に、すぐに | a la vez; de inmediato | de uma vez; imediatamente | พร้อมกัน; ทันที | sekaligus; segera
 at the moment.phrase: lúc này | 今のところ | en este momento | no momento | ขณะนี้ | saat ini
 at the same time.phrase: cùng lúc | 同時に | al mismo tiempo | ao mesmo tempo | ในเวลาเดียวกัน | pada saat yang sama
 at the time.phrase: vào lúc đó | 当時 | en ese entonces | na época | ในตอนนั้น | pada waktu itu
 bar code.noun: mã vạch | バーコード | código de barras | código de barras | บาร์โค้ด | kode batang
+based on.preposition: dựa trên | 〜に基づいて | basado en | com base em | อิงจาก | berdasarkan
 bear in mind.verb: ghi nhớ | 心に留める | tener en cuenta | ter em mente | จำไว้ว่า | mengingat
 before long.phrase: chẳng bao lâu | まもなく | al poco tiempo | em pouco tempo | ไม่นานนัก | tak lama kemudian
 best known.adjective: nổi tiếng nhất | 最も有名な | más conocido | mais conhecido | เป็นที่รู้จักมากที่สุด | paling terkenal
@@ -104,6 +107,7 @@ customer service.noun: dịch vụ khách hàng | 顧客サービス | atención
 cut off.verb: cắt ngang, ngắt | さえぎる、切る | cortar | cortar | ตัด | memotong
 deal with.verb: xử lý, làm việc với | 対処する | ocuparse de, tratar con | lidar com | รับมือกับ | menangani
 depend on.verb: phụ thuộc vào | 〜次第である、頼る | depender de | depender de | ขึ้นอยู่กับ, พึ่งพา | bergantung pada
+do the job.verb: làm được việc | 用を果たす | cumplir, hacer el trabajo | dar conta do trabalho | ทำงานนั้นได้ | menyelesaikan pekerjaan
 door to door.phrase: từng nhà một | 一軒ずつ | de puerta en puerta | de porta em porta | ตามบ้าน | dari pintu ke pintu
 dress code.noun: quy định trang phục | 服装規定 | código de vestimenta | código de vestimenta | ระเบียบการแต่งกาย | aturan berpakaian
 drift off.verb: lơ đãng | ぼんやりする | distraerse | distrair-se | ใจลอย | melamun
@@ -118,6 +122,7 @@ even though.conjunction: mặc dù | 〜だけれども | aunque | embora | ท�
 ever since.phrase: từ đó đến nay | それ以来ずっと | desde entonces | desde então | นับแต่นั้นมา | sejak itu
 every so often.phrase: thỉnh thoảng | ときどき | de vez en cuando | de vez em quando | เป็นครั้งคราว | sesekali
 face to face.phrase: trực tiếp | 対面で | cara a cara | cara a cara | ต่อหน้า | bertatap muka
+factory floor.noun: xưởng sản xuất | 工場の現場 | planta de producción | chão de fábrica | หน้างานในโรงงาน | lantai produksi
 fade away.verb: nhạt dần | 消えていく | desvanecerse | desaparecer aos poucos | ค่อย ๆ หายไป | memudar
 fall asleep.verb: ngủ thiếp đi | 眠り込む | quedarse dormido | pegar no sono | ผล็อยหลับ | tertidur
 fall back on.verb: dựa lại vào | 〜に頼る | recurrir a | recorrer a | หันไปพึ่ง | kembali mengandalkan
@@ -126,12 +131,14 @@ fall out.verb: rơi ra | 抜け落ちる | caerse | cair | หล่นออก
 far away.phrase: ở xa | 遠くに | lejos | longe | ไกลออกไป | jauh
 far from.preposition: không hề; xa | 〜どころではない、〜から遠い | lejos de | longe de | ห่างไกลจาก | jauh dari
 fast food.noun: đồ ăn nhanh | ファストフード | comida rápida | fast-food | อาหารจานด่วน | makanan cepat saji
+feel at home.verb: thấy thoải mái | なじむ、くつろぐ | sentirse en casa | sentir-se em casa | รู้สึกเป็นกันเอง | merasa betah
 feel free.verb: cứ tự nhiên | 遠慮なく〜する | no dudar en | ficar à vontade | เชิญตามสบาย | jangan sungkan
 feel like.verb: có cảm giác như | 〜のように感じる | sentirse como, parecer | parecer, sentir-se como | รู้สึกเหมือน | terasa seperti
 fight back.verb: đáp trả | 反撃する | contraatacar | revidar | ตอบโต้ | melawan balik
 file for.verb: nộp đơn xin | 申請する | solicitar, declararse en | entrar com pedido de | ยื่นขอ | mengajukan
 fill in.verb: điền | 記入する | llenar | preencher | กรอก | mengisi
 find out.verb: tìm ra, biết được | 調べる、知る | averiguar | descobrir | หาคำตอบ, ได้รู้ | mencari tahu, mengetahui
+finishing line.noun: vạch đích | ゴール | línea de meta | linha de chegada | เส้นชัย | garis finis
 follow up.verb: theo dõi tiếp | 後で確認する | dar seguimiento | dar seguimento | ติดตามผล | menindaklanjuti
 for a while.phrase: một thời gian | しばらく | por un tiempo | por um tempo | สักพัก | untuk sementara
 for example.phrase: ví dụ | 例えば | por ejemplo | por exemplo | ตัวอย่างเช่น | contohnya

@@ -22,9 +22,9 @@ go blank.verb: trở nên trống rỗng | 真っ白になる | quedarse en blan
 go down.verb: giảm, đi xuống | 下がる | bajar | cair, descer | ลดลง | turun
 go off.verb: bị cắt (điện) | （電気が）切れる | cortarse (la luz) | cair (a energia) | (ไฟ) ดับ | padam
 go on.verb: tiếp diễn | 続く | continuar | continuar | ดำเนินต่อ | berlanjut
+go on.verb.use: dựa vào | 判断の材料にする | guiarse por | basear-se em | ใช้เป็นหลักตัดสิน | berpatokan pada
 go on to.verb: sau đó tiếp tục | その後〜する | pasar después a | vir depois a | ต่อมาได้ | kemudian
 go out.verb: ra ngoài, được gửi đi | 出る、送られる | salir | sair | ออกไป | keluar, terkirim
-go over.verb: xem lại | 見直す | repasar | revisar | ทบทวน | meninjau
 go through.verb: trải qua, xem qua | 経る、目を通す | pasar por, revisar | passar por, revisar | ผ่าน, ไล่ดู | melalui, menelusuri
 go up.verb: tăng, đi lên | 上がる | subir | subir | ขึ้น | naik
 go well.verb: diễn ra tốt đẹp | うまくいく | salir bien | correr bem | เป็นไปด้วยดี | berjalan lancar
@@ -38,6 +38,7 @@ head office.noun: trụ sở chính | 本社 | sede central | sede | สำน�
 hear from.verb: nghe ý kiến, nhận tin từ | 〜から話を聞く、連絡をもらう | escuchar a, tener noticias de | ouvir, ter notícias de | ได้ฟังจาก, ได้ข่าวจาก | mendengar dari
 hear of.verb: nghe nói đến | 〜のことを耳にする | oír hablar de | ouvir falar de | เคยได้ยินเรื่อง | mendengar tentang
 help desk.noun: bộ phận hỗ trợ | ヘルプデスク | mesa de ayuda | central de suporte | ฝ่ายช่วยเหลือ | meja bantuan
+hit a wall.verb: gặp bế tắc | 壁にぶつかる | toparse con un muro | esbarrar em um obstáculo | เจอทางตัน | menemui jalan buntu
 hold back.verb: kìm lại | 抑える | contener, frenar | conter, segurar | ยั้งไว้ | menahan
 hold on to.verb: bám giữ | しがみつく、保持する | aferrarse a | segurar-se a | ยึดไว้ | berpegang pada
 home town.noun: quê | 故郷 | ciudad natal | cidade natal | บ้านเกิด | kampung halaman
@@ -58,8 +59,11 @@ in detail.phrase: một cách chi tiết | 詳しく | en detalle | em detalhes 
 in exchange.phrase: đổi lại | 引き換えに | a cambio | em troca | เพื่อแลกกัน | sebagai gantinya
 in fact.phrase: thực ra | 実際は | de hecho | na verdade | ที่จริง | sebenarnya
 in front of.preposition: trước | 〜の前で | delante de | na frente de | ต่อหน้า, หน้า | di depan
+in good hands.phrase: được giao cho người đáng tin | 安心して任せられて | en buenas manos | em boas mãos | อยู่ในมือคนที่ไว้ใจได้ | di tangan yang tepat
 in mind.phrase: trong đầu, ghi nhớ | 念頭に | en mente | em mente | ไว้ในใจ | dalam pikiran
+in one go.phrase: trong một lần | 一度に | de una vez | de uma vez | ในรวดเดียว | sekaligus
 in order to.preposition: để | 〜するために | para | para | เพื่อที่จะ | untuk
+in other words.phrase: nói cách khác | 言い換えれば | en otras palabras | em outras palavras | กล่าวอีกอย่าง | dengan kata lain
 in particular.phrase: nói riêng | 特に | en particular | em particular | โดยเฉพาะ | khususnya
 in passing.phrase: tiện thể | ついでに | de pasada | de passagem | แบบผ่าน ๆ | sambil lalu
 in place.phrase: đúng chỗ, sẵn có | 所定の位置に | en su lugar | no lugar | อยู่กับที่ | pada tempatnya
@@ -71,7 +75,7 @@ in the least.phrase: chút nào | 少しも | en lo más mínimo | nem um pouco 
 in the long run.phrase: về lâu dài | 長い目で見れば | a largo plazo | a longo prazo | ในระยะยาว | dalam jangka panjang
 in the short run.phrase: trong ngắn hạn | 短期的には | a corto plazo | a curto prazo | ในระยะสั้น | dalam jangka pendek
 in the short term.phrase: trong ngắn hạn | 短期的には | a corto plazo | a curto prazo | ในระยะสั้น | dalam jangka pendek
-in time.phrase: kịp lúc | 間に合って | a tiempo | a tempo | ทันเวลา | tepat pada waktunya
+in time.phrase: dần dà | やがて | con el tiempo | com o tempo | ในเวลาต่อมา | lambat laun
 in touch.phrase: giữ liên lạc | 連絡を取って | en contacto | em contato | ติดต่อกัน | tetap berhubungan
 in writing.phrase: bằng văn bản | 書面で | por escrito | por escrito | เป็นลายลักษณ์อักษร | secara tertulis
 job title.noun: chức danh | 肩書き | nombre del puesto | nome do cargo | ชื่อตำแหน่ง | nama jabatan
@@ -130,12 +134,12 @@ on board.phrase: lên tàu | 船上に | a bordo | a bordo | ขึ้นเร�
 on earth.phrase: rốt cuộc (nhấn mạnh) | いったい | diablos (para dar énfasis) | afinal (para dar ênfase) | กันแน่ (ใช้เน้น) | sih (penegas)
 on hand.phrase: có mặt sẵn | 待機して | a mano, disponible | à disposição | พร้อมช่วย | siap sedia
 on offer.phrase: đang được chào | 提供されている | en oferta | disponível | ที่มีให้เลือก | yang ditawarkan
-on purpose.phrase: cố ý | わざと | a propósito | de propósito | โดยเจตนา | dengan sengaja
 on sale.phrase: được bày bán | 販売中で | a la venta | à venda | วางขาย | dijual
 on the other hand.phrase: mặt khác | 一方で | por otro lado | por outro lado | ในทางกลับกัน | di sisi lain
 on the side.phrase.job: làm thêm bên ngoài | 副業で | por su cuenta, aparte | por fora | เป็นงานเสริม | sebagai sampingan
 on the spot.phrase: ngay tại chỗ | その場で | en el acto | na hora | ทันทีตรงนั้น | saat itu juga
 on time.phrase: đúng giờ | 時間どおりに | a tiempo | no prazo | ตรงเวลา | tepat waktu
+on track.adjective: đúng tiến độ | 予定どおりで | según lo previsto | dentro do previsto | เป็นไปตามแผน | sesuai rencana
 once in a while.phrase: thỉnh thoảng | 時々 | de vez en cuando | de vez em quando | นาน ๆ ครั้ง | sesekali
 one another.pronoun: lẫn nhau | お互い | unos a otros | uns aos outros | กันและกัน | satu sama lain
 one by one.phrase: lần lượt từng cái | 一つずつ | uno por uno | um por um | ทีละหนึ่ง | satu per satu

@@ -12,6 +12,7 @@ point out.verb: chỉ ra | 指摘する | señalar | apontar | ชี้ให�
 pop up.verb: hiện lên | ぱっと現れる | aparecer de pronto | aparecer de repente | เด้งขึ้นมา | muncul
 post office.noun: bưu điện | 郵便局 | oficina de correos | correio | ที่ทำการไปรษณีย์ | kantor pos
 power cut.noun: sự mất điện | 停電 | apagón | queda de energia | ไฟดับ | mati listrik
+prepare the ground.verb: dọn đường | 下地を作る | preparar el terreno | preparar o terreno | ปูทาง | membuka jalan
 production line.noun: dây chuyền sản xuất | 生産ライン | línea de producción | linha de produção | สายการผลิต | lini produksi
 provided that.conjunction: với điều kiện là | 〜という条件で | siempre que | desde que | โดยมีเงื่อนไขว่า | asalkan
 pull off.verb: bóc ra | はがす | despegar | descolar | ดึงออก | melepas
@@ -29,6 +30,7 @@ read out.verb: đọc to | 読み上げる | leer en voz alta | ler em voz alta 
 refer to.verb: gọi, nhắc đến | 〜と呼ぶ | referirse a | referir-se a | เรียก | menyebut
 rely on.verb: dựa vào | 頼る | depender de, confiar en | contar com | พึ่งพา | mengandalkan
 rent out.verb: cho thuê | 貸し出す | dar en alquiler | alugar (a alguém) | ปล่อยเช่า | menyewakan
+result in.verb: dẫn đến | 〜という結果になる | dar como resultado | resultar em | ส่งผลให้เกิด | menghasilkan
 right away.phrase: ngay lập tức | すぐに | de inmediato | na hora | ทันที | segera
 right now.phrase: ngay bây giờ | 今すぐ、ちょうど今 | ahora mismo | agora mesmo | ตอนนี้เลย | sekarang juga
 run late.verb: bị trễ | 遅れる | ir con retraso | estar atrasado | ล่าช้า | terlambat
@@ -43,7 +45,6 @@ set up.verb: thiết lập, thành lập | 設ける | montar, crear | montar, c
 settle for.verb: đành chấp nhận | 〜で手を打つ | conformarse con | contentar-se com | ยอมรับแค่ | puas dengan
 settle on.verb: chốt | 〜に決める | decidirse por | decidir-se por | ตกลงเลือก | memutuskan
 show off.verb: khoe khoang | 見せびらかす | presumir | exibir-se | อวด | pamer
-show up.verb: xuất hiện | 現れる | aparecer | aparecer | ปรากฏ | muncul
 shower curtain.noun: rèm phòng tắm | シャワーカーテン | cortina de ducha | cortina de chuveiro | ม่านห้องน้ำ | tirai kamar mandi
 side by side.phrase: cạnh nhau | 並べて | lado a lado | lado a lado | เคียงกัน | berdampingan
 sign off.verb: nghỉ làm, đăng xuất | 仕事を切り上げる | desconectarse | encerrar o expediente | เลิกงาน | pamit selesai kerja
@@ -53,8 +54,6 @@ sit down.verb: ngồi xuống | 座る | sentarse | sentar-se | นั่งล�
 sit in on.verb: dự thính | 傍聴する | asistir como oyente a | assistir como ouvinte a | เข้าร่วมสังเกตการณ์ | ikut menyimak
 skin care.noun: chăm sóc da | スキンケア | cuidado de la piel | cuidados com a pele | การดูแลผิว | perawatan kulit
 slow down.verb: chậm lại, làm chậm | 遅くなる、遅らせる | ir más despacio, frenar | desacelerar | ช้าลง, ทำให้ช้า | melambat, memperlambat
-small talk.noun: chuyện phiếm | 雑談 | charla informal | conversa casual | การคุยเรื่องทั่วไป | basa-basi
-so far.phrase: cho đến nay | これまでのところ | hasta ahora | até agora | จนถึงตอนนี้ | sejauh ini
 soft drink.noun: nước ngọt | 清涼飲料 | refresco | refrigerante | น้ำอัดลม | minuman ringan
 sort out.verb: giải quyết | 解決する | resolver | resolver | สะสาง | membereskan
 speak up.verb: lên tiếng | はっきり言う | decirlo, hablar | manifestar-se | พูดออกมา | angkat bicara
@@ -96,12 +95,12 @@ team player.noun: người có tinh thần đồng đội | 協調性のある�
 tell off.verb: mắng | しかる | regañar | dar bronca em | ดุ | memarahi
 tend to.verb: có xu hướng | 〜しがちだ | tender a | tender a | มักจะ | cenderung
 thank you.interjection: cảm ơn | ありがとう | gracias | obrigado | ขอบคุณ | terima kasih
-thanks to.preposition: nhờ | 〜のおかげで | gracias a | graças a | เพราะ, ด้วยความช่วยเหลือของ | berkat
 the hard way.phrase: qua trải nghiệm cay đắng | 苦い経験を通して | por las malas | do jeito mais difícil | จากบทเรียนราคาแพง | lewat pengalaman pahit
 think of.verb: nghĩ đến, nghĩ ra, coi là | 考える、思いつく、みなす | pensar en, considerar | pensar em, considerar | นึกถึง, มองว่า | memikirkan, menganggap
 throw away.verb: vứt bỏ | 捨てる | tirar, desechar | jogar fora | ทิ้ง | membuang
 time clock.noun: máy chấm công | タイムレコーダー | reloj checador | relógio de ponto | เครื่องตอกบัตร | mesin absensi
 time zone.noun: múi giờ | タイムゾーン | zona horaria | fuso horário | เขตเวลา | zona waktu
+tired of.adjective: chán | 〜にうんざりして | harto de | cansado de | เบื่อ | bosan dengan
 to its credit.phrase: đáng khen là | 立派なことに | hay que reconocerle que | é preciso reconhecer que | น่าชื่นชมที่ | patut dipuji
 tour guide.noun: hướng dẫn viên du lịch | ツアーガイド | guía turístico | guía turístico | มัคคุเทศก์ | pemandu wisata
 turn around.verb: xoay lại, xoay chuyển | 向きを変える、立て直す | dar la vuelta | virar, dar a volta | หมุนกลับ, พลิกฟื้น | memutar balik
@@ -111,13 +110,13 @@ turn into.verb: biến thành | 〜に変わる | convertir(se) en | transformar
 turn off.verb: tắt | オフにする | apagar | desligar | ปิด | mematikan
 turn on.verb: bật | つける | encender | ligar, acender | เปิด | menyalakan
 turn out.verb: hóa ra | 〜だと分かる | resultar | revelar-se | ปรากฏว่า | ternyata
-turn over.verb: lật lại | 裏返す | voltear | virar | พลิก | membalik
 turn to.verb: chuyển sang; tìm đến | 〜に移る、頼る | pasar a; acudir a | passar a; recorrer a | หันไปที่; หันไปพึ่ง | beralih ke; meminta bantuan
 turn up.verb: xuất hiện | 現れる | aparecer | aparecer | โผล่มา | muncul
 turning point.noun: bước ngoặt | 転機 | punto de inflexión | ponto de virada | จุดเปลี่ยน | titik balik
 up and down.preposition: qua lại | 行ったり来たり | de un lado a otro de | de um lado para outro de | ไปมา | mondar-mandir di
 up to.preposition: tối đa, lên đến | 最大〜まで | hasta | até | มากถึง | hingga
 up to date.adjective: cập nhật | 最新の | al día | em dia | เป็นปัจจุบัน | mutakhir
+used to.adjective: quen với | 〜に慣れている | acostumbrado a | acostumado a | ชินกับ | terbiasa dengan
 used to.verb: từng, trước đây thường | 以前は〜していた | solía | costumava | เคย | dulu biasa
 vacuum cleaner.noun: máy hút bụi | 掃除機 | aspiradora | aspirador de pó | เครื่องดูดฝุ่น | penyedot debu
 wake up.verb: bừng tỉnh | 目を覚ます | despertar | acordar | ตื่น | terbangun

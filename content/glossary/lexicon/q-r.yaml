@@ -1,6 +1,7 @@
 quality.noun: chất lượng | 品質 | calidad | qualidade | คุณภาพ | mutu
 quantity.noun: số lượng | 量 | cantidad | quantidade | ปริมาณ | jumlah
-quarter.noun: một phần tư; quý | 4分の1、四半期 | cuarto; trimestre | quarto; trimestre | หนึ่งในสี่; ไตรมาส | seperempat; kuartal
+quarter.noun: một phần tư | 4分の1 | cuarto | quarto | หนึ่งในสี่ | seperempat
+quarter.noun.period: quý | 四半期 | trimestre | trimestre | ไตรมาส | kuartal
 question.noun: câu hỏi | 質問 | pregunta | pergunta | คำถาม | pertanyaan
 question.verb: đặt nghi vấn, gặng hỏi | 疑問を持つ、問いただす | cuestionar, interrogar | questionar | ตั้งคำถาม | mempertanyakan
 quick.adjective: nhanh | 素早い | rápido | rápido | รวดเร็ว | cepat
@@ -92,6 +93,7 @@ reliably.adverb: một cách đáng tin | 確実に | de forma fiable | de forma
 relief.noun: sự nhẹ nhõm | 安心 | alivio | alívio | ความโล่งใจ | kelegaan
 relieved.adjective: nhẹ nhõm | ほっとした | aliviado | aliviado | โล่งใจ | lega
 remain.verb: vẫn, còn lại | 〜のままである、残る | permanecer, quedar | permanecer, restar | ยังคง, เหลืออยู่ | tetap, tersisa
+remaining.adjective: còn lại | 残りの | restante | restante | ที่เหลือ | yang tersisa
 remark.verb: nhận xét | 述べる | comentar | comentar | เอ่ย | berkomentar
 remarkably.adverb: đặc biệt | 際立って | notablemente | notavelmente | อย่างน่าทึ่ง | luar biasa
 remember.verb: nhớ | 覚えている、思い出す | recordar | lembrar | จำ, นึกได้ | ingat
@@ -171,7 +173,6 @@ ride.noun: chuyến xe | 乗車 | viaje | corrida | การโดยสาร 
 ridiculous.adjective: lố bịch | ばかげた | ridículo | ridículo | น่าขัน | konyol
 right.adjective: đúng, phù hợp | 正しい、適切な | correcto, adecuado | certo | ถูกต้อง | benar, tepat
 right.adjective.side: bên phải | 右の、右へ | derecho, a la derecha | direito, à direita | ขวา | kanan
-right.adverb: ngay | すぐ、ちょうど | justo | logo, bem | ทันที, พอดี | tepat, langsung
 right.interjection: phải không | ですよね | ¿verdad? | certo? | ใช่ไหม | benar, kan?
 right.noun: quyền | 権利 | derecho | direito | สิทธิ์ | hak
 ring.verb: đổ chuông | 鳴る | sonar | tocar | ดัง | berdering

@@ -82,6 +82,7 @@ shape.verb: định hình | 左右する | moldear | moldar | กำหนด | 
 share.noun: cổ phiếu | 株 | acción (de bolsa) | ação (da bolsa) | หุ้น | saham
 share.noun.part: phần | 分担 | parte | parte | ส่วน | bagian
 share.verb: chia sẻ | 共有する | compartir | compartilhar | แบ่งปัน | berbagi
+shared.adjective: chung | 共有の | compartido | compartilhado | ที่ใช้ร่วมกัน | bersama
 shareholder.noun: cổ đông | 株主 | accionista | acionista | ผู้ถือหุ้น | pemegang saham
 sharp.adjective: gay gắt | とげのある | cortante | ríspido | ห้วน | tajam
 sharply.adverb: mạnh, rõ rệt | 急激に、鋭く | bruscamente, con fuerza | bruscamente, com força | อย่างรุนแรง | dengan tajam
@@ -183,7 +184,6 @@ song.noun: bài hát | 歌 | canción | canção | เพลง | lagu
 soon.adverb: sớm, chẳng bao lâu | すぐに | pronto | logo | ในไม่ช้า | segera
 sorry.adjective: xin lỗi, lấy làm tiếc | すまなく思う | perdón, lo siento | desculpe, sinto muito | ขอโทษ, เสียใจ | maaf, menyesal
 sort.verb: phân loại | 分類する | clasificar | classificar | จัดหมวด | memilah
-sound.noun: âm thanh | 音 | sonido | som | เสียง | suara
 sound.verb: nghe có vẻ | 〜に聞こえる | sonar | soar | ฟังดู | terdengar
 sound.verb.alarm: làm vang lên | 鳴らす | hacer sonar | fazer soar | ทำให้ดัง | membunyikan
 source.noun: nguồn | 出どころ、源 | fuente | fonte | แหล่ง | sumber

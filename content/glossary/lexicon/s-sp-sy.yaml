@@ -8,7 +8,6 @@ specialist.noun: chuyên viên | 専門家 | especialista | especialista | ผ�
 specific.adjective: cụ thể | 具体的な | específico | específico | เฉพาะเจาะจง | spesifik
 speech.noun: bài phát biểu, lời nói | スピーチ、話し言葉 | discurso, habla | discurso, fala | สุนทรพจน์, การพูด | pidato, ucapan
 speed.noun: tốc độ | 速さ | velocidad | velocidade | ความเร็ว | kecepatan
-speed.verb: tăng tốc | 速める | acelerar | acelerar | เร่ง | mempercepat
 spell.verb: viết (chính tả) | つづる | escribir, deletrear | escrever, soletrar | สะกด | mengeja
 spelling.noun: chính tả | つづり | ortografía | ortografia | การสะกด | ejaan
 spend.verb: dành (thời gian), tiêu (tiền) | 費やす | pasar (tiempo), gastar | passar (tempo), gastar | ใช้ (เวลา, เงิน) | menghabiskan
@@ -19,6 +18,7 @@ spot.noun: chỗ | 場所 | lugar | lugar | จุด | tempat
 spot.verb: phát hiện | 見つける | detectar | perceber | สังเกตเห็น | menemukan
 spread.verb: lan rộng | 広がる | extenderse | espalhar-se | แพร่กระจาย | menyebar
 spring.noun: mùa xuân | 春 | primavera | primavera | ฤดูใบไม้ผลิ | musim semi
+square.adjective: vuông | 正方形の、平方 | cuadrado | quadrado | สี่เหลี่ยม, ตาราง | persegi
 square.noun: hình vuông | 正方形 | cuadrado | quadrado | สี่เหลี่ยมจัตุรัส | persegi
 squeeze.verb: nhét | 押し込む | meter a la fuerza | encaixar | ยัด | menyelipkan
 staff.noun: nhân viên | 従業員 | personal | funcionários | พนักงาน | staf
@@ -126,6 +126,7 @@ sweet.adjective: ngọt | 甘い | dulce | doce | หวาน | manis
 sweet.noun: kẹo | 菓子 | dulce, golosina | doce, guloseima | ขนมหวาน | permen
 swim.verb: bơi | 泳ぐ | nadar | nadar | ว่ายน้ำ | berenang
 switch.verb: chuyển sang | 切り替える | cambiar | mudar | เปลี่ยน | beralih
+switch.verb.on: bật | 作動させる | encender | ligar | เปิด | menyalakan
 symbol.noun: biểu tượng | 象徴、記号 | símbolo | símbolo | สัญลักษณ์ | simbol
 sympathy.noun: sự cảm thông | 同情 | comprensión | compreensão | ความเห็นใจ | simpati
 system.noun: hệ thống | システム | sistema | sistema | ระบบ | sistem

@@ -34,6 +34,7 @@ teenager.noun: thiếu niên | 10代の若者 | adolescente | adolescente | ว�
 telephone.noun: điện thoại | 電話 | teléfono | telefone | โทรศัพท์ | telepon
 television.noun: truyền hình | テレビ | televisión | televisão | โทรทัศน์ | televisi
 tell.verb: nói cho biết, kể, bảo | 伝える、言う | decir, contar | dizer, contar | บอก, เล่า | memberi tahu, menyuruh
+tell.verb.distinguish: phân biệt, nhận biết | 見分ける、分かる | distinguir, saber | distinguir, saber | แยกออก, ดูออก | membedakan, tahu
 temporary.adjective: tạm thời | 一時的な | temporal | temporário | ชั่วคราว | sementara
 tempt.verb: cám dỗ | その気にさせる | tentar | tentar | ล่อใจ | menggoda
 temptation.noun: sự cám dỗ | 誘惑 | tentación | tentação | สิ่งล่อใจ | godaan
@@ -80,6 +81,7 @@ time.noun.occasion: lần | 回、〜倍 | vez | vez | ครั้ง, เท�
 timing.noun: thời điểm | タイミング | momento elegido | momento escolhido | จังหวะเวลา | pemilihan waktu
 tiny.adjective: rất nhỏ | ごく小さい | diminuto | minúsculo | เล็กจิ๋ว | mungil
 tire.noun: lốp xe | タイヤ | neumático | pneu | ยางรถ | ban
+tire.verb: làm mệt | 疲れさせる | cansar | cansar | ทำให้เหนื่อย | melelahkan
 tired.adjective: mệt, chán | 疲れた | cansado | cansado | เหนื่อย | lelah
 tiredness.noun: sự mệt mỏi | 疲れ | cansancio | cansaço | ความเหนื่อย | kelelahan
 tiring.adjective: gây mệt mỏi | 疲れさせる | agotador | cansativo | น่าเหนื่อย | melelahkan
@@ -149,3 +151,4 @@ type.noun: loại | 種類 | tipo | tipo | ประเภท | jenis
 type.verb: gõ | 入力する | teclear | digitar | พิมพ์ | mengetik
 typical.adjective: điển hình | 典型的な | típico | típico | เป็นแบบปกติ | lazim
 typically.adverb: thường | 通常 | normalmente | normalmente | โดยทั่วไป | biasanya
+typing.noun: việc gõ phím | 入力 | tecleo | digitação | การพิมพ์ | pengetikan

@@ -78,6 +78,7 @@ worker.noun: người lao động | 労働者 | trabajador | trabalhador | ค�
 working.adjective: làm việc, thuộc công việc | 仕事の、作業の | laboral, de trabajo | de trabalho, útil | ที่เกี่ยวกับการทำงาน | kerja
 workplace.noun: nơi làm việc | 職場 | lugar de trabajo | local de trabalho | ที่ทำงาน | tempat kerja
 world.noun: thế giới | 世界 | mundo | mundo | โลก | dunia
+worn.adjective: mòn | すり減った | gastado | gasto | สึก | aus
 worried.adjective: lo lắng | 心配して | preocupado | preocupado | กังวล | khawatir
 worry.noun: nỗi lo | 心配 | preocupación | preocupação | ความกังวล | kekhawatiran
 worry.verb: lo lắng | 心配する | preocupar(se) | preocupar(-se) | กังวล | khawatir

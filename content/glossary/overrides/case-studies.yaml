@@ -6,6 +6,7 @@ cemex-one-room-at-a-time:
   make.verb.perform: _ an unusual
 chupa-chups-candy-on-a-stick:
   go.verb.belong: should/to _ on top/your
+  one.pronoun: take _ STOP
   take.verb: it and _ one
 denso-qr-code:
   make.verb.perform: _ an unusual
@@ -20,6 +21,7 @@ google-best-teams:
 ikea-flat-boxes:
   go.verb: _ well beyond
 indomie-in-nigeria:
+  in time.phrase: samples and _
   in.preposition: samples and _ time
 intel-what-would-a-new-boss-do:
   memory.noun.computer: _
@@ -33,6 +35,7 @@ mcdonalds-starts-again:
 michelin-guide-sells-tires:
   come.verb: _ in 2015/1926/small/a
 microsoft-learn-it-all:
+  to.preposition.infinitive: he used _ tackle
   use.verb: he _ to tackle
 netflix-price-change-mistake:
   make.verb.perform: _ two painful
@@ -44,6 +47,7 @@ nummi-same-workers:
   line.noun.production: _
 pixar-honest-advice:
   find.verb: _ the way out
+  way out.noun: the _
   way.noun: the _ out
 red-bull-thai-roots:
   come.verb: _ in 2015/1926/small/a

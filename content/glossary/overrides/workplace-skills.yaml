@@ -7,6 +7,7 @@ bring-a-meeting-back-on-topic:
 choose-three-tasks-for-today:
   so.adverb: much _ that
 clear-the-air-with-a-colleague:
+  way out.noun: the _
   way.noun: the _ out
 close-your-workday:
   as.preposition.comparison: _ long as he/it
@@ -16,10 +17,13 @@ cut-the-words-you-do-not-need:
   time.noun: point in _
 estimate-with-real-numbers:
   as.preposition.comparison: _ long as he/it
+  put.verb.attribute: _ this down
 explain-it-to-another-team:
   mean.verb: _ for me
 finish-with-a-next-step:
   carry.verb: people _ out
+guide-listeners-with-signposts:
+  had better.verb: end _
 hand-over-your-work:
   go.verb: Sofia is _ away
 include-people-on-the-screen:
@@ -37,12 +41,20 @@ make-a-short-checklist:
 name-files-so-people-find-them:
   make.verb.perform: _ her best guess
   moment.noun: at the _ of/when
+  one.pronoun: chooses _ and
 one-message-on-each-slide:
+  one.pronoun: Show _ to
   time.noun: waiting _
 read-each-email-once:
   go.verb.belong: it/work _ on her
 say-thank-you-with-details:
   keep.verb: _ the customer list
+  up to date.adjective: list _
+say-when-you-are-lost:
+  care.noun: takes _ over
+  take.verb.perform: _ care over
+take-a-real-break:
+  one.pronoun: take _ STOP
 try-a-role-before-you-move:
   get.verb: only _ by having
 write-an-out-of-office-message:

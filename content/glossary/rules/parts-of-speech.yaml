@@ -1,4 +1,5 @@
 about.preposition: know/worry/complain/talk/think/ask/call/disagree/thinking/story/all/more _ STOP/one/three/next/how/what's | is/was _ STOP/and | are/be _ one/lower
+age.verb: skin _
 annoyed.adjective: feeling _
 annoying.adjective: how _ | _ STOP
 answer.verb: colleague _ immediately | client _ STOP
@@ -6,14 +7,18 @@ as.conjunction: messages _ ideas | just _ a traveler | power _ dust | STOP _ IKE
 as.preposition: brand _ something | this _ being
 as.preposition.comparison: just/twice/times/only _ | _ well/revealing/plainly/long as | well/revealing/long _ | _ high STOP
 attack.verb: than _
+average.noun: an _ of
+be.verb.continuous: _ being/having
 before.adverb: people _ that | than _ STOP
 beginning.noun: from _ to
 best.adjective: DETERMINER _ | is/are _ | five _
 best.adverb: do/work _ STOP | work _ when | STOP _ of all
 best.noun: try/do my/our/his _ STOP/with | only his _
+bet.verb: and _ on
 better.adjective: DETERMINER _ NOUN/ADJECTIVE/ING/way | be/get/feel/look/sound/seem _ | be no/little/much/far/even/also _ | little _ | _ NOUN/way/pay/digital | something/nothing/them/it/one/lives _ | felt/feels _ | the _ she | no _ | take _ pictures
 better.adverb: _ known | work/do _ | work even _ | subject/area/schedules/process/this _ | far _ than | predict/say/any _ | the _ you | did much _ | talk a little _
 board.verb: _ planes
+booking.noun: a _
 broken.adjective: be _ STOP
 build.verb: _ passenger
 building.noun: special/bigger/small/a/the _ | in _ materials
@@ -21,6 +26,7 @@ call.noun: phone _ | take _
 calm.adjective: stay _
 can.verb: neither _ | _ we/you/I
 care.verb: people _
+chief.adjective: first _
 cleaning.noun: only _
 complete.adjective: and _ | _ strangers/amateur/beginners
 confused.adjective: feel/be _ STOP
@@ -36,16 +42,23 @@ design.verb: _ for hands
 done.adjective: be _ STOP/for/by | anything/work/it _ STOP | either _ | already _ STOP | said _ STOP
 down.adjective: was _ for
 drop.verb: connection _
+earlier.adverb: _
 either.conjunction: _ ... or | STOP _ for | than _ team
 end.noun: to _ STOP | beginning to _ | the _ | an _
 end.verb: never _ | really _ | meeting/paragraph/call/review/idea/discussion _ STOP/and/with/without
+equal.adjective: waste _
 existing.adjective: _ stores/ones
 experience.noun: the passengers _
+failed.adjective: a/the _
+fewer.adjective: _
 fine.adjective: STOP _
 finish.noun: start to _
 finish.verb: let her _
 fixed.adjective: as _ avoid
 forward.adverb: you _
+further.adverb: _
+future.adjective: _ versions/users/positions
+giant.adjective: _ brands/Danish
 gone.adjective: be _
 have.verb: ever/never _ STOP
 have.verb.perfect: _ since/long/each PAST | _ NAME/she ADVERB/PAST PAST/argued/blamed | _ had | _ changed/understood/made/proved/expressed/arrived
@@ -53,27 +66,33 @@ help.noun: for _ | _ page/desk | offer/offered/got/need/needs/wants _ | does _ c
 help.verb: answer all _ | work _ that | colleague _ | company _ out | _ you/them/him/her/me/us | can/could/would/will/to _
 her.determiner: testing _ commitment | or _ name
 her.pronoun: take _ long | takes _ thirty | call/calling _ six | to _ myself | save _ time | sends/sent/gave/shows/showed _ DETERMINER | taught _ more
+hurt.adjective: be/feel _ STOP
 interested.adjective: _ in
 interesting.adjective: _ STOP/it
 kind.adjective: feel/both/be _ STOP/and | few/a _ words/word/young
 kind.noun: what/which _ | _ of
+know.verb: have _ | had _
+known.adjective: best/better/be/become _ | STOP _ as | still _
 last.adjective.previous: _ week/week's/year/year's/month/month's/Tuesday/summer/time | _ century | my/your _ company | her _ vacation | their _ trip
 last.adverb: STOP _ STOP | come/vote/choose/address _ STOP | was _ done
 last.verb: should/to/not _ and/longer/for/long | trip/otherwise _ for | batteries _
 late.adjective: the/and _ messages/phone
 later.adverb: _ STOP | or two _ | that _
+latest.adjective: _
 lead.verb: action than _ | _ it
+least.noun: the _ of
 leave.verb: many _
 left.adjective: turn _ | _ turns
 left.adjective.remaining: minutes/nothing/energy/attention _ STOP/to/for | enthusiasm was _ | number are _
 left.noun: on the _
 light.noun: the _
-like.preposition: words/word/openings/stories/relationships/problems/expressions/claims/sounds/sound/service/verb/meeting/always _ | not always _ | other people _
+like.preposition: words/word/openings/stories/relationships/problems/expressions/claims/sounds/sound/service/verb/meeting/always _ | not always _ | other people _ | just _
 like.verb: not/don't/didn't _ | you/I/they/people/customers/will/may/us/someone _ to/about/it/this/the/Ana's/your/and | don't I _
-like.verb.would: I'd/you'd/we'd _ | would you/person _
+like.verb.would: I'd/you'd/we'd _ | would you/person _ | would _ to
 limit.noun: the _ applied
 list.noun: the _
 live.verb: sentences _
+longer.adjective: _
 look.verb: reader/both/file _
 mark.verb: really/physically _
 matter.noun: which _ Sofia
@@ -81,6 +100,7 @@ matter.verb: did _ | that _ most/to | ask/question/choose/understood/look/timing
 measure.verb: chart _
 meeting.noun: o'clock _ | for a _
 mind.verb: rarely _ | would/do you _
+misleading.adjective: _
 miss.verb: I'm/I _ | of _
 missing.adjective: be _ STOP/from/information | always _
 most.adjective: _ of | and _ will | _ NOUN
@@ -91,6 +111,7 @@ much.adverb: _ larger/quicker/bigger/smaller/better/lower
 name.verb: _ it/a/the | they _ it
 named.adjective: NOUN _ NAME
 need.noun: no _
+next.adverb: STOP _ STOP | comes/came/happened/happens/do/try/day _ STOP
 no.determiner: there was _ | absolutely _
 no.interjection: say/says/said _ STOP/to/directly | yes or _ | sometimes _ only
 no.noun: a/firm _ hurts/may/in
@@ -103,6 +124,8 @@ once.adverb: price _ | STOP _ a/again | _ or twice/STOP/again/more | building _
 once.conjunction: words _ we | came _ the | STOP _ PRONOUN/that/the/people/English/Linh | _ a discussion
 only.adverb: is/has _ half
 open.adjective: position/unusually/as/email _ STOP/to/all
+opposite.adjective: _ approach/danger
+opposite.noun: the _ STOP/of/is
 order.verb: and _ office
 over.adjective: is _ STOP/in
 over.adverb: soles/sandal _ | times _ STOP | it/that _ STOP
@@ -113,14 +136,18 @@ planning.noun: in/on/and _ now/STOP/effort
 pleased.adjective: rather _
 point.verb: they all _ | manager/out _ to
 present.adjective: everyone _
+professional.adjective: sound _ | _ English/design
+professional.noun: real _
+promising.adjective: a _
 public.adjective: _ ones
 public.noun: to the _ in
 race.verb: starts _
 racing.noun: _ drivers
 record.adjective: _ loss/levels
+remaining.adjective: _
 reply.verb: culture/meeting/ends/half/train/sympathy _ that/STOP | meeting/ends/half/train/sympathy and _
 report.noun: the _
-right.adjective: be _ STOP/about/to/for | go _ | get/put ... _ STOP | look _ | date/guess _ STOP | everything _ | is that _
+right.adjective: be _ STOP/about/to/for | go _ | get/put ... _ STOP | look _ | date/guess _ STOP | everything _ | is that _ | _ one/ones
 right.adjective.side: on/to the _ STOP | turn _ | _ turn/turns
 right.interjection: first/Thursday _ STOP
 right.noun: the/every _ to
@@ -132,12 +159,18 @@ secret.adjective: them _
 sense.verb: usually _
 set.verb: now _ an
 share.verb: she _
+shared.adjective: a/the/and _ NOUN
+show.noun: television _
 show.verb: contrast/once _ that
 sign.noun: which/up _
+since.preposition: _ March/Monday/noon/school/NUMBER
+slow.verb: usually _ things
 so.adverb: scattered _ | _ much/many
 so.conjunction: and _ | STOP _ will they
 sound.verb: other/leaving/fifteen/address/English _ nice/like/as/better
 sound.verb.alarm: _ an alarm
+square.adjective: _ meters/patterns/code
+square.noun: white _ | small _
 start.verb: one/day _ with/at
 stay.verb: half/fit _ in/out
 stop.noun: truck _
@@ -161,6 +194,10 @@ think.verb: some/arrived _ that/STOP
 thinking.noun: best/same/this _
 third.adjective: send/do/in a/the _ STOP/in | a _ probably/wondered
 third.adverb: STOP _ STOP | arriving _
+tire.verb: what _ them
+tiring.adjective: is _
+to.preposition: _ number | coming _ work | attention _ work | start/beginning _ finish/end | discussion _ talk
+to.preposition.infinitive: pays _ store | need _ | _ almost destroy
 transport.noun: _ companies
 transport.verb: and _ that
 travel.noun: _ plans/section/costs/expenses
@@ -169,14 +206,21 @@ turn.noun.road: left/right _ | make _ all | one _ takes
 turn.verb: and _ straight/about
 type.noun: _ of
 type.verb: one _ it
+typing.noun: _ mistake
 upset.adjective: so/less _
 use.noun: find/new _ for
+used to.adjective: be _ winning
 wait.verb: message/and _ before/STOP
 walk.verb: and _ around
 waste.verb: late _
+wear.verb: _ by
 well.adjective: you're/is _ STOP
 well.interjection: STOP _ STOP
 work.noun: at/after/of/own/your/the/their/his/her/my/our/good/hard/office _ | back to _ | attention to _ that | that _ is | to _ STOP and how | early _ | daily/real/necessary _ | STOP _ often
 work.verb: team/reader _ STOP/in/harder | Spain _ | about _ here
 working.adjective: _ time/day/days/hours/notes/weeks/language/life/people | a _ machine
+worn.adjective: more _
+worried.adjective: be _ | STOP _ | I'm _ | probably _
+worse.adjective: _
+worst.adjective: _
 yet.conjunction: and _ be | STOP _

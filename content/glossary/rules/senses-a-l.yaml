@@ -1,7 +1,10 @@
 account for.verb.explain: _ every
+account.noun.client: major _ | my _ are
+account.noun.report: in that _
 appear.verb.seem: _ to | _ serious/lazy
 apply.verb.request: _ through/abroad | him to _
 background.noun.sound: _ music
+base.noun.foundation: strong _
 beat.verb.heart: heart _ | heart is _
 board.noun.directors: _ replaced
 by.preposition.amount: fall/fell/rose/up/drop/slipped/costs/calls/time/pieces _ NUMBER/about/over/a
@@ -13,6 +16,7 @@ case.noun.argument: his _ on | support her _
 character.noun.letter: NUMBER _ | thousands of _
 cleaner.noun.machine: his _
 come away.verb.leave: he _ with
+company.noun.companionship: silence more than _
 condition.noun.illness: had a _ | painful _
 copy.noun.book: NUMBER _
 copy.noun.email: the _ line | person a _ | a _ to their
@@ -20,6 +24,7 @@ copy.verb.email: _ her manager | _ the whole/entire | only _ on | you _ anyone |
 cover.verb.pay: _ its costs
 cover.verb.substitute: _ for/mine | _ your calls
 credit.noun.praise: the _ STOP/for
+cross.verb.strike: _ ask
 deliver.verb.speak: _ the ending/speech | _ bad news | satisfying to _ | _ five | _ them while | _ her first
 do.verb: what do we/you _ | what did you _ | they _ STOP he | _ it when | had _ STOP | to _ STOP not | STOP _ the calculation | _ the slides
 do.verb.auxiliary: what/how/where/why/when _ DETERMINER/last/that/I ... VERB/look/mean/affect | _ that match | point _ Linh | _ the other | only ... _ the/he/she | then _ the airline | and _ help
@@ -28,22 +33,27 @@ draw.verb.attract: _ their/attention
 drop.noun.liquid: few _
 drop.verb.abandon: _ it/everything/him/products
 drop.verb.put: _ them
+expression.noun.face: uncomfortable _ | an _ of great
 far.adverb.degree: _ more/better/safer/too/less/longer/bigger/heavier
 find.verb.consider: _ it/this/him hard/easy/strange/confusing/so/embarrassing/annoying/hardest/rather | _ the talk | _ email/his too/equipment | _ worthwhile
 find.verb.discover: _ that DETERMINER/PRONOUN/NOUN/ADJECTIVE/about
 fit.verb.install: _ with
 flat.adjective.direct: _ refusal
 flat.adjective.unchanged: been _
+for.preposition.duration: _ much longer | _ long | _ too long
 form.noun.shape: the _ of
 free.adjective.available: _ time/hour/hours | Emma/is/was _ to | he is _
+gate.noun.entrance: factory _
 get.verb.arrive: _ there/home
 get.verb.become: _ smaller/bigger/worse/better/angry/sticky/slower/stuck/bored/nervous/rich/ready/noticed/repeated/paid/copied/put/farther/moving | _ much easier | _ more involved | face _ hot
 get.verb.cause: _ ... done/right/ready/excited | _ wrong | _ your thoughts | _ them all
+go on.verb.use: signals to _
 go.verb.become: _ black/dark
 go.verb.belong: _ in the drawer/an/a | _ below/underneath/before/into | _ at the top
 go.verb.progress: _ perfectly/smoothly/badly/right | things were _ | keep it _
 happy.adjective.lucky: _ accident
 hard.adjective.effort: work/worked/works/try/thinking/concentrate _ | _ work | works as _ | how _ you
+hard.adjective.harsh: _ criticism
 have.verb.cause: STOP _ people write | she _ people | _ everybody/everyone join/type | O'Neill _ the
 have.verb.consume: _ coffee/lunch | _ a drink | not _ one in
 head.noun.leader: _ of

@@ -3,9 +3,11 @@ make.verb.attend: can't _ it
 make.verb.cause: _ me/you/him/her/it/us/them/people/someone/things/everyone/everything/anyone ADJECTIVE/VERB/ADVERB/feel/look/sound/cry/care/doubt/work/matter/less/more/better/worse/easier/the/a/this | _ NOUN/NAME/that/this/yours/yes ADJECTIVE/look/feel/age/count | _ DETERMINER NOUN ADJECTIVE/VERB/look/feel/more/less/much/even/work/sound/seem/ring/harder | _ ... easy/easier/possible/difficult/famous/efficient/familiar/smaller/shorter/faster/clear/clearer/available/gray/profitable/painful/sticky/safer/stronger/unusual/simpler/specific/larger/nervous/responsible/look/feel/seem/sound | _ the others/rest | _ English part | _ yes the | _ that your/page/action/part | _ bad movies | _ a weak one | _ the change as | _ her talk | _ buying | _ checking | _ this one | _ the honest/first/limits | _ that one thing | GitLab _ | _ a short trip | taste _ less
 make.verb.earn: _ only about | _ ... profit | _ a lot of money
 make.verb.perform: _ decision/decisions/mistake/mistakes/choice/choices/suggestions/promises/predictions/plans/turns | _ DETERMINER/one/NUMBER mistake/decision/choice/effort/attempt/guess/prediction/offer/deal/call/change/changes/journey/note | _ DETERMINER/one/small/painful/such/great/any ADJECTIVE/NOUN mistake/decision/decisions/choice/effort/attempt/statement/payment/discovery/point/improvement/move/guess/call/joke/loss | _ small/painful/such/great/any choices/changes/decisions/progress/adjustments | decision/choice/promises/decisions/sales ... _ STOP/openly/and/in/was/through/either | _ the kind of slip | _ an unusual | you _ a mistake | often _ mistakes | _ her best guess | _ two painful | _ painful changes | _ decisions
+make.verb.think: you _ of
 mean.verb.intend: _ it STOP/and | _ to/for
 meet.verb.gather: been/is _ for/to | before you _
 meet.verb.satisfy: can't _ it
+meter.noun.length: square _
 mind.noun.opinion: change her/his/your/their _
 miss.verb.lack: really _
 missing.adjective: is/was _ STOP/from
@@ -20,6 +22,7 @@ over.preposition.more: _ NUMBER/half/a
 pass.verb.skip: acceptable to _
 place.noun.rank: second _ | regained its _
 plant.noun.factory: the _ closed | some _ have
+player.noun.game: enough _
 point.noun.moment: this/no/some/that _ in/did/on | at some/no _
 point.noun.purpose: no _ in | precisely the _ | is the _ STOP
 point.noun.score: get/earn _
@@ -27,6 +30,7 @@ poor.adjective.money: _ families | the _ STOP | being _
 power.noun.electricity: _ had gone | little _
 put.verb.attribute: _ this down
 put.verb.express: _ it/that another | _ that in | _ the same questions | _ the problem into
+quarter.noun.period: first _
 raise.verb.mention: _ it/problems | _ the matter/subject/issue | _ three items | _ a doubt/problem | _ questions
 rather.adverb.preference: would/I'd/you'd _ | would you/much _
 rest.noun.break: of _ | STOP _ is | a _ STOP | that _ is
@@ -43,6 +47,7 @@ side.noun.minor: _ conversations/streets
 slip.noun.paper: _ of paper
 still.adverb.comparative: better _
 straw.noun.plant: or _
+switch.verb.on: _ it on
 table.noun.data: in a _ | first/that/detailed _ | fixing/tidying the _ | the _ that did
 take.verb.accept: _ ... seriously | _ questions/feedback/responsibility/calls | _ your advice | _ this STOP | _ it from here | _ another/other job/jobs | _ no salary | _ a call | _ the risk | _ the boss's | _ an interest | _ its mood
 take.verb.medicine: _ Tylenol | _ a popular medicine | _ a drink
@@ -50,6 +55,7 @@ take.verb.perform: _ important/entrance exams | _ one step | _ one more/short st
 take.verb.photo: _ photo/photos/pictures | _ ADJECTIVE/a/the photo/pictures | had _ them on | _ better pictures
 take.verb.time: _ NUMBER/hours/months/years/longer/long/seconds/time/courage/twice/almost/about/under | _ a/an minute/week/moment/long/hour | _ only/less/too/so/far/many/half/just/considerably/more | _ me/him/her/them NUMBER/long/months/twice/an/a | _ Knight | long ... _ | all it _ | _ all/the weekend/time | _ you all | _ up to | _ last time | each/really/would/will _ STOP | job/part/task _ STOP
 take.verb.transport: _ motorcycle
+tell.verb.distinguish: hard to _ | way of _ which | can't/couldn't _ which/whether | _ red | _ the difference | as she could _
 term.noun.school: whole/entire _
 time.noun.occasion: NUMBER/several/many/few/million _ | NUMBER more _ | each/every/this/next/first/second/third/last _ | thousands/hundreds of _
 turn.verb.change: _ ... into | _ yellow/green/red | _ the others
