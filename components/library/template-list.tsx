@@ -19,7 +19,7 @@ import { LibraryList, type SearchProps } from './library-list';
 
 const CATEGORY_FILTERS = ['all', ...TEMPLATE_CATEGORIES] as const;
 const CATEGORY_ICONS: Record<TemplateCategory, { name: IconName; tint: TintName }> = {
-  leave: { name: 'beach-access', tint: 'yellow' },
+  leave: { name: 'event', tint: 'yellow' },
   client: { name: 'mail', tint: 'blue' },
   recap: { name: 'groups', tint: 'violet' },
   report: { name: 'assessment', tint: 'green' },

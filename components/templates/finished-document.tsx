@@ -1,4 +1,5 @@
 import * as Clipboard from 'expo-clipboard';
+import { Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -50,6 +51,8 @@ export function FinishedDocument({ template, draft, onEditFields }: FinishedDocu
   );
   return (
     <Screen header={<TemplateHeader template={template} draft={draft} />} footer={footer}>
+      {/* SentenceBuilder disables the back swipe while there is typed text, and the option outlives it. */}
+      <Stack.Screen options={{ gestureEnabled: true }} />
       <PanelHeading
         leading={<IconTile name={isReady ? 'mark-email-read' : 'check'} tint="green" />}
         title={t(isReady ? 'templates.readyTitle' : 'templates.builtTitle')}

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type DimensionValue, useWindowDimensions, View } from 'react-native';
 
@@ -9,7 +9,6 @@ import { Icon } from '@/components/ui/icon';
 import { Fill, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { ConfirmSheet } from '@/components/ui/sheet';
-import { Notice } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { goBack, useHardwareBack } from '@/hooks/use-back';
@@ -20,6 +19,7 @@ import { useTileBoard } from '@/hooks/use-tile-board';
 import type { Template, TemplateSentence } from '@/lib/api/types';
 import { addExampleValues, fillFields, splitSegments } from '@/lib/library/template-fields';
 
+import { AnchoredScrollView } from './anchored-scroll-view';
 import { DocumentCard } from './document-card';
 import { AnswerBox, FieldChips, InputFeedback } from './sentence-input';
 import { TemplateHeader } from './template-header';
@@ -69,6 +69,7 @@ export function SentenceBuilder({
     onChange: input.setSelection,
   });
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
+  const answerView = useRef<View>(null);
   const hasTypedText = input.text.trim() !== '';
   const fieldValues = splitSegments(sentence.target, values).flatMap(({ text, fieldId }) =>
     fieldId ? [text] : [],
@@ -108,45 +109,47 @@ export function SentenceBuilder({
   );
   return (
     <Screen
-      isPinnedToEnd
+      isScrollable={false}
       header={<TemplateHeader template={template} draft={draft} onBack={requestExit} />}
       footer={footer}
     >
       <Stack.Screen options={{ gestureEnabled: !hasTypedText }} />
-      <DocumentCard
-        template={template}
-        builtSentences={builtSentences}
-        values={values}
-        action={
-          <IconButton
-            icon="edit-note"
-            tint="accent"
-            label={t('templates.editDetails')}
-            onPress={onEditFields}
-          />
-        }
-      >
-        <AnswerBox input={input} board={board} />
-        {!input.isTyping && <RemainingLines count={template.sentences.length - sentenceIndex - 1} />}
-      </DocumentCard>
-      <Row>
-        <Icon name="lightbulb" tint="yellow" />
-        <Fill>
-          <Text>{sentence.cue}</Text>
-        </Fill>
-      </Row>
-      {input.missCount >= MISSES_BEFORE_SOLUTION && (
-        <Notice
-          icon="visibility"
-          tint="blue"
-          message={t('templates.solution', { sentence: fillFields(sentence.target, values) })}
-        />
-      )}
-      {input.isTyping ? (
-        <FieldChips input={input} fieldValues={[...new Set(fieldValues)]} />
-      ) : (
-        <TileBank key={sentenceIndex} board={board} />
-      )}
+      <AnchoredScrollView anchor={answerView}>
+        <DocumentCard
+          template={template}
+          builtSentences={builtSentences}
+          values={values}
+          action={
+            <IconButton
+              icon="edit-note"
+              tint="accent"
+              label={t('templates.editDetails')}
+              onPress={onEditFields}
+            />
+          }
+        >
+          <View ref={answerView} collapsable={false}>
+            <AnswerBox input={input} board={board} />
+          </View>
+          {!input.isTyping && <RemainingLines count={template.sentences.length - sentenceIndex - 1} />}
+        </DocumentCard>
+        <Row>
+          <Icon name="lightbulb" tint="yellow" />
+          <Fill>
+            <Text>{sentence.cue}</Text>
+            {input.missCount >= MISSES_BEFORE_SOLUTION && (
+              <Text variant="chip" tint="blue">
+                {t('templates.solution', { sentence: fillFields(sentence.target, values) })}
+              </Text>
+            )}
+          </Fill>
+        </Row>
+        {input.isTyping ? (
+          <FieldChips input={input} fieldValues={[...new Set(fieldValues)]} />
+        ) : (
+          <TileBank key={sentenceIndex} board={board} />
+        )}
+      </AnchoredScrollView>
       {isConfirmingExit && (
         <ConfirmSheet
           title={t('templates.exitTitle')}

@@ -7,13 +7,20 @@ import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { COLORS, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { COLORS, RADIUS, SPACING, type TintName, TYPOGRAPHY } from '@/constants/theme';
 import type { SentenceInput } from '@/hooks/use-sentence-input';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import type { TileBoard } from '@/hooks/use-tile-board';
 import { MAX_SENTENCE_LENGTH } from '@/lib/library/template-draft';
 import { countCharacters } from '@/lib/library/template-fields';
 import { trimPunctuation } from '@/lib/text/normalize';
+
+/** After a failed check, no tile keeps the accent, which is too close to red. */
+function getTileTint(position: number, wrongIndex: number | null): TintName {
+  if (wrongIndex === null) return 'accent';
+  if (position === wrongIndex) return 'red';
+  return position < wrongIndex ? 'green' : 'neutral';
+}
 
 /** The area in the document that receives the tiles or the typed text. */
 export function AnswerBox({ input, board }: { input: SentenceInput; board: TileBoard }): ReactNode {
@@ -51,7 +58,7 @@ export function AnswerBox({ input, board }: { input: SentenceInput; board: TileB
       )}
       <TileAnswer
         board={board}
-        getTint={(position) => (position === input.wrongIndex ? 'red' : 'accent')}
+        getTint={(position) => getTileTint(position, input.wrongIndex)}
         style={[styles.box, styles.tiles, hasError && styles.invalid]}
       />
     </View>
@@ -99,12 +106,13 @@ export function InputFeedback({
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  box: { minHeight: 96, borderRadius: RADIUS.button, borderWidth: 2, borderColor: COLORS.primary },
+  box: { borderRadius: RADIUS.button, borderWidth: 2, borderColor: COLORS.primary },
   invalid: { borderColor: theme.tints.red.text },
-  tiles: { padding: SPACING.sm, paddingBottom: 10, columnGap: 6, rowGap: SPACING.sm },
+  tiles: { minHeight: 96, padding: SPACING.sm, paddingBottom: 10, columnGap: 6, rowGap: SPACING.sm },
   placeholder: { position: 'absolute', top: 14, left: 14, right: 14 },
   textInput: {
     ...TYPOGRAPHY.large,
+    minHeight: 56,
     maxHeight: 160,
     padding: SPACING.md,
     color: theme.text,
