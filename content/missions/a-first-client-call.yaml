@@ -80,6 +80,8 @@ lessons:
               - Thank you for reaching out us.
           - prompt: Invite a client to contact you.
             order: Please / feel free / to reach / out to / our team.
+            accepted:
+              - Feel free to reach out to our team, please.
             distractors:
               - reaching
       - id: on-behalf-of
@@ -571,7 +573,7 @@ lessons:
             choice: Could you send us your requirements?
             distractors:
               - Could you send us your requires?
-              - Could you require us your list?
+              - Could you send us your required?
       - id: currently
         kind: adverb
         text: currently
@@ -663,7 +665,7 @@ lessons:
           choice: Do you have a color in mind?
           distractors:
             - Do you have a color on mind?
-            - Do you mind a color in?
+            - Are you have a color in mind?
           hint:
             vi: Ý tưởng nằm "trong" đầu.
             ja: 考えは頭の「中」にあると考えましょう。

@@ -15,6 +15,8 @@ goal:
   pt: Descreva sua experiência, dê exemplos de sucesso e faça boas perguntas.
   th: เล่าประสบการณ์ ยกตัวอย่างความสำเร็จ และถามคำถามที่ดี
   id: Ceritakan pengalaman, beri contoh keberhasilan, dan ajukan pertanyaan yang tepat.
+pronunciations:
+  used: Y UW1 S T
 lessons:
   - id: describe-your-experience
     title:

@@ -320,8 +320,8 @@ lessons:
         reviews:
           - gap: When can you pay the <outstanding> amount?
             distractors:
-              - outstand
-              - outstood
+              - outstanded
+              - standing out
           - prompt: Offer to send a list of unpaid bills.
             order: I'll send / a list / of / outstanding / invoices.
             distractors:
@@ -546,6 +546,7 @@ lessons:
         use:
           order: Please / settle / your account / by Friday.
           accepted:
+            - Settle your account by Friday, please.
             - By Friday please settle your account.
           distractors:
             - until

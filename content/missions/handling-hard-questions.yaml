@@ -15,6 +15,9 @@ goal:
   pt: Mantenha a calma ao ser questionado, mesmo sem ter a resposta.
   th: ตั้งสติเมื่อถูกซักถาม แม้จะยังไม่มีคำตอบ
   id: Tetap tenang saat dipertanyakan, meski Anda belum punya jawabannya.
+pronunciations:
+  elaborate: IH0 L AE1 B ER0 EY2 T
+  address: AH0 D R EH1 S
 lessons:
   - id: take-a-question
     title:
@@ -198,7 +201,7 @@ lessons:
         reviews:
           - gap: Those words confused people, so I'll <rephrase> the sentence.
             distractors:
-              - repeat
+              - rephrased
               - rephrasing
           - prompt: Ask politely to hear it in different words.
             choice: Would you mind rephrasing that?

@@ -15,6 +15,8 @@ goal:
   pt: Responda a uma oferta, troque condições e chegue a um preço bom para os dois lados.
   th: ตอบข้อเสนอ แลกเปลี่ยนเงื่อนไข และตกลงราคาที่พอใจทั้งสองฝ่าย
   id: Tanggapi tawaran, rundingkan syarat, dan capai harga yang cocok bagi kedua pihak.
+pronunciations:
+  close: K L OW1 Z
 lessons:
   - id: discuss-a-first-offer
     title:
@@ -867,7 +869,7 @@ lessons:
         reviews:
           - gap: Could you <draw up> a delivery schedule?
             distractors:
-              - draw on
+              - drew up
               - drawing up
           - prompt: Ask who will prepare the new contract.
             order: Who / will / draw up / the new contract?

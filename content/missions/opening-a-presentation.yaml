@@ -15,6 +15,8 @@ goal:
   pt: Receba o público, apresente o roteiro e desperte o interesse de todos.
   th: ต้อนรับผู้ฟัง บอกโครงเรื่อง และทำให้ทุกคนอยากฟัง
   id: Sambut hadirin, paparkan garis besar, dan buat mereka ingin menyimak.
+pronunciations:
+  used: Y UW1 S T
 lessons:
   - id: welcome-an-audience
     title:
