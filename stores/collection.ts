@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 /** Raise it, with a migration, whenever a stored shape changes. */
 const STORAGE_VERSION = 1;
+const WRITE_RETRY_DELAY_MS = 5000;
 
 export type Items<Item> = Readonly<Record<string, Item>>;
 
@@ -29,20 +30,27 @@ export function createLearnerStorage(userId: string): LearnerStorage {
   const hasWriteError = createStore(() => false);
   const unsavedValues = new Map<string, string>();
   let isDeleted = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function listKeys(prefix: string): Promise<string[]> {
     return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
   }
 
-  /** Also writes the values that earlier calls could not, so that freeing space recovers them. */
-  async function writeValue(key: string, value: string): Promise<boolean> {
-    if (isDeleted) return false;
+  function writeValue(key: string, value: string): Promise<boolean> {
     unsavedValues.set(key, value);
+    return writeUnsavedValues();
+  }
+
+  /** A failed write is retried until it succeeds, so that freeing space recovers its values. */
+  async function writeUnsavedValues(): Promise<boolean> {
+    if (isDeleted) return false;
     const entries = [...unsavedValues];
     try {
-      await AsyncStorage.multiSet(entries);
+      if (entries.length > 0) await AsyncStorage.multiSet(entries);
     } catch {
       hasWriteError.setState(true);
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(writeUnsavedValues, WRITE_RETRY_DELAY_MS);
       return false;
     }
     for (const [savedKey, savedValue] of entries) {

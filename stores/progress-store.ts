@@ -13,6 +13,8 @@ import { createRetryLoop } from '@/lib/sync/retry-loop';
 import type { Collection, LearnerStorage } from './collection';
 
 const BATCH_SIZE = 200;
+/** A speech score only counts toward badges, so it can wait to share a request with later events. */
+const SPEECH_SYNC_DELAY_MS = 5000;
 const SNAPSHOT_ID = 'latest';
 /** A smaller difference between the clocks is mostly request latency. */
 const MIN_CLOCK_OFFSET_MS = 60_000;
@@ -58,7 +60,7 @@ export async function openProgressStore(storage: LearnerStorage, client: ApiClie
     storage.openCollection<RejectedEvent>('rejected'),
   ]);
   let snapshot = snapshots.getItem(SNAPSHOT_ID);
-  let lastEventTime = 0;
+  let lastEventTime = findLastEventTime();
   const store = createStore<ProgressState>(() => ({ progress: buildProgress(), hasSyncError: false }));
   const syncLoop = createRetryLoop(syncOutbox);
 
@@ -66,6 +68,12 @@ export async function openProgressStore(storage: LearnerStorage, client: ApiClie
     return outbox
       .listItems()
       .sort((first, second) => Date.parse(first.occurredAt) - Date.parse(second.occurredAt));
+  }
+
+  /** The latest instant of any event that the phone knows of, sent or not. */
+  function findLastEventTime(): number {
+    const unsentTimes = outbox.listItems().map(({ occurredAt }) => Date.parse(occurredAt));
+    return Math.max(snapshot?.syncedAt ?? 0, ...unsentTimes);
   }
 
   function buildProgress(): Progress | null {
@@ -77,9 +85,8 @@ export async function openProgressStore(storage: LearnerStorage, client: ApiClie
   }
 
   function addEnvelope(event: LearnerEvent): SyncEvent {
-    // Distinct instants keep the order of events that are recorded in the same millisecond.
-    const now = getNow();
-    lastEventTime = Math.abs(now - lastEventTime) < 1000 ? Math.max(now, lastEventTime + 1) : now;
+    // The latest instant wins a merge, so instants increase even if the phone's clock is set back.
+    lastEventTime = Math.max(getNow(), lastEventTime + 1);
     return {
       ...event,
       id: event.id ?? randomUUID(),
@@ -93,7 +100,8 @@ export async function openProgressStore(storage: LearnerStorage, client: ApiClie
     const writes = events.map((event) => outbox.saveItem(event.id, event));
     store.setState({ progress: buildProgress() });
     await Promise.all(writes);
-    void syncLoop.trigger();
+    if (events.every(({ type }) => type === 'speechScored')) syncLoop.schedule(SPEECH_SYNC_DELAY_MS);
+    else void syncLoop.trigger();
   }
 
   async function applyResult(batch: SyncEvent[], { state, rejected }: SyncResult): Promise<void> {
@@ -113,6 +121,7 @@ export async function openProgressStore(storage: LearnerStorage, client: ApiClie
     }
     const deletion = outbox.deleteItems(batch.map(({ id }) => id));
     snapshot = newSnapshot;
+    lastEventTime = findLastEventTime();
     store.setState({ progress: buildProgress(), hasSyncError: false });
     await deletion;
   }

@@ -86,12 +86,14 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
     async addRecording(runId, exercise, uri) {
       const id = randomUUID();
       await files.moveFile(uri, getPath(id));
+      // `createdAt` orders the recordings, so it increases even if the phone's clock is set back.
+      const createdAt = Math.max(Date.now(), ...recordings.listItems().map((other) => other.createdAt + 1));
       await recordings.saveItem(id, {
         id,
         runId,
         exerciseId: exercise.id,
         target: getSpeechTarget(exercise),
-        createdAt: Date.now(),
+        createdAt,
         status: 'pending',
       });
       void scoringLoop.trigger();

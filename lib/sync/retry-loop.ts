@@ -4,6 +4,8 @@ const MAX_DELAY_MS = 60_000;
 export interface RetryLoop {
   /** Runs the task now, or once more after the run in progress. Resolves when that run has ended. */
   trigger(): Promise<void>;
+  /** Runs the task after `delayMs`, unless another run is scheduled or starts first. */
+  schedule(delayMs: number): void;
   stop(): void;
 }
 
@@ -19,18 +21,19 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
   let isRunQueued = false;
   let isStopped = false;
   let failureCount = 0;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function runTask(): Promise<void> {
     isRunQueued = false;
-    clearTimeout(retryTimer);
+    clearTimeout(timer);
+    timer = undefined;
     if (isStopped) return;
     try {
       await task();
       failureCount = 0;
     } catch {
       failureCount += 1;
-      if (!isStopped) retryTimer = setTimeout(trigger, getBackoffDelay(failureCount));
+      schedule(getBackoffDelay(failureCount));
     }
   }
 
@@ -42,11 +45,16 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
     return currentRun;
   }
 
+  function schedule(delayMs: number): void {
+    if (!isStopped) timer ??= setTimeout(trigger, delayMs);
+  }
+
   return {
     trigger,
+    schedule,
     stop() {
       isStopped = true;
-      clearTimeout(retryTimer);
+      clearTimeout(timer);
     },
   };
 }

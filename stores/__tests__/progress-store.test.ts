@@ -91,6 +91,7 @@ it("dates events by the server's clock when the phone's is a day behind", async 
     return { ...result, state: { ...result.state, serverTime: addDays(1) } };
   };
   const progress = await openOffline();
+  jest.advanceTimersByTime(1000);
 
   await progress.recordEvents(LESSON_COMPLETED);
 
@@ -105,4 +106,51 @@ it('saves an event that met full storage with the next write', async () => {
   await progress.recordEvents({ type: 'reviewCompleted', itemCount: 1 });
 
   expect((await openTestLearner()).progress.outbox.listItems()).toHaveLength(2);
+});
+
+it('saves an event that met full storage once space is free, without another write', async () => {
+  const progress = await openOffline();
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('No space left on device.'));
+  await progress.recordEvents(LESSON_COMPLETED);
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect((await openTestLearner()).progress.outbox.listItems()).toHaveLength(1);
+});
+
+it('never dates an event before the last sync when the clock is set back offline', async () => {
+  const progress = await openOffline();
+  jest.setSystemTime(Date.now() - DAY_MS);
+
+  await progress.recordEvents(LESSON_COMPLETED);
+
+  expect(Date.parse(progress.outbox.listItems()[0]!.occurredAt)).toBeGreaterThan(progress.getSyncedAt());
+});
+
+it('keeps the order of events when the clock is set back between two launches', async () => {
+  const firstLaunch = await openOffline();
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await firstLaunch.recordEvents(LESSON_COMPLETED);
+  jest.setSystemTime(Date.now() - DAY_MS);
+  const { progress } = await openTestLearner();
+  await progress.recordEvents({ type: 'reviewCompleted', itemCount: 1 });
+
+  onlineManager.setOnline(true);
+  await progress.sync();
+
+  expect(server.events.map(({ type }) => type)).toEqual(['lessonCompleted', 'reviewCompleted']);
+});
+
+it('sends speech scores together, 5 s after the first', async () => {
+  const { progress } = await openTestLearner();
+  const speechScored = { type: 'speechScored', score: 80, wordCount: 5, greenWordCount: 4 } as const;
+  const previousCount = server.countRequests('POST /sync');
+
+  await progress.recordEvents(speechScored);
+  await jest.advanceTimersByTimeAsync(4000);
+  await progress.recordEvents(speechScored);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(server.events).toHaveLength(2);
+  expect(server.countRequests('POST /sync')).toBe(previousCount + 1);
 });

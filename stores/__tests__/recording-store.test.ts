@@ -1,7 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 
+import { DAY_MS } from '@/lib/dates';
 import { buildReviewExercise, buildRoleplayExercises, type SpeakingExercise } from '@/lib/lesson/exercises';
-import type { RunKind } from '@/lib/lesson/run';
+import { getSpeakingProgress, type RunKind } from '@/lib/lesson/run';
 import { createAttempt, createConcept, createRoleplay } from '@/test/content-factories';
 import { FakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
@@ -112,4 +113,17 @@ it("deletes a finished run's recordings at the next launch", async () => {
   await openTestLearner(services);
 
   expect([...services.files.contents.keys()]).toEqual([]);
+});
+
+it('treats a new recording as the latest when the clock has been set back', async () => {
+  const learner = await openTestLearner();
+  await recordExercise(learner);
+  onlineManager.setOnline(false);
+  jest.setSystemTime(Date.now() - DAY_MS);
+
+  await recordExercise(learner);
+
+  const run = learner.runs.collection.getItem('run')!;
+  const { latest } = getSpeakingProgress(run, learner.recordings.collection.listItems(), TURN.id);
+  expect(latest?.status).toBe('pending');
 });
