@@ -52,6 +52,7 @@ adviser.noun: cố vấn | 助言者 | asesor | consultor | ที่ปรึ�
 affect.verb: ảnh hưởng | 影響する | afectar | afetar | ส่งผลกระทบ | memengaruhi
 afford.verb: đủ khả năng chi trả | 〜する余裕がある | poder costear | poder bancar | จ่ายไหว | mampu membiayai
 afraid.adjective: sợ, e ngại | 恐れて | con miedo | com medo | กลัว | takut
+afraid.adjective.regret: e rằng | あいにく〜だ | temerse (me temo que) | recear (receio que) | เกรงว่า | sayangnya
 afternoon.noun: buổi chiều | 午後 | tarde | tarde | ตอนบ่าย | siang, sore
 afterward.adverb: sau đó | その後 | después | depois | หลังจากนั้น | sesudahnya
 again.adverb: lại, lần nữa | 再び | otra vez | de novo | อีกครั้ง | lagi

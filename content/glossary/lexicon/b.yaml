@@ -22,7 +22,6 @@ bar.noun: thanh, thỏi | 板、棒 | barra | barra | แท่ง | batang
 barely.adverb: hầu như không | ほとんど〜ない | apenas | mal, quase não | แทบจะไม่ | nyaris tidak
 base.noun: đế bánh | 生地 | base, masa | massa | แป้งฐาน | dasar piza
 base.noun.foundation: nền tảng | 土台 | base | base | ฐาน | pijakan
-base.verb: dựa trên | 基づかせる | basar | basear | อิงจาก | mendasarkan
 basic.adjective: cơ bản | 基本的な | básico | básico | พื้นฐาน | dasar
 battery.noun: pin | 電池 | pila | pilha | แบตเตอรี่ | baterai
 beach.noun: bãi biển | 浜辺 | playa | praia | ชายหาด | pantai

@@ -24,7 +24,6 @@ car.noun: ô tô | 車 | auto | carro | รถยนต์ | mobil
 card.noun: thẻ | カード | tarjeta | cartão | บัตร, การ์ด | kartu
 cardboard.noun: bìa cứng | 段ボール | cartón | papelão | กระดาษแข็ง | kardus
 care.noun: sự cẩn thận, chăm sóc | 注意、手入れ | cuidado | cuidado | ความใส่ใจ | kehati-hatian, perawatan
-care.noun.service: sự chăm sóc | 対応、世話 | atención | atendimento | การดูแล | pelayanan
 care.verb: quan tâm | 気にかける | importarle a uno | importar-se | ใส่ใจ | peduli
 career.noun: sự nghiệp | キャリア | carrera profesional | carreira | อาชีพ | karier
 careful.adjective: cẩn thận | 注意深い | cuidadoso | cuidadoso | ระมัดระวัง | hati-hati

@@ -81,7 +81,7 @@ there.pronoun: có (trong there is, there are) | 〜がある（there is の形�
 
 # Auxiliary and modal verbs
 be.verb: là, thì, ở | 〜である、いる | ser, estar | ser, estar | เป็น, อยู่, คือ | adalah, berada
-be.verb.continuous: đang (be + V-ing) | 〜している（進行形） | estar (+ gerundio) | estar (+ gerúndio) | กำลัง (be + V-ing) | sedang
+be.verb.continuous: đang (be + V-ing) | 〜している（進行形） | estar (+ gerundio) | estar (+ gerúndio) | กำลัง (be + V-ing) | sedang (be + V-ing)
 be.verb.passive: được, bị (thể bị động) | 〜される（受け身） | ser, estar (+ participio) | ser, estar (+ particípio) | ถูก, ได้รับ (ประโยคถูกกระทำ) | di- (kalimat pasif)
 have.verb: có | 持っている、ある | tener | ter | มี | mempunyai
 have.verb.perfect: đã (trợ động từ thì hoàn thành) | 〜した、〜してきた（完了形） | haber (+ participio) | ter (+ particípio) | ได้…แล้ว (กริยาช่วยใน perfect tense) | sudah, telah

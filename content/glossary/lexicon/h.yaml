@@ -50,7 +50,6 @@ highland.noun: cao nguyên | 高原 | tierras altas | planalto | ที่รา
 hip.noun: hông | 腰 | cadera | quadril | สะโพก | pinggul
 hire.verb: tuyển, thuê | 雇う | contratar | contratar | จ้าง | merekrut
 history.noun: lịch sử, quá trình | 歴史、経緯 | historia, historial | história, histórico | ประวัติ | sejarah, riwayat
-hit.verb: đụng phải | ぶつかる | chocar con | bater em | ชน | menabrak
 hold.verb: giữ, chứa | 保つ、持つ | sostener, contener | segurar, conter | ถือ, เก็บ, ยึด | memegang, menampung
 hold.verb.event: tổ chức | 開催する | celebrar, realizar | realizar | จัด | mengadakan
 hold.verb.own: nắm giữ | 保有する、就く | tener, ocupar | deter, ocupar | ถือครอง | memegang

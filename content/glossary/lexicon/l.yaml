@@ -43,6 +43,7 @@ lender.noun: bên cho vay | 貸し手 | prestamista | credor | ผู้ให�
 length.noun: độ dài | 長さ | duración | duração | ความยาว | lamanya
 lesson.noun: bài học | 教訓 | lección | lição | บทเรียน | pelajaran
 let.verb: để cho | 〜させる | dejar, permitir | deixar | ให้, ปล่อยให้ | membiarkan
+let.verb.inform: báo cho biết (let … know) | 知らせる（let … know） | avisar (let … know) | avisar (let … know) | แจ้งให้ทราบ (let … know) | memberi tahu (let … know)
 letter.noun: lá thư | 手紙 | carta | carta | จดหมาย | surat
 letter.noun.alphabet: chữ cái | 文字 | letra | letra | ตัวอักษร | huruf
 level.noun: mức, trình độ | 水準 | nivel | nível | ระดับ | tingkat
@@ -75,6 +76,7 @@ live.verb: sống | 住む、生きる | vivir | viver, morar | อาศัย,
 lively.adjective: sôi nổi | 活発な | animado | animado | คึกคัก | hidup, ramai
 load.noun: lô hàng | 積み荷 | carga | carga | สินค้าที่บรรทุก | muatan
 load.verb: chất hàng; tải | 積む、読み込む | cargar | carregar | ขนขึ้น, โหลด | memuat
+loading.noun: việc bốc xếp | 積み込み | carga | carregamento | การขนสินค้าขึ้นเรือ | pemuatan
 loan.noun: khoản vay | 融資 | préstamo | empréstimo | เงินกู้ | pinjaman
 local.adjective: địa phương | 地元の | local | local | ท้องถิ่น | setempat
 location.noun: vị trí | 位置 | ubicación | localização | ตำแหน่งที่อยู่ | lokasi

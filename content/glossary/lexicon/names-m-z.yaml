@@ -104,7 +104,6 @@ Stewart Butterfield.name: đồng sáng lập Slack | Slackの共同創業者 | 
 Sunday.noun: Chủ nhật | 日曜日 | domingo | domingo | วันอาทิตย์ | Minggu
 Sweden.name: Thụy Điển | スウェーデン | Suecia | Suécia | สวีเดน | Swedia
 Swedish.adjective: của Thụy Điển | スウェーデンの | sueco | sueco | ของสวีเดน | dari Swedia
-Tai.name: Nguyễn Đức Tài, nhà sáng lập Thế Giới Di Động | モバイル・ワールドの創業者 | fundador de Mobile World | fundador da Mobile World | ผู้ก่อตั้งโมบายล์เวิลด์ | pendiri Mobile World
 Taokaenoi.name: nhãn rong biển ăn liền Thái Lan | タイの海苔スナックのブランド | marca tailandesa de algas | marca tailandesa de algas | เถ้าแก่น้อย | merek camilan rumput laut Thailand
 Teh Botol.name: trà đóng chai của Indonesia | インドネシアの瓶入り茶 | té embotellado indonesio | chá engarrafado indonésio | ชาบรรจุขวดของอินโดนีเซีย | merek teh dalam botol
 Teh Botol Sosro.name: trà đóng chai của Indonesia | インドネシアの瓶入り茶 | té embotellado indonesio | chá engarrafado indonésio | ชาบรรจุขวดของอินโดนีเซีย | merek teh dalam botol
@@ -129,12 +128,10 @@ Tuesday.noun: thứ Ba | 火曜日 | martes | terça-feira | วันอัง�
 TV.noun: ti vi | テレビ | televisión | televisão | ทีวี | televisi
 Tylenol.name: nhãn thuốc giảm đau | 鎮痛薬のブランド | marca de analgésico | marca de analgésico | ยี่ห้อยาแก้ปวด | merek obat pereda nyeri
 Unilever.name: tập đoàn hàng tiêu dùng | 日用品の大手企業 | multinacional de bienes de consumo | multinacional de bens de consumo | บริษัทสินค้าอุปโภคบริโภค | perusahaan barang konsumsi
-United.name: hãng hàng không Mỹ | 米国の航空会社 | aerolínea estadounidense | companhia aérea americana | สายการบินอเมริกัน | maskapai AS
 United Airlines.name: hãng hàng không Mỹ | 米国の航空会社 | aerolínea estadounidense | companhia aérea americana | สายการบินอเมริกัน | maskapai AS
 United Breaks Guitars.name: bài hát "United làm gãy đàn" | 「ユナイテッドはギターを壊す」という歌 | la canción "United rompe guitarras" | a canção "A United quebra violões" | เพลง "ยูไนเต็ดทำกีตาร์พัง" | lagu "United Merusak Gitar"
 United States.name: Hoa Kỳ | アメリカ合衆国 | Estados Unidos | Estados Unidos | สหรัฐอเมริกา | Amerika Serikat
 UPS.name: hãng chuyển phát Mỹ | 米国の宅配会社 | empresa estadounidense de paquetería | empresa americana de entregas | บริษัทส่งพัสดุอเมริกัน | perusahaan pengiriman AS
-Velez.name: nhà sáng lập Nubank | ヌーバンクの創業者 | fundador de Nubank | fundador do Nubank | ผู้ก่อตั้งนูแบงก์ | pendiri Nubank
 Vietnam.name: Việt Nam | ベトナム | Vietnam | Vietnã | เวียดนาม | Vietnam
 Vietnamese.adjective: của Việt Nam | ベトナムの | vietnamita | vietnamita | ของเวียดนาม | dari Vietnam
 Viettel.name: nhà mạng Việt Nam | ベトナムの通信会社 | telefónica vietnamita | operadora vietnamita | ค่ายมือถือเวียดนาม | operator seluler Vietnam
@@ -144,9 +141,7 @@ Walkman.name: máy nghe nhạc bỏ túi của Sony | ウォークマン | repro
 Wednesday.noun: thứ Tư | 水曜日 | miércoles | quarta-feira | วันพุธ | Rabu
 West Africa.name: Tây Phi | 西アフリカ | África Occidental | África Ocidental | แอฟริกาตะวันตก | Afrika Barat
 World Cup.name: Cúp bóng đá thế giới | ワールドカップ | Copa del Mundo | Copa do Mundo | ฟุตบอลโลก | Piala Dunia
-Yabe.name: lãnh đạo đổi mới công ty Tessei | 矢部輝夫、テッセイの改革者 | directivo que transformó Tessei | executivo que transformou a Tessei | ผู้บริหารที่พลิกโฉมเทสเซ | pemimpin yang mengubah Tessei
 Yamato.name: hãng chuyển phát Nhật Bản | ヤマト運輸 | empresa japonesa de paquetería | empresa japonesa de entregas | บริษัทส่งพัสดุญี่ปุ่น | perusahaan pengiriman Jepang
-Yokoi.name: kỹ sư tạo ra Game Boy | 横井軍平、ゲームボーイの開発者 | creador del Game Boy | criador do Game Boy | ผู้สร้างเกมบอย | pencipta Game Boy
 Yuki.name: tên nữ | 女性の名前 | nombre de mujer | nome de mulher | ชื่อผู้หญิง | nama perempuan
 Zappos.name: cửa hàng giày trực tuyến Mỹ | 米国の靴の通販会社 | zapatería en línea estadounidense | loja americana de calçados on-line | ร้านรองเท้าออนไลน์อเมริกัน | toko sepatu daring AS
 Zara.name: hãng thời trang Tây Ban Nha | スペインの衣料品ブランド | marca española de ropa | marca espanhola de roupas | แบรนด์เสื้อผ้าสเปน | merek pakaian Spanyol

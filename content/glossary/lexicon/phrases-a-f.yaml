@@ -1,7 +1,6 @@
 a couple of.determiner: một vài | 2、3の | un par de | alguns | สองสาม | beberapa
 a great deal.phrase: rất nhiều | たくさん | muchísimo | muitíssimo | อย่างมาก | banyak sekali
 a little.phrase: một chút | 少し | un poco | um pouco | เล็กน้อย | sedikit
-a long way.phrase: rất xa | 遠く離れて | muy lejos | muito longe | ไกลมาก | jauh sekali
 a lot.phrase: nhiều | たくさん、大いに | mucho | muito | มาก | banyak
 about to.adjective: sắp | 今にも〜しようとして | a punto de | prestes a | กำลังจะ | hampir, akan segera
 above all.phrase: trên hết | 何よりも | sobre todo | acima de tudo | เหนือสิ่งอื่นใด | yang terpenting
@@ -51,6 +50,8 @@ at once.phrase: cùng lúc; ngay lập tức | 一度に、すぐに | a la vez;
 at the moment.phrase: lúc này | 今のところ | en este momento | no momento | ขณะนี้ | saat ini
 at the same time.phrase: cùng lúc | 同時に | al mismo tiempo | ao mesmo tempo | ในเวลาเดียวกัน | pada saat yang sama
 at the time.phrase: vào lúc đó | 当時 | en ese entonces | na época | ในตอนนั้น | pada waktu itu
+bad luck.noun: vận rủi | 不運 | mala suerte | azar | โชคร้าย | nasib buruk
+bank account.noun: tài khoản ngân hàng | 銀行口座 | cuenta bancaria | conta bancária | บัญชีธนาคาร | rekening bank
 bar code.noun: mã vạch | バーコード | código de barras | código de barras | บาร์โค้ด | kode batang
 based on.preposition: dựa trên | 〜に基づいて | basado en | com base em | อิงจาก | berdasarkan
 bear in mind.verb: ghi nhớ | 心に留める | tener en cuenta | ter em mente | จำไว้ว่า | mengingat
@@ -77,6 +78,7 @@ by the time.conjunction: đến lúc | 〜する頃には | para cuando | quando
 by the way.phrase: nhân tiện | ところで | por cierto | a propósito | อ้อ อีกอย่าง | omong-omong
 call back.verb: gọi lại | かけ直す | devolver la llamada | ligar de volta | โทรกลับ | menelepon balik
 call center.noun: tổng đài | コールセンター | centro de llamadas | central de atendimento | คอลเซ็นเตอร์ | pusat panggilan
+call for.verb: đòi hỏi | 必要とする | requerir | exigir | ต้องใช้ | memerlukan
 calm down.verb: bình tĩnh lại | 落ち着く | calmarse | acalmar-se | ใจเย็นลง | menenangkan diri
 care about.verb: quan tâm đến | 大切に思う | preocuparse por | importar-se com | ใส่ใจ | peduli pada
 carry on.verb: tiếp tục | 続ける | continuar | continuar | ทำต่อไป | melanjutkan
@@ -103,6 +105,7 @@ convenience store.noun: cửa hàng tiện lợi | コンビニ | tienda de conv
 credit card.noun: thẻ tín dụng | クレジットカード | tarjeta de crédito | cartão de crédito | บัตรเครดิต | kartu kredit
 cross off.verb: gạch bỏ | 線を引いて消す | tachar | riscar | ขีดฆ่า | mencoret
 cross out.verb: gạch bỏ | 線を引いて消す | tachar | riscar | ขีดฆ่า | mencoret
+customer care.noun: chăm sóc khách hàng | 顧客対応 | atención al cliente | atendimento ao cliente | การดูแลลูกค้า | layanan pelanggan
 customer service.noun: dịch vụ khách hàng | 顧客サービス | atención al cliente | atendimento ao cliente | บริการลูกค้า | layanan pelanggan
 cut off.verb: cắt ngang, ngắt | さえぎる、切る | cortar | cortar | ตัด | memotong
 deal with.verb: xử lý, làm việc với | 対処する | ocuparse de, tratar con | lidar com | รับมือกับ | menangani
@@ -137,8 +140,9 @@ feel like.verb: có cảm giác như | 〜のように感じる | sentirse como,
 fight back.verb: đáp trả | 反撃する | contraatacar | revidar | ตอบโต้ | melawan balik
 file for.verb: nộp đơn xin | 申請する | solicitar, declararse en | entrar com pedido de | ยื่นขอ | mengajukan
 fill in.verb: điền | 記入する | llenar | preencher | กรอก | mengisi
-find out.verb: tìm ra, biết được | 調べる、知る | averiguar | descobrir | หาคำตอบ, ได้รู้ | mencari tahu, mengetahui
+find out.verb: tìm ra, biết được | 調べる、知る | averiguar, enterarse | descobrir | หาคำตอบ, ได้รู้ | mencari tahu, mengetahui
 finishing line.noun: vạch đích | ゴール | línea de meta | linha de chegada | เส้นชัย | garis finis
+first name.noun: tên riêng | （姓でなく）名 | nombre de pila | primeiro nome | ชื่อต้น | nama depan
 follow up.verb: theo dõi tiếp | 後で確認する | dar seguimiento | dar seguimento | ติดตามผล | menindaklanjuti
 for a while.phrase: một thời gian | しばらく | por un tiempo | por um tempo | สักพัก | untuk sementara
 for example.phrase: ví dụ | 例えば | por ejemplo | por exemplo | ตัวอย่างเช่น | contohnya

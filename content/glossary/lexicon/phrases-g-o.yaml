@@ -30,6 +30,7 @@ go up.verb: tăng, đi lên | 上がる | subir | subir | ขึ้น | naik
 go well.verb: diễn ra tốt đẹp | うまくいく | salir bien | correr bem | เป็นไปด้วยดี | berjalan lancar
 go wrong.verb: gặp trục trặc | うまくいかない | salir mal | dar errado | ผิดพลาด | bermasalah
 going to.verb: sẽ, sắp | 〜するつもりだ | ir a (futuro) | ir (futuro) | กำลังจะ | akan
+good luck.noun: may mắn | 幸運 | buena suerte | boa sorte | โชคดี | keberuntungan
 had better.verb: tốt hơn là nên | 〜したほうがよい | más vale que | é melhor que | ควรจะ…ดีกว่า | sebaiknya
 hand out.verb: phân phát | 配る | repartir | distribuir | แจก | membagikan
 hand over.verb: bàn giao | 引き渡す | entregar, traspasar | entregar, repassar | ส่งมอบ | menyerahkan
@@ -91,6 +92,7 @@ leave out.verb: bỏ ra, gạt ra | 省く、外す | omitir, excluir | omitir, 
 less than.preposition: ít hơn, chưa đến | 〜より少なく、〜未満 | menos de, menos que | menos de, menos que | น้อยกว่า | kurang dari
 let down.verb: làm thất vọng | 失望させる | defraudar | decepcionar | ทำให้ผิดหวัง | mengecewakan
 let go.verb: buông tay | 手放す | soltar | soltar, deixar ir | ปล่อยมือ | melepaskan
+life insurance.noun: bảo hiểm nhân thọ | 生命保険 | seguro de vida | seguro de vida | ประกันชีวิต | asuransi jiwa
 line up.verb: xếp hàng, căn thẳng | 並ぶ、そろえる | alinear(se) | alinhar(-se) | เรียงแถว, จัดให้ตรง | berbaris, meluruskan
 living room.noun: phòng khách | 居間 | sala de estar | sala de estar | ห้องนั่งเล่น | ruang keluarga
 lock up.verb: khóa kín | しまい込む | guardar bajo llave | trancar | ล็อกเก็บ | mengunci

@@ -2,6 +2,8 @@ parking lot.noun: bãi đỗ xe | 駐車場 | estacionamiento | estacionamento |
 pass on.verb: chuyển tiếp | 伝える | transmitir | repassar | ส่งต่อ | meneruskan
 pay attention.verb: chú ý | 注意を払う | prestar atención | prestar atenção | ใส่ใจ | memperhatikan
 pay back.verb: trả nợ | 返済する | devolver | pagar de volta | ใช้คืน | melunasi
+phone call.noun: cuộc gọi điện thoại | 電話 | llamada telefónica | ligação telefônica | การโทรศัพท์ | panggilan telepon
+phone number.noun: số điện thoại | 電話番号 | número de teléfono | número de telefone | หมายเลขโทรศัพท์ | nomor telepon
 pick up.verb: cầm lên; làm tiếp | 手に取る、再開する | tomar; retomar | pegar; retomar | หยิบ; ทำต่อ | mengambil; melanjutkan
 piece by piece.phrase: từng món một | 一つずつ | pieza por pieza | peça por peça | ทีละชิ้น | satu per satu
 pile up.verb: chồng lên | 積み重ねる | apilar | empilhar | ซ้อนกัน | menumpuk
@@ -13,8 +15,10 @@ pop up.verb: hiện lên | ぱっと現れる | aparecer de pronto | aparecer de
 post office.noun: bưu điện | 郵便局 | oficina de correos | correio | ที่ทำการไปรษณีย์ | kantor pos
 power cut.noun: sự mất điện | 停電 | apagón | queda de energia | ไฟดับ | mati listrik
 prepare the ground.verb: dọn đường | 下地を作る | preparar el terreno | preparar o terreno | ปูทาง | membuka jalan
+price list.noun: bảng giá | 価格表 | lista de precios | lista de preços | รายการราคา | daftar harga
 production line.noun: dây chuyền sản xuất | 生産ライン | línea de producción | linha de produção | สายการผลิต | lini produksi
 provided that.conjunction: với điều kiện là | 〜という条件で | siempre que | desde que | โดยมีเงื่อนไขว่า | asalkan
+psychological safety.noun: an toàn tâm lý | 心理的安全性 | seguridad psicológica | segurança psicológica | ความปลอดภัยทางใจ | rasa aman psikologis
 pull off.verb: bóc ra | はがす | despegar | descolar | ดึงออก | melepas
 push up.verb: đẩy lên | 押し上げる | elevar | elevar | ดันให้สูงขึ้น | mendongkrak
 put a stop to.verb: chấm dứt | やめさせる | poner fin a | pôr fim a | ยุติ | menghentikan
@@ -37,6 +41,7 @@ run late.verb: bị trễ | 遅れる | ir con retraso | estar atrasado | ล่
 run out.verb: hết | 尽きる | acabarse | acabar | หมด | habis
 run out of.verb: hết | 〜を切らす | quedarse sin | ficar sem | หมด | kehabisan
 seat belt.noun: dây an toàn | シートベルト | cinturón de seguridad | cinto de segurança | เข็มขัดนิรภัย | sabuk pengaman
+second language.noun: ngôn ngữ thứ hai | 第二言語 | segundo idioma | segunda língua | ภาษาที่สอง | bahasa kedua
 send back.verb: gửi trả, bắt quay lại | 送り返す | mandar de vuelta | mandar de volta | ส่งกลับ | mengirim kembali
 send out.verb: gửi đi | 送り出す | enviar | enviar | ส่งออกไป | mengirimkan
 set aside.verb: dành riêng, gác lại | 取っておく | reservar, apartar | reservar, separar | กันไว้ | menyisihkan
@@ -44,6 +49,8 @@ set out.verb: bắt tay vào, lên đường | 乗り出す、出発する | pro
 set up.verb: thiết lập, thành lập | 設ける | montar, crear | montar, criar | จัดตั้ง | mendirikan, menyiapkan
 settle for.verb: đành chấp nhận | 〜で手を打つ | conformarse con | contentar-se com | ยอมรับแค่ | puas dengan
 settle on.verb: chốt | 〜に決める | decidirse por | decidir-se por | ตกลงเลือก | memutuskan
+share price.noun: giá cổ phiếu | 株価 | precio de las acciones | preço das ações | ราคาหุ้น | harga saham
+shopping cart.noun: xe đẩy mua hàng | ショッピングカート | carrito de compras | carrinho de compras | รถเข็นซื้อของ | troli belanja
 show off.verb: khoe khoang | 見せびらかす | presumir | exibir-se | อวด | pamer
 shower curtain.noun: rèm phòng tắm | シャワーカーテン | cortina de ducha | cortina de chuveiro | ม่านห้องน้ำ | tirai kamar mandi
 side by side.phrase: cạnh nhau | 並べて | lado a lado | lado a lado | เคียงกัน | berdampingan
@@ -91,6 +98,7 @@ take turns.verb: thay phiên | 交代でする | turnarse | revezar-se | ผล�
 take up.verb: chiếm | 占める | ocupar | ocupar | กิน (ที่, เวลา) | memakan
 talk down to.verb: nói kiểu bề trên với | 見下して話す | hablar con condescendencia a | falar com condescendência a | พูดข่ม | berbicara merendahkan
 talk over.verb: nói chen lời | かぶせて話す | hablar encima de | falar por cima de | พูดทับ | memotong pembicaraan
+team leader.noun: trưởng nhóm | チームリーダー | líder de equipo | líder de equipe | หัวหน้าทีม | ketua tim
 team player.noun: người có tinh thần đồng đội | 協調性のある人 | persona que trabaja bien en equipo | pessoa que trabalha bem em equipe | คนที่ทำงานเป็นทีมได้ดี | orang yang pandai bekerja sama
 tell off.verb: mắng | しかる | regañar | dar bronca em | ดุ | memarahi
 tend to.verb: có xu hướng | 〜しがちだ | tender a | tender a | มักจะ | cenderung
@@ -103,6 +111,7 @@ time zone.noun: múi giờ | タイムゾーン | zona horaria | fuso horário |
 tired of.adjective: chán | 〜にうんざりして | harto de | cansado de | เบื่อ | bosan dengan
 to its credit.phrase: đáng khen là | 立派なことに | hay que reconocerle que | é preciso reconhecer que | น่าชื่นชมที่ | patut dipuji
 tour guide.noun: hướng dẫn viên du lịch | ツアーガイド | guía turístico | guía turístico | มัคคุเทศก์ | pemandu wisata
+truck stop.noun: trạm dừng xe tải | トラックの休憩所 | parada de camiones | parada de caminhões | จุดพักรถบรรทุก | tempat istirahat truk
 turn around.verb: xoay lại, xoay chuyển | 向きを変える、立て直す | dar la vuelta | virar, dar a volta | หมุนกลับ, พลิกฟื้น | memutar balik
 turn back.verb: quay lại | 引き返す | volver atrás | voltar atrás | ย้อนกลับ | berbalik
 turn down.verb: từ chối | 断る | rechazar | recusar | ปฏิเสธ | menolak
@@ -116,17 +125,21 @@ turning point.noun: bước ngoặt | 転機 | punto de inflexión | ponto de vi
 up and down.preposition: qua lại | 行ったり来たり | de un lado a otro de | de um lado para outro de | ไปมา | mondar-mandir di
 up to.preposition: tối đa, lên đến | 最大〜まで | hasta | até | มากถึง | hingga
 up to date.adjective: cập nhật | 最新の | al día | em dia | เป็นปัจจุบัน | mutakhir
-used to.adjective: quen với | 〜に慣れている | acostumbrado a | acostumado a | ชินกับ | terbiasa dengan
+used to.adjective.accustomed: quen với | 〜に慣れている | acostumbrado a | acostumado a | ชินกับ | terbiasa dengan
 used to.verb: từng, trước đây thường | 以前は〜していた | solía | costumava | เคย | dulu biasa
 vacuum cleaner.noun: máy hút bụi | 掃除機 | aspiradora | aspirador de pó | เครื่องดูดฝุ่น | penyedot debu
+video call.noun: cuộc gọi video | ビデオ通話 | videollamada | chamada de vídeo | วิดีโอคอล | panggilan video
 wake up.verb: bừng tỉnh | 目を覚ます | despertar | acordar | ตื่น | terbangun
 washing machine.noun: máy giặt | 洗濯機 | lavadora | máquina de lavar | เครื่องซักผ้า | mesin cuci
 way out.noun: lối thoát | 抜け道、解決策 | salida | saída | ทางออก | jalan keluar
 wear out.verb: làm kiệt sức, mòn | 疲れさせる、すり減る | agotar, desgastar | esgotar, desgastar | ทำให้หมดแรง | menguras tenaga
+weather forecast.noun: dự báo thời tiết | 天気予報 | pronóstico del tiempo | previsão do tempo | พยากรณ์อากาศ | prakiraan cuaca
 work on.verb: làm, tập trung cải thiện | 取り組む | trabajar en | trabalhar em | ทำ, ลงแรงกับ | mengerjakan
 work out.verb: tính ra, tìm ra | 考え出す、割り出す | calcular, averiguar | calcular, descobrir | คิดหา | mencari tahu, menghitung
+working day.noun: ngày làm việc | 営業日 | día hábil | dia útil | วันทำการ | hari kerja
 would like.verb: muốn | 〜したい | quisiera | gostaria | อยากจะ | ingin
 wrap up.verb: kết thúc | 締めくくる | concluir | encerrar | ปิดท้าย | mengakhiri
 write back.verb: viết trả lời | 返信する | responder por escrito | responder por escrito | เขียนตอบ | membalas
 write down.verb: ghi lại | 書き留める | anotar | anotar | จด | mencatat
 write out.verb: viết ra đầy đủ | 全部書き出す | escribir completo | escrever por extenso | เขียนออกมาทั้งหมด | menuliskan lengkap
+young adult.noun: thanh niên | 若者 | adulto joven | jovem adulto | คนหนุ่มสาว | dewasa muda

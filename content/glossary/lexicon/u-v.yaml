@@ -50,6 +50,7 @@ urge.noun: sự thôi thúc | 衝動 | impulso | impulso | แรงอยาก
 urgent.adjective: khẩn cấp | 緊急の | urgente | urgente | ด่วน | mendesak
 use.noun: công dụng, việc dùng | 用途、使用 | uso | uso | การใช้, ประโยชน์ | kegunaan
 use.verb: dùng | 使う | usar | usar | ใช้ | menggunakan
+used.adjective: đã qua sử dụng | 使用済みの | usado | usado | ที่ใช้แล้ว | bekas
 useful.adjective: hữu ích | 役に立つ | útil | útil | มีประโยชน์ | berguna
 useless.adjective: vô dụng | 役に立たない | inútil | inútil | ไร้ประโยชน์ | tidak berguna
 user.noun: người dùng | 利用者 | usuario | usuário | ผู้ใช้ | pengguna

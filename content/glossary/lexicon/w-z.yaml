@@ -1,6 +1,7 @@
 wait.noun: thời gian chờ | 待ち時間 | espera | espera | การรอ | penantian
 wait.verb: chờ | 待つ | esperar | esperar | รอ | menunggu
 waiter.noun: người phục vụ | ウェイター | mesero | garçom | พนักงานเสิร์ฟ | pelayan
+waiting.noun: sự chờ đợi | 待ち時間 | espera | espera | การรอ | waktu menunggu
 walk.noun: cuộc đi dạo | 散歩 | paseo | caminhada | การเดินเล่น | jalan-jalan
 walk.verb: đi bộ | 歩く | caminar | andar | เดิน | berjalan
 wall.noun: bức tường | 壁 | pared | parede | ผนัง | dinding

@@ -1,11 +1,11 @@
 3m-weak-glue:
-  stick.verb: _ to things/surfaces
+  stick.verb: _ to things | _ to surfaces
 aldi-low-prices:
   go.verb.belong: Products _ on the
 cemex-one-room-at-a-time:
   make.verb.perform: _ an unusual
 chupa-chups-candy-on-a-stick:
-  go.verb.belong: should/to _ on top/your
+  go.verb.belong: _ on top
   one.pronoun: take _ STOP
   take.verb: it and _ one
 denso-qr-code:
@@ -15,14 +15,13 @@ dyson-5127-tries:
 fujifilm-from-film-to-skin-care:
   film.noun.camera: _
 gojek-call-center:
-  come.verb: _ in 2015/1926/small/a
+  come.verb: _ in 2015
 google-best-teams:
   make.verb.perform: you _ a mistake STOP say
 ikea-flat-boxes:
   go.verb: _ well beyond
 indomie-in-nigeria:
   in time.phrase: samples and _
-  in.preposition: samples and _ time
 intel-what-would-a-new-boss-do:
   memory.noun.computer: _
 kodak-first-digital-camera:
@@ -33,7 +32,7 @@ mcdonalds-starts-again:
   carry.verb: _ meals out
   take.verb: waiters _ food
 michelin-guide-sells-tires:
-  come.verb: _ in 2015/1926/small/a
+  come.verb: _ in 1926
 microsoft-learn-it-all:
   to.preposition.infinitive: he used _ tackle
   use.verb: he _ to tackle
@@ -48,16 +47,15 @@ nummi-same-workers:
 pixar-honest-advice:
   find.verb: _ the way out
   way out.noun: the _
-  way.noun: the _ out
 red-bull-thai-roots:
-  come.verb: _ in 2015/1926/small/a
+  come.verb: _ in small
   mean.verb: should _ to
 ritz-carlton-2000-dollar-rule:
   get.verb: guests _ help
   help.noun: guests got _
   well.adverb: just as _ as/with
 sealed-air-bubble-wrap:
-  go.verb.belong: should/to _ on top/your
+  go.verb.belong: _ on your walls
 siam-cement-faces-its-debts:
   make.verb.perform: _ painful changes
 slack-from-a-failed-game:
@@ -67,7 +65,7 @@ southwest-ten-minute-turn:
   look.verb: ground _ at
   time.noun: at the _ between | waiting _
 taokaenoi-seaweed:
-  come.verb: _ in 2015/1926/small/a
+  come.verb: _ in a bag
 toyota-call-for-help:
   line.noun.production: _
 volvo-seat-belt:

@@ -8,15 +8,12 @@ choose-three-tasks-for-today:
   so.adverb: much _ that
 clear-the-air-with-a-colleague:
   way out.noun: the _
-  way.noun: the _ out
-close-your-workday:
-  as.preposition.comparison: _ long as he/it
 cut-the-words-you-do-not-need:
-  as.preposition.comparison: _ long as he/it
+  as.preposition.comparison: twice/exactly _ long
   in.preposition: point _ time
   time.noun: point in _
 estimate-with-real-numbers:
-  as.preposition.comparison: _ long as he/it
+  as.preposition.comparison: twice/exactly _ long
   put.verb.attribute: _ this down
 explain-it-to-another-team:
   mean.verb: _ for me
@@ -46,7 +43,7 @@ one-message-on-each-slide:
   one.pronoun: Show _ to
   time.noun: waiting _
 read-each-email-once:
-  go.verb.belong: it/work _ on her
+  go.verb.belong: _ on her task
 say-thank-you-with-details:
   keep.verb: _ the customer list
   up to date.adjective: list _
@@ -59,3 +56,4 @@ try-a-role-before-you-move:
   get.verb: only _ by having
 write-an-out-of-office-message:
   go.verb: Daniel _ on vacation
+  time.noun: during this _

@@ -2,7 +2,7 @@ about.preposition: know/worry/complain/talk/think/ask/call/disagree/thinking/sto
 age.verb: skin _
 annoyed.adjective: feeling _
 annoying.adjective: how _ | _ STOP
-answer.verb: colleague _ immediately | client _ STOP
+answer.verb: colleague _ immediately | client _ STOP | that _ it | always _ STOP | reports _ calls
 as.conjunction: messages _ ideas | just _ a traveler | power _ dust | STOP _ IKEA/Grove/Netflix/Red | grow _ its | _ a stranger would | too STOP _ a photograph | folders _ a search
 as.preposition: brand _ something | this _ being
 as.preposition.comparison: just/twice/times/only _ | _ well/revealing/plainly/long as | well/revealing/long _ | _ high STOP
@@ -10,6 +10,7 @@ attack.verb: than _
 average.noun: an _ of
 be.verb.continuous: _ being/having
 before.adverb: people _ that | than _ STOP
+before.preposition: _ ING/being
 beginning.noun: from _ to
 best.adjective: DETERMINER _ | is/are _ | five _
 best.adverb: do/work _ STOP | work _ when | STOP _ of all
@@ -22,10 +23,11 @@ booking.noun: a _
 broken.adjective: be _ STOP
 build.verb: _ passenger
 building.noun: special/bigger/small/a/the _ | in _ materials
-call.noun: phone _ | take _
+call.noun: take _
 calm.adjective: stay _
 can.verb: neither _ | _ we/you/I
 care.verb: people _
+change.verb: decision that _ | light/topic _ STOP | do _ something
 chief.adjective: first _
 cleaning.noun: only _
 complete.adjective: and _ | _ strangers/amateur/beginners
@@ -39,17 +41,20 @@ demand.noun: enough _
 demanding.adjective: _ users
 design.noun: teaching _ | his _ | _ software/firm/team
 design.verb: _ for hands
+do.verb.auxiliary: long/often/much _ it/I/you/we/they | _ it/that/this take/mean/sound
 done.adjective: be _ STOP/for/by | anything/work/it _ STOP | either _ | already _ STOP | said _ STOP
 down.adjective: was _ for
 drop.verb: connection _
 earlier.adverb: _
 either.conjunction: _ ... or | STOP _ for | than _ team
 end.noun: to _ STOP | beginning to _ | the _ | an _
-end.verb: never _ | really _ | meeting/paragraph/call/review/idea/discussion _ STOP/and/with/without
+end.verb: never _ | really _ | meeting/paragraph/call/review/idea/discussion _ STOP/and/with/without | STOP _ with | sentences _ STOP
 equal.adjective: waste _
 existing.adjective: _ stores/ones
 experience.noun: the passengers _
 failed.adjective: a/the _
+fall.verb: voice _
+fear.verb: really _
 fewer.adjective: _
 fine.adjective: STOP _
 finish.noun: start to _
@@ -62,8 +67,8 @@ giant.adjective: _ brands/Danish
 gone.adjective: be _
 have.verb: ever/never _ STOP
 have.verb.perfect: _ since/long/each PAST | _ NAME/she ADVERB/PAST PAST/argued/blamed | _ had | _ changed/understood/made/proved/expressed/arrived
-help.noun: for _ | _ page/desk | offer/offered/got/need/needs/wants _ | does _ come
-help.verb: answer all _ | work _ that | colleague _ | company _ out | _ you/them/him/her/me/us | can/could/would/will/to _
+help.noun: for _ | _ page/desk | offer/offered/got/need/needs/wants _ | does _ come | kind of _
+help.verb: answer all _ | work _ that | colleague _ | company _ out | _ you/them/him/her/me/us | can/could/would/will/to _ | arrive and _
 her.determiner: testing _ commitment | or _ name
 her.pronoun: take _ long | takes _ thirty | call/calling _ six | to _ myself | save _ time | sends/sent/gave/shows/showed _ DETERMINER | taught _ more
 hurt.adjective: be/feel _ STOP
@@ -91,13 +96,15 @@ like.verb: not/don't/didn't _ | you/I/they/people/customers/will/may/us/someone 
 like.verb.would: I'd/you'd/we'd _ | would you/person _ | would _ to
 limit.noun: the _ applied
 list.noun: the _
+list.verb: and _ her
 live.verb: sentences _
+loading.noun: traditional _ | of _ cost
 longer.adjective: _
 look.verb: reader/both/file _
 mark.verb: really/physically _
 matter.noun: which _ Sofia
-matter.verb: did _ | that _ most/to | ask/question/choose/understood/look/timing/line/one/work/thing _ as/far/more/less/too/STOP/to/most
-measure.verb: chart _
+matter.verb: did _ | that _ most/to | ask/question/choose/understood/look/timing/line/one/work/thing _ as/far/more/less/too/STOP/to/most | grammar/pattern/request/that _ more/less/STOP
+measure.verb: chart _ | team _ STOP
 meeting.noun: o'clock _ | for a _
 mind.verb: rarely _ | would/do you _
 misleading.adjective: _
@@ -108,9 +115,11 @@ most.adverb: the/its/your/his/their/DETERMINER _ ADJECTIVE/ADVERB
 move.noun: first _
 move.verb: replaced _
 much.adverb: _ larger/quicker/bigger/smaller/better/lower
+name.noun: has a _
 name.verb: _ it/a/the | they _ it
 named.adjective: NOUN _ NAME
 need.noun: no _
+need.verb: that _ practice
 next.adverb: STOP _ STOP | comes/came/happened/happens/do/try/day _ STOP
 no.determiner: there was _ | absolutely _
 no.interjection: say/says/said _ STOP/to/directly | yes or _ | sometimes _ only
@@ -126,18 +135,22 @@ only.adverb: is/has _ half
 open.adjective: position/unusually/as/email _ STOP/to/all
 opposite.adjective: _ approach/danger
 opposite.noun: the _ STOP/of/is
-order.verb: and _ office
+order.verb: and _ office | customer/store _ a/too
 over.adjective: is _ STOP/in
 over.adverb: soles/sandal _ | times _ STOP | it/that _ STOP
 own.adjective: the supermarket's _
+pause.verb: and _ after
 picture.noun: take better _
 plan.noun: sales _
+plan.verb: STOP _ for | them _ STOP
 planning.noun: in/on/and _ now/STOP/effort
 pleased.adjective: rather _
 point.verb: they all _ | manager/out _ to
+practice.verb: and _ out
 present.adjective: everyone _
 professional.adjective: sound _ | _ English/design
 professional.noun: real _
+promise.verb: and _ to
 promising.adjective: a _
 public.adjective: _ ones
 public.noun: to the _ in
@@ -147,6 +160,7 @@ record.adjective: _ loss/levels
 remaining.adjective: _
 reply.verb: culture/meeting/ends/half/train/sympathy _ that/STOP | meeting/ends/half/train/sympathy and _
 report.noun: the _
+report.verb: and _ back
 right.adjective: be _ STOP/about/to/for | go _ | get/put ... _ STOP | look _ | date/guess _ STOP | everything _ | is that _ | _ one/ones
 right.adjective.side: on/to the _ STOP | turn _ | _ turn/turns
 right.interjection: first/Thursday _ STOP
@@ -158,13 +172,15 @@ second.noun: NUMBER _ | a _ after/or | one _
 secret.adjective: them _
 sense.verb: usually _
 set.verb: now _ an
+shake.verb: paper _
 share.verb: she _
 shared.adjective: a/the/and _ NOUN
 show.noun: television _
 show.verb: contrast/once _ that
 sign.noun: which/up _
 since.preposition: _ March/Monday/noon/school/NUMBER
-slow.verb: usually _ things
+slip.verb: does _
+slow.verb: usually _ things | will usually _
 so.adverb: scattered _ | _ much/many
 so.conjunction: and _ | STOP _ will they
 sound.verb: other/leaving/fifteen/address/English _ nice/like/as/better
@@ -173,13 +189,14 @@ square.adjective: _ meters/patterns/code
 square.noun: white _ | small _
 start.verb: one/day _ with/at
 stay.verb: half/fit _ in/out
-stop.noun: truck _
 store.verb: to _ and/what/tasks
+surprise.verb: _ you | that _ or
 sweet.adjective: less _ | _ yellow
+talk.noun: his next _
 talk.noun.negotiation: years of _
 talk.noun.rumor: loss and _
-talk.verb: stop typing and _ | decide or _ | next _ STOP | her _ a | and _ to
-taste.verb: clean and _
+talk.verb: typing and _ | decide or _ | will next _ | made her _ | go and _ to
+taste.verb: clean and _ | product _ like
 test.noun: sales _
 test.verb: and _ soap | then/so _
 thank.verb: morning _ Daniel | she/he _ | and _ his/colleagues
@@ -207,10 +224,12 @@ turn.verb: and _ straight/about
 type.noun: _ of
 type.verb: one _ it
 typing.noun: _ mistake
+update.verb: STOP _ the
 upset.adjective: so/less _
 use.noun: find/new _ for
-used to.adjective: be _ winning
+used.adjective: into _ glass
 wait.verb: message/and _ before/STOP
+waiting.noun: the _ STOP/was/times | those _ times
 walk.verb: and _ around
 waste.verb: late _
 wear.verb: _ by

@@ -1,6 +1,7 @@
 account for.verb.explain: _ every
 account.noun.client: major _ | my _ are
 account.noun.report: in that _
+afraid.adjective.regret: I'm _ Friday
 appear.verb.seem: _ to | _ serious/lazy
 apply.verb.request: _ through/abroad | him to _
 background.noun.sound: _ music
@@ -11,16 +12,15 @@ by.preposition.amount: fall/fell/rose/up/drop/slipped/costs/calls/time/pieces _ 
 by.preposition.deadline: _ the age | done _ ten | _ December | it _ three for | and/but _ NUMBER/then | _ eleven
 by.preposition.near: stands _
 call.verb.name: _ NAME/Old/Waiting/Proposal/Prices/Question/Lunch | _ it/this bad/the/positioning/question | _ the result/loss/tool | _ something difficult | researchers _ | _ all noodles | _ yourself | _ a team lazy | what we _ | are _ the boss | was _ STOP ... STOP
-care.noun.service: customer _
 case.noun.argument: his _ on | support her _
 character.noun.letter: NUMBER _ | thousands of _
 cleaner.noun.machine: his _
 come away.verb.leave: he _ with
 company.noun.companionship: silence more than _
 condition.noun.illness: had a _ | painful _
-copy.noun.book: NUMBER _
+copy.noun.book: printed/away NUMBER _
 copy.noun.email: the _ line | person a _ | a _ to their
-copy.verb.email: _ her manager | _ the whole/entire | only _ on | you _ anyone | when _ somebody's
+copy.verb.email: _ her manager | only _ on | when _ somebody's | has _ the whole/entire | am/I'm _ NAME
 cover.verb.pay: _ its costs
 cover.verb.substitute: _ for/mine | _ your calls
 credit.noun.praise: the _ STOP/for
@@ -59,7 +59,7 @@ have.verb.consume: _ coffee/lunch | _ a drink | not _ one in
 head.noun.leader: _ of
 heart.noun.core: the _ of
 heavy.adjective.traffic: _ traffic | is very _
-hold.verb.event: _ one short/last | _ NUMBER of
+hold.verb.event: _ one short/last | company _ NUMBER
 hold.verb.own: _ the patent | _ your job | _ it that | _ about NUMBER
 however.adverb.degree: _ respectful/small/interesting
 just.adverb.exactly: _ as/like/before
@@ -68,8 +68,9 @@ keep.verb.continue: _ ING
 keep.verb.record: _ a/notes ... list/diary/record/note/page | _ notes
 key.noun.door: and _ STOP/in | his _ and
 leave.verb.keep: _ it/herself/instructions/people/viewers/Sofia/Emma/packages | _ a coin/note/couple/little/few/second/gap/short | _ your colleague/candy | _ you/him/them more/knowing/off/alone | _ small/everyone/no/some/yes/careful/just/something/four | _ the drawer/person/message/discussion/decision/nervous | _ an empty | note _ | _ to chance/one | _ your work | being/was/are _ alone/without/with | _ his phone | _ her paper/notes | and _ out
+let.verb.inform: _ me/you/her/us/them know
 letter.noun.alphabet: three _
 lie.verb.deceive: been _
-line.noun.queue: in a _ | no _ STOP | down the _
+line.noun.queue: in a _ | no _ STOP
 little.adjective.amount: very/so/too/how/what _ | had/have/has/is/mean/knew/makes/with/achieve/attracted/showed/are _ money/chance/time/reason/sense/confidence/English/interest/outside/about/if/better | you _ without
 look.verb.seem: _ ADJECTIVE/uncomfortable/stupid/older/better/shocked/surprised/relieved/out | _ more like | _ as/just/so/very/no/completely/distinctly | did it _ from | risky you _ | how you/it _ | everyone _ STOP
