@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from dataclasses import replace
 from datetime import UTC, datetime
+from functools import cache
 from pathlib import Path
 from typing import Any, TypeVar
 
@@ -28,8 +29,8 @@ class AppStoreVerifier:
         if options["ACCEPT_SANDBOX"]:
             environments.append(Environment.SANDBOX)
         self.verifiers = [
-            SignedDataVerifier(
-                [root_certificate],
+            _create_verifier(
+                root_certificate,
                 options["CHECK_REVOCATION"],
                 environment,
                 options["BUNDLE_ID"],
@@ -74,6 +75,12 @@ class AppStoreVerifier:
                 if error.status == VerificationStatus.RETRYABLE_VERIFICATION_FAILURE:
                     raise StoreUnavailableError from error
         raise InvalidReceiptError
+
+
+@cache
+def _create_verifier(root_certificate: bytes, *arguments: Any) -> SignedDataVerifier:
+    """Cached, because a verifier remembers its recent online revocation checks."""
+    return SignedDataVerifier([root_certificate], *arguments)
 
 
 def _parse_timestamp(milliseconds: int) -> datetime:

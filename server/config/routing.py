@@ -15,5 +15,5 @@ def build_application(django_application: Any) -> ProtocolTypeRouter:
     # The body is buffered outside the concurrency limit, so that slow uploads cannot fill it.
     http: Any = ConcurrencyLimit(django_application, max_count=settings.MAX_CONCURRENT_REQUESTS)
     http = AccessLog(BodySizeLimit(http, max_bytes=settings.MAX_REQUEST_BODY_BYTES))
-    websocket = URLRouter([path("updates", UpdatesConsumer.as_asgi())])  # type: ignore[list-item]
+    websocket = URLRouter([path("updates", UpdatesConsumer.as_asgi())])  # type: ignore[arg-type, list-item]
     return ProtocolTypeRouter({"http": http, "websocket": websocket})
