@@ -78,6 +78,8 @@ lessons:
         reviews:
           - prompt: Robert is back from a client visit in Chicago. Ask about it.
             order: How / was / your / business / trip?
+            accepted:
+              - How was your trip?
             distractors:
               - travel
           - gap: Daniel goes on two <business trips> a month.
@@ -181,6 +183,7 @@ lessons:
             th: ขอที่นั่งริมทางเดินได้ไหมครับ
             id: Bolehkah saya minta kursi dekat lorong?
         use:
+          prompt: You are booking a flight.
           gap: I like to get up and walk, so I want <an aisle seat>.
           distractors:
             - a aisle seat
@@ -259,6 +262,8 @@ lessons:
         reviews:
           - prompt: Nina found two hotels. Ask Daniel to choose.
             order: Which / hotel / do you / prefer?
+            accepted:
+              - Which do you prefer?
             distractors:
               - are you
           - gap: Laura <prefers> direct flights.
@@ -759,6 +764,8 @@ lessons:
               - It delays three hours by car.
           - prompt: Ask about the travel time to the station.
             order: How long / does / it / take / to get there?
+            accepted:
+              - How long does it take?
             distractors:
               - takes
   - id: claim-your-expenses
@@ -947,6 +954,10 @@ lessons:
               - Ben pays me back yesterday.
           - prompt: Ask Sofia if you can get your taxi money.
             order: Can you / pay / me / back / for the taxi?
+            accepted:
+              - Can you pay me back?
+              - Can you pay me for the taxi?
+              - Can you pay for the taxi?
             distractors:
               - to
       - id: must-verb

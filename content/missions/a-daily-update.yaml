@@ -200,6 +200,7 @@ lessons:
             order: How is / the job / so / far?
             accepted:
               - So far, how is the job?
+              - How is the job?
             distractors:
               - long
           - gap: I'm still checking, but <so far> the numbers are correct.
@@ -391,6 +392,8 @@ lessons:
         reviews:
           - prompt: Say that the team will finish the order very soon.
             order: We're / almost / done / with / the order.
+            accepted:
+              - We're almost done.
             distractors:
               - do
           - gap: There is only one page left, so the report is <almost done>.
@@ -705,6 +708,8 @@ lessons:
             order: Please / let / us / know / your decision.
             accepted:
               - Let us know your decision, please.
+              - Let us know your decision.
+              - Please let us know.
             distractors:
               - to
       - id: not-yet
@@ -761,6 +766,7 @@ lessons:
             order: Helen / hasn't / replied / yet.
             accepted:
               - Helen hasn't yet replied.
+              - Helen hasn't replied.
             distractors:
               - reply
           - gap: Please wait a minute. The room isn't ready <yet>.

@@ -79,6 +79,13 @@ lessons:
             order: Please / show / me / around / the office.
             accepted:
               - Show me around the office, please.
+              - Please show me around.
+              - Show me around, please.
+              - Show me around.
+              - Show me around the office.
+              - Please show me the office.
+              - Show me the office, please.
+              - Show me the office.
             distractors:
               - look
           - prompt: Two visitors want to see the factory. Offer a tour.
@@ -584,6 +591,9 @@ lessons:
               - ID batch
           - prompt: You lost your company card. Tell Emma what you need.
             order: I / need / a new / ID / badge.
+            accepted:
+              - I need a new ID.
+              - I need a new badge.
             distractors:
               - bag
       - id: break-room

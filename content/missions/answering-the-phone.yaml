@@ -81,6 +81,12 @@ lessons:
               - telling
           - prompt: You are Kevin. Answer your phone and give your name.
             order: Hello, / this / is / Kevin / speaking.
+            accepted:
+              - Hello, Kevin speaking.
+              - Kevin speaking.
+              - This is Kevin speaking.
+              - Hello, this is Kevin.
+              - This is Kevin.
             distractors:
               - speak
       - id: how-can-i-help-you
@@ -133,6 +139,8 @@ lessons:
         reviews:
           - prompt: A customer calls. Offer your help.
             order: How / can / I / help you / this morning?
+            accepted:
+              - How can I help you?
             distractors:
               - What
           - prompt: You greet a caller. Ask politely what he needs.
@@ -249,7 +257,7 @@ lessons:
             th: ผู้ขออนุญาตคือตัวคุณ และกริยาเป็นรูปเดิม
             id: Yang meminta izin adalah Anda, dan kata kerjanya bentuk dasar.
         react:
-          question: Falcon Shipping. Who do you need?
+          question: Falcon Shipping. Who would you like to speak to?
           replies:
             - <May I speak> to Mark Davis?
             - <May I talk> to your manager, please?
@@ -323,6 +331,10 @@ lessons:
         reviews:
           - prompt: Ask a caller to wait.
             order: Can you / hold / on / for a second?
+            accepted:
+              - Can you hold on?
+              - Can you hold for a second?
+              - Can you hold?
             distractors:
               - in
           - prompt: You need time to look for a file. Keep the caller on the line.

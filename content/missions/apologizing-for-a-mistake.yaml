@@ -258,6 +258,8 @@ lessons:
               - forgot
           - prompt: Remind Daniel about his signature.
             order: Don't / forget / to / sign / the form.
+            accepted:
+              - Don't forget to sign.
             distractors:
               - signing
   - id: explain-a-mistake
@@ -692,6 +694,8 @@ lessons:
             order: I'll be / more careful / from / now / on.
             accepted:
               - From now on I'll be more careful.
+              - I'll be more careful.
+              - I'll be more careful now.
             distractors:
               - since
           - gap: <From now on>, please put the date in every file name.

@@ -146,6 +146,8 @@ lessons:
               - give her hand
           - prompt: Ask the room for help with the chairs.
             order: Can someone / give / me / a hand / with these chairs?
+            accepted:
+              - Can someone give me a hand?
             distractors:
               - your hand
       - id: bother
@@ -199,6 +201,7 @@ lessons:
             order: Please / don't / bother / him now.
             accepted:
               - Don't bother him now, please.
+              - Don't bother him now.
             distractors:
               - bothering
           - prompt: You need to ask Sofia a second question. Begin politely.
@@ -238,6 +241,8 @@ lessons:
             id: Bisakah Anda membantu saya dengan laporan ini?
         use:
           order: I can / help / you / with / the numbers.
+          accepted:
+            - I can help with the numbers.
           distractors:
             - to
           translation:
@@ -334,6 +339,8 @@ lessons:
               - are stucking
           - prompt: Ask Ben if he can't continue with the design.
             order: Are / you / stuck / on the design?
+            accepted:
+              - Are you stuck?
             distractors:
               - Do
       - id: spreadsheet
@@ -385,6 +392,8 @@ lessons:
         reviews:
           - prompt: Ask Daniel for the file with the numbers.
             order: Could you / send / me / the spreadsheet?
+            accepted:
+              - Could you send the spreadsheet?
             distractors:
               - sending
           - prompt: Your file of orders has 500 rows. Describe it.
@@ -694,10 +703,14 @@ lessons:
         reviews:
           - gap: My door is open. Come and see me <anytime>.
             distractors:
-              - anywhere
+              - anything
               - any times
           - prompt: Tell a new colleague that there is no wrong time to phone you.
             order: Just / call / my extension / anytime.
+            accepted:
+              - Call my extension anytime.
+              - Just call anytime.
+              - Call anytime.
             distractors:
               - anything
       - id: how-do-i-verb

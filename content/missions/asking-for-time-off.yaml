@@ -135,8 +135,10 @@ lessons:
         reviews:
           - prompt: You need to phone your family. Tell a colleague.
             order: I have to / make / a / personal / call.
+            accepted:
+              - I have to make a call.
             distractors:
-              - personally
+              - personality
           - gap: Sorry, it's a <personal> matter, not a work problem.
             distractors:
               - person
@@ -329,8 +331,10 @@ lessons:
         reviews:
           - prompt: Ask Daniel for the date of his summer trip.
             order: When / are you / going / on / vacation?
+            accepted:
+              - When are you on vacation?
             distractors:
-              - to
+              - of
           - gap: Robert went <on vacation> with his family.
             distractors:
               - to vacation
@@ -369,6 +373,8 @@ lessons:
           order: The office / is closed / on / public / holidays.
           accepted:
             - On public holidays the office is closed.
+            - The office is closed on holidays.
+            - On holidays the office is closed.
           distractors:
             - vacations
           translation:
@@ -457,6 +463,7 @@ lessons:
             order: How many / days / do I / have / left?
             accepted:
               - How many days left do I have?
+              - How many days do I have?
             distractors:
               - How much
       - id: how-long-question
@@ -701,6 +708,8 @@ lessons:
         reviews:
           - prompt: Say that you always buy tickets early.
             order: I always / buy / tickets / in / advance.
+            accepted:
+              - I always buy advance tickets.
             distractors:
               - advanced
           - gap: Summer is busy, so we plan our vacations <in advance>.
@@ -840,7 +849,7 @@ lessons:
           - prompt: Ask Sofia to look after the payments.
             order: Could you / take / care / of / the payments?
             distractors:
-              - for
+              - on
       - id: automatic-reply
         kind: noun
         text: automatic reply
@@ -892,6 +901,8 @@ lessons:
         reviews:
           - prompt: Mark's email says that he is away. Tell Laura.
             order: His / automatic / reply / says / he's away.
+            accepted:
+              - His reply says he's away.
             distractors:
               - automatically
           - gap: Put your return date in your <automatic reply>.
@@ -1020,6 +1031,7 @@ lessons:
             order: I'll / cover for you / while / you're / away.
             accepted:
               - While you're away, I'll cover for you.
+              - I'll cover for you.
             distractors:
               - during
 roleplay:

@@ -206,8 +206,10 @@ lessons:
               - slowly more
           - prompt: Ask Emma to say the number again at a lower speed.
             order: Can you / say it / more / slowly?
+            accepted:
+              - Can you say it slowly?
             distractors:
-              - slower
+              - most
       - id: could-you-verb
         kind: grammar
         text: Could you + verb
@@ -395,6 +397,8 @@ lessons:
               - explain the system you
           - prompt: Say that Laura makes things easy to understand.
             order: Laura / explains / things / very clearly.
+            accepted:
+              - Laura very clearly explains things.
             distractors:
               - explain
       - id: for-example
@@ -447,6 +451,8 @@ lessons:
         reviews:
           - prompt: Name one customer to show what you mean. Start with "Take".
             order: Take / Greenwood Hotels, / for / example.
+            accepted:
+              - Take, for example, Greenwood Hotels.
             distractors:
               - by
           - prompt: Maya asks who can help her. Give one possible name.
@@ -635,6 +641,7 @@ lessons:
             order: Could you / write / down / the address?
             accepted:
               - Could you write the address down?
+              - Could you write the address?
             distractors:
               - under
           - prompt: The codes are hard to remember. Say what you want to do.

@@ -515,6 +515,8 @@ lessons:
               - enough times
           - prompt: Ask if you need to print more.
             order: Do we / have / enough / copies?
+            accepted:
+              - Do we have enough?
             distractors:
               - of
   - id: solve-a-booking-clash
@@ -579,6 +581,7 @@ lessons:
             order: I / am / double-booked / at three.
             accepted:
               - At three I am double-booked.
+              - I am double-booked.
             distractors:
               - double-book
           - prompt: Sales and Finance both have the Blue Room at two.
@@ -644,7 +647,7 @@ lessons:
             choice: Can we switch times?
             distractors:
               - Can we switch of times?
-              - Can we switch off times?
+              - Can we switching times?
           - gap: Emma is happy to <switch> rooms with us.
             distractors:
               - switching
@@ -706,6 +709,8 @@ lessons:
             accepted:
               - Can we instead meet at three?
               - Instead, can we meet at three?
+              - Can we meet instead at three?
+              - Can we meet at three?
             distractors:
               - of
       - id: comparative-than
@@ -759,6 +764,8 @@ lessons:
         reviews:
           - prompt: Compare the floors. The fourth has less noise.
             order: The fourth floor / is / quieter / than / the third.
+            accepted:
+              - The fourth floor is quieter.
             distractors:
               - that
           - prompt: Compare the new chairs with the old ones.

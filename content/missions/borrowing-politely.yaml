@@ -199,8 +199,11 @@ lessons:
               - for minute
           - prompt: Ask Emma to come to your desk for a short time.
             order: Please come / here / for / a minute.
+            accepted:
+              - Please come for a minute.
+              - Please come here a minute.
             distractors:
-              - by
+              - during
       - id: can-i-verb
         kind: grammar
         text: Can I + verb
@@ -387,6 +390,8 @@ lessons:
               - Here go you
           - prompt: Pass Daniel his coffee. Start with "Here".
             order: Here / you / go, / Daniel.
+            accepted:
+              - Here you go.
             distractors:
               - have,
       - id: spare
@@ -439,6 +444,8 @@ lessons:
         reviews:
           - prompt: You lost your key. Ask Nina for an extra one.
             order: Is there / a / spare / key?
+            accepted:
+              - Is there a spare?
             distractors:
               - spared
           - prompt: You have two chargers and need only one. Offer the other.
@@ -479,7 +486,7 @@ lessons:
         use:
           order: Is / this / notebook / yours?
           distractors:
-            - your
+            - you
           translation:
             vi: Cuốn sổ này có phải của bạn không?
             ja: このノートはあなたのものですか。
@@ -667,6 +674,10 @@ lessons:
             id: Tidak masalah, saya punya satu lagi.
         use:
           order: That's / no / problem / at all.
+          accepted:
+            - No problem at all.
+            - That's no problem.
+            - No problem.
           distractors:
             - not
           translation:
@@ -755,6 +766,7 @@ lessons:
             order: Whose / laptop / is / that?
             accepted:
               - Whose is that laptop?
+              - Whose is that?
             distractors:
               - Who
 roleplay:

@@ -200,6 +200,8 @@ lessons:
               - sick throat
           - prompt: Explain why Daniel can't talk much today.
             order: He / has / a bad / sore / throat.
+            accepted:
+              - He has a bad throat.
             distractors:
               - is
       - id: feel-adjective
@@ -254,6 +256,8 @@ lessons:
         reviews:
           - prompt: Tell Laura that you have no energy.
             order: I / feel / very / tired.
+            accepted:
+              - I feel tired.
             distractors:
               - me
           - prompt: Your stomach is upset. Tell Daniel.
@@ -443,6 +447,9 @@ lessons:
         reviews:
           - prompt: Say what you will do at home today.
             order: I'll / get / some / rest.
+            accepted:
+              - I'll rest.
+              - I'll get rest.
             distractors:
               - make
           - prompt: Maya is sick. End the call kindly.
@@ -578,6 +585,8 @@ lessons:
               - cover for
           - prompt: Ask who is doing Sofia's work this week.
             order: Who / is / covering / for / Sofia?
+            accepted:
+              - Who is covering Sofia?
             distractors:
               - to
       - id: cancel
@@ -632,6 +641,8 @@ lessons:
             order: Please / don't / cancel / the meeting.
             accepted:
               - Don't cancel the meeting, please.
+              - Don't cancel the meeting.
+              - Please don't cancel.
             distractors:
               - canceled
           - prompt: The trainer is sick, so there is no class. Say what you must do.
@@ -759,6 +770,8 @@ lessons:
               - should to tell
           - prompt: Advise a sick colleague not to come in.
             order: You / shouldn't / come / to the office.
+            accepted:
+              - You shouldn't come.
             distractors:
               - coming
   - id: follow-up-by-email
@@ -945,7 +958,7 @@ lessons:
           - prompt: Ask when Maya returns to work.
             order: When / will / Maya / be / back?
             distractors:
-              - is
+              - does
       - id: because-reason
         kind: grammar
         text: because + reason
@@ -1000,7 +1013,7 @@ lessons:
             accepted:
               - Because he has a cold, Ben is away.
             distractors:
-              - of
+              - why
           - prompt: Write why you can't join the call.
             choice: I can't join because I'm sick.
             distractors:

@@ -82,6 +82,8 @@ lessons:
               - confirm about
           - prompt: Say that you will make the order certain by email.
             order: I'll / confirm / the order / by email.
+            accepted:
+              - I'll confirm by email.
             distractors:
               - about
       - id: appointment
@@ -172,6 +174,8 @@ lessons:
             id: Apakah rapat kita besok tetap jadi?
         use:
           order: Are we / still / on / for Friday?
+          accepted:
+            - Are we on for Friday?
           distractors:
             - yet
           translation:
@@ -325,6 +329,8 @@ lessons:
             order: Delivery / is / free / in Portland.
             accepted:
               - In Portland delivery is free.
+              - Delivery in Portland is free.
+              - Delivery is free.
             distractors:
               - Deliver
           - prompt: Some boxes arrive for Tom. Tell him.
@@ -364,12 +370,14 @@ lessons:
             id: Biar saya bacakan ulang pesanan Anda.
         use:
           order: Could you / read / it / back / to me?
+          accepted:
+            - Could you read it back?
           distractors:
             - behind
           translation:
             vi: Bạn đọc lại cho tôi nghe được không?
             ja: それを復唱していただけますか。
-            es: ¿Podría leérmelo de vuelta?
+            es: ¿Podría leérmelo para confirmar?
             pt: Você poderia lê-lo de volta para mim?
             th: ช่วยอ่านทวนให้ฉันฟังได้ไหม
             id: Bisakah Anda membacakannya ulang untuk saya?
@@ -451,6 +459,8 @@ lessons:
             order: All / the prices / are / correct.
             accepted:
               - The prices are all correct.
+              - The prices are correct.
+              - The prices all are correct.
             distractors:
               - correctly
       - id: im-calling-to-verb
@@ -641,6 +651,8 @@ lessons:
               - anything other
           - prompt: Offer a caller more help.
             order: Can I / help with / anything / else?
+            accepted:
+              - Can I help with anything?
             distractors:
               - other
       - id: in-writing
@@ -693,6 +705,8 @@ lessons:
         reviews:
           - prompt: Promise to email the details.
             order: I'll put / the details / in / writing.
+            accepted:
+              - I'll put in writing the details.
             distractors:
               - written
           - prompt: You want an email about the agreement, not only a call.

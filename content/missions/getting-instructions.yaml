@@ -497,7 +497,7 @@ lessons:
           question: When can you send me the numbers?
           replies:
             - I can send them <by> noon.
-            - I'm busy <until> two, so at three.
+            - I'm busy <until> two. Is three okay?
         reviews:
           - prompt: Laura's meeting ends at four. Tell a caller.
             order: She's / in / a meeting / until / four.
@@ -554,7 +554,7 @@ lessons:
         use:
           order: Make / sure / you / attach / the file.
           distractors:
-            - Do
+            - Making
           translation:
             vi: Hãy nhớ đính kèm tệp.
             ja: 必ずファイルを添付してください。
@@ -691,7 +691,7 @@ lessons:
           - prompt: Show a client where to sign.
             order: Your / signature / goes / here.
             distractors:
-              - sign
+              - signed
           - prompt: Robert didn't sign the letter. Tell Nina.
             choice: There's no signature on the letter.
             distractors:

@@ -82,7 +82,7 @@ lessons:
           - prompt: Kevin says "Nice to meet you." Answer him.
             order: Nice / to / meet / you, too.
             distractors:
-              - meeting
+              - met
       - id: call-me
         kind: phrase
         text: call me
@@ -133,6 +133,8 @@ lessons:
         reviews:
           - prompt: Someone calls you "Mr. King". Offer your first name.
             order: You / can / call / me / Robert.
+            accepted:
+              - Call me Robert.
             distractors:
               - say
           - prompt: Your name is Katherine. You like the short name Kate.

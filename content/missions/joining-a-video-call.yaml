@@ -139,7 +139,7 @@ lessons:
               - How do I turn my microphone on?
             distractors:
               - open
-          - gap: The screen is black. Please <turn on> the projector.
+          - gap: We want to see the slides. Please <turn on> the projector.
             distractors:
               - turn off
               - turn in
@@ -506,8 +506,10 @@ lessons:
         reviews:
           - prompt: Daniel's connection is bad. Suggest a different room.
             order: Try / moving / to / another room.
+            accepted:
+              - Try another room.
             distractors:
-              - move
+              - moved
           - gap: If the link doesn't open, try <using> a different computer.
             distractors:
               - use
@@ -639,6 +641,8 @@ lessons:
               - Should I give zoom on the price?
           - prompt: Say that you will make the photo bigger.
             order: I'll / zoom / in / on / the photo.
+            accepted:
+              - I'll zoom in.
             distractors:
               - out
       - id: in-the-chat
@@ -735,7 +739,7 @@ lessons:
         use:
           order: This file / is / too / big / to send.
           distractors:
-            - much
+            - too much
           translation:
             vi: Tệp này quá lớn nên không gửi được.
             ja: このファイルは大きすぎて送れません。

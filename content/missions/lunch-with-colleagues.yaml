@@ -60,7 +60,7 @@ lessons:
           gap: I'm hungry. Can we <grab lunch> now?
           distractors:
             - grab to lunch
-            - catch lunch
+            - grabbing lunch
           hint:
             vi: Động từ có nghĩa "chộp nhanh" đi liền với tên bữa ăn.
             ja: 「さっとつかむ」の動詞に、食事名を直接続けます。
@@ -201,6 +201,10 @@ lessons:
               - maybe last time
           - prompt: Say no for today, but leave the future open.
             order: Not today, / but / maybe / next / time.
+            accepted:
+              - Not today, maybe next time.
+              - Maybe next time, but not today.
+              - Maybe next time.
             distractors:
               - last
       - id: lets-verb
@@ -256,6 +260,8 @@ lessons:
             order: Let's / sit / outside / in the sun.
             accepted:
               - Let's sit in the sun outside.
+              - Let's sit outside.
+              - Let's sit in the sun.
             distractors:
               - sitting
           - prompt: The restaurant is close. Suggest going on foot.
@@ -576,6 +582,8 @@ lessons:
               - split the count
           - prompt: Say how your team always pays at lunch.
             order: We / always / split / the bill.
+            accepted:
+              - We split the bill.
             distractors:
               - the account
       - id: my-treat
@@ -695,10 +703,10 @@ lessons:
             choice: You can't pay by card there.
             distractors:
               - You can't pay in card there.
-              - You can't buy by card there.
+              - You can't pay for card there.
           - gap: Most customers <pay by card>.
             distractors:
-              - pay on card
+              - pay in card
               - pay by a cards
       - id: how-much-be
         kind: grammar

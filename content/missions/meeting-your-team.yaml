@@ -75,6 +75,8 @@ lessons:
         reviews:
           - prompt: Say that you like the people at your new job.
             order: I / like / my / new / colleagues.
+            accepted:
+              - I like my colleagues.
             distractors:
               - colleges
           - prompt: Nina works at your company. Tell a visitor.
@@ -256,6 +258,8 @@ lessons:
             order: This / is / Robert, / our director.
             accepted:
               - This is our director, Robert.
+              - This is Robert.
+              - This is our director.
             distractors:
               - are
           - prompt: Tom is next to you. Introduce him to Maya.
@@ -391,6 +395,8 @@ lessons:
               - reports to
           - prompt: Tell Maya that Laura is the manager of both of you.
             order: We / both / report / to / Laura.
+            accepted:
+              - We report to Laura.
             distractors:
               - at
       - id: work-with
@@ -578,6 +584,8 @@ lessons:
               - friends
           - prompt: Say something nice about the people in Sales.
             order: The sales / people / are / very / friendly.
+            accepted:
+              - The sales people are friendly.
             distractors:
               - friend
       - id: helpful
@@ -631,8 +639,9 @@ lessons:
             order: Your / advice / is / really / helpful.
             accepted:
               - Your advice really is helpful.
+              - Your advice is helpful.
             distractors:
-              - helps
+              - helpless
           - prompt: Sofia answers all your questions. Describe her.
             choice: She's a helpful colleague.
             distractors:
@@ -756,6 +765,8 @@ lessons:
               - there
           - prompt: Laura has a small team. Describe it.
             order: Her / team / is / quite / small.
+            accepted:
+              - Her team is small.
             distractors:
               - She
 roleplay:

@@ -75,6 +75,8 @@ lessons:
         reviews:
           - prompt: Your name is hard to write. Offer to give the letters.
             order: Let me / spell / it / for you.
+            accepted:
+              - Let me spell it.
             distractors:
               - spelling
           - prompt: Ask for the letters in a street name.
@@ -252,7 +254,7 @@ lessons:
           - prompt: Say that the name of Tom is not on the list.
             order: Tom's / name / isn't / on the list.
             distractors:
-              - Tom
+              - the
           - prompt: This desk belongs to Emma. Tell a visitor.
             choice: This is Emma's desk.
             distractors:
@@ -385,6 +387,9 @@ lessons:
               - sell phone
           - prompt: Ask Paul for the number of the phone in his pocket.
             order: Can I have / your / cell / phone / number?
+            accepted:
+              - Can I have your cell number?
+              - Can I have your phone number?
             distractors:
               - sell
       - id: digit
@@ -573,6 +578,8 @@ lessons:
               - address email
           - prompt: Tell a customer that your address for email has changed.
             order: I have / a new / email / address.
+            accepted:
+              - I have a new email.
             distractors:
               - direction
       - id: dot
@@ -664,6 +671,7 @@ lessons:
           order: Is / that / all / one / word?
           accepted:
             - Is all that one word?
+            - Is that one word?
           distractors:
             - words
           translation:
@@ -943,6 +951,9 @@ lessons:
             order: Your / order / number / is / six two eight.
             accepted:
               - Six two eight is your order number.
+              - Your order is number six two eight.
+              - Your order is six two eight.
+              - Your number is six two eight.
             distractors:
               - of
       - id: how-many-plural

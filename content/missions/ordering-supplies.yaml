@@ -81,6 +81,8 @@ lessons:
               - We are run out of coffee.
           - prompt: You can't find any tape. Ask if it is all gone.
             order: Did we / run / out / of / tape?
+            accepted:
+              - Did we run out?
             distractors:
               - ran
       - id: supplies
@@ -133,7 +135,9 @@ lessons:
             - They're cleaning <supplies> for the break room.
         reviews:
           - prompt: Ask Nina about the person who buys pens and paper.
-            order: Who / orders / the office / supplies?
+            order: Who / orders / the / office supplies?
+            accepted:
+              - Who orders office supplies?
             distractors:
               - order
           - gap: We need pens, folders and other <supplies>.
@@ -258,8 +262,10 @@ lessons:
               - I'll buy a batteries today.
           - prompt: You already have enough folders. Tell Peter.
             order: We / don't / need / any / folders.
+            accepted:
+              - We don't need folders.
             distractors:
-              - 'no'
+              - some
   - id: place-an-order
     title:
       en: Order from a supplier
@@ -321,6 +327,9 @@ lessons:
         reviews:
           - prompt: Ask Peter if ordering on the website is possible.
             order: Can I / place / an / order / online?
+            accepted:
+              - Can I place an online order?
+              - Can I order online?
             distractors:
               - a
           - gap: I'm calling to <place an order> for ten chairs.
@@ -636,6 +645,8 @@ lessons:
               - Is missing the last page.
           - prompt: Nina is checking the delivery. Ask if it is complete.
             order: Is / anything / missing / from / the delivery?
+            accepted:
+              - Is anything missing?
             distractors:
               - miss
       - id: send-back
@@ -692,6 +703,7 @@ lessons:
             order: Please / send / it / back.
             accepted:
               - Send it back, please.
+              - Send it back.
             distractors:
               - sending
           - gap: Last week we <sent back> two broken keyboards.
@@ -733,6 +745,7 @@ lessons:
           order: I / have / a few / questions / about the invoice.
           accepted:
             - About the invoice, I have a few questions.
+            - I have questions about the invoice.
           distractors:
             - a little
           translation:

@@ -75,6 +75,8 @@ lessons:
         reviews:
           - prompt: Tell a customer that Laura is not here yet.
             order: Laura / is / running / late.
+            accepted:
+              - Laura is late.
             distractors:
               - lately
           - prompt: It is 8:55, and you are far from the office. Text Laura.
@@ -201,6 +203,9 @@ lessons:
               - the traffics
           - prompt: Ask Daniel about the roads downtown.
             order: Is there / much / traffic / downtown?
+            accepted:
+              - Is there much traffic?
+              - Is there traffic downtown?
             distractors:
               - many
       - id: be-going-to-verb
@@ -388,6 +393,8 @@ lessons:
               - delays
           - prompt: Tell a customer that the truck will be an hour late.
             order: The truck / is / delayed / by an hour.
+            accepted:
+              - The truck is delayed.
             distractors:
               - delay
       - id: get-there
@@ -440,6 +447,9 @@ lessons:
         reviews:
           - prompt: Ask for the fastest way to the client's office.
             order: What's / the fastest way / to get / there?
+            accepted:
+              - What's the fastest way there?
+              - What's the fastest way?
             distractors:
               - at
           - prompt: The meeting is at two. Say that you will arrive before it.
@@ -819,7 +829,7 @@ roleplay:
       th: ช้าค่ะ แต่ฉันกำลังไป
       id: Lambat, tetapi saya sedang dalam perjalanan.
   - speaker: daniel
-    text: We're in the Green Room. When can you get there?
+    text: We're meeting in the Green Room. When can you get there?
     concepts:
       - get-there
     translation:
@@ -862,7 +872,7 @@ roleplay:
       th: ขอบคุณค่ะ ขอโทษที่ปล่อยให้ทุกคนรอ
       id: Terima kasih. Maaf membuat semuanya menunggu.
   - speaker: daniel
-    text: It's fine. Thanks for the early call.
+    text: It's fine. Thanks for telling me early.
     translation:
       vi: Không sao. Cảm ơn chị đã gọi báo sớm.
       ja: 大丈夫です。早めの連絡をありがとうございます。

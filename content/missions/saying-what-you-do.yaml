@@ -83,6 +83,7 @@ lessons:
             order: What / do you / do / at Harbor Lighting?
             accepted:
               - At Harbor Lighting, what do you do?
+              - What do you do?
             distractors:
               - doing
       - id: work-for
@@ -495,6 +496,9 @@ lessons:
         reviews:
           - prompt: Say what Daniel does.
             order: He / sells / lamps / to hotels.
+            accepted:
+              - He sells lamps.
+              - He sells to hotels.
             distractors:
               - sell
           - prompt: Say what Emma does.
@@ -608,7 +612,7 @@ lessons:
             th: ฉันเช็กอีเมลก่อนมื้อเที่ยงค่ะ
             id: Saya memeriksa email sebelum makan siang.
         use:
-          prompt: You sent Ben a new message. Ask him to look for it.
+          prompt: Your message is in Ben's inbox now. Ask him to read it.
           choice: Please check your email.
           distractors:
             - Please revise your email.
@@ -629,7 +633,7 @@ lessons:
           - gap: Laura <checks her email> on the train.
             distractors:
               - check her email
-              - watches her email
+              - looks her email
           - prompt: Say that you leave your inbox closed on Sundays.
             order: I never / check / email / on Sundays.
             accepted:
@@ -874,6 +878,8 @@ lessons:
         reviews:
           - prompt: Say where the factory team works.
             order: The factory team / is / based / in / Denver.
+            accepted:
+              - The factory team is in Denver.
             distractors:
               - 'on'
           - prompt: Your usual office is in Chicago. Tell a customer.

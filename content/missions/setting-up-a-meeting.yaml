@@ -82,6 +82,8 @@ lessons:
               - I can arranging a visit for you.
           - prompt: Say that Nina planned a taxi for the client.
             order: Nina / arranged / a taxi / for / the client.
+            accepted:
+              - Nina arranged a taxi.
             distractors:
               - arranging
       - id: discuss
@@ -135,6 +137,8 @@ lessons:
         reviews:
           - prompt: Ask Tom for a talk about the problem.
             order: Can / we / discuss / this / problem?
+            accepted:
+              - Can we discuss this?
             distractors:
               - about
           - gap: Yesterday we <discussed> the plan with Robert.
@@ -363,6 +367,8 @@ lessons:
             id: Apakah Selasa pagi cocok untuk Anda?
         use:
           order: What time / is / convenient / for / you?
+          accepted:
+            - What time is convenient?
           distractors:
             - are
           translation:
@@ -450,6 +456,8 @@ lessons:
               - I'm glad you could made it.
           - prompt: Ask if Ben can come to the training.
             order: Can / Ben / make it / to / the training?
+            accepted:
+              - Can Ben make it?
             distractors:
               - makes it
       - id: how-about-time
@@ -506,7 +514,7 @@ lessons:
           - prompt: This week is full. Suggest Monday of the week after.
             order: How / about / next / Monday?
             distractors:
-              - is
+              - at
           - gap: Nine is too early for me. <How about> eleven?
             distractors:
               - How for
@@ -638,6 +646,9 @@ lessons:
               - I'm sorry, I don't can attend the meeting.
           - prompt: Ask about the number of people at yesterday's training.
             order: How many / people / attended / the training?
+            accepted:
+              - How many attended the training?
+              - How many people attended?
             distractors:
               - How much
       - id: in-person
@@ -829,6 +840,8 @@ lessons:
               - Shall we reschedule at Wednesday?
           - prompt: Tell the team that Emma changed the training date.
             order: Emma / rescheduled / the training / for / June.
+            accepted:
+              - Emma rescheduled the training.
             distractors:
               - rescheduling
       - id: come-up

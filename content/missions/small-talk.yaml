@@ -81,6 +81,8 @@ lessons:
               - goes
           - prompt: Ask Maya about her new job.
             order: How's / it / going / in Operations?
+            accepted:
+              - How's it going?
             distractors:
               - go
       - id: pretty-good
@@ -133,6 +135,8 @@ lessons:
         reviews:
           - prompt: Say that you quite like the coffee here.
             order: The coffee / is / pretty / good.
+            accepted:
+              - The coffee is good.
             distractors:
               - well
           - prompt: Ben asks, "How's it going?" Answer him.
@@ -259,6 +263,8 @@ lessons:
               - isn't this
           - prompt: Say that the day is lovely, and invite Nina to agree.
             order: It's / a lovely day, / isn't / it?
+            accepted:
+              - Isn't it a lovely day?
             distractors:
               - doesn't
   - id: talk-about-the-weekend
@@ -321,6 +327,8 @@ lessons:
         reviews:
           - prompt: Tell Ben about last Sunday.
             order: I / went / hiking / with my sister.
+            accepted:
+              - I went hiking.
             distractors:
               - to
           - prompt: Invite Emma to walk in the hills.
@@ -500,6 +508,7 @@ lessons:
             order: The movie / was / really / funny.
             accepted:
               - The movie really was funny.
+              - The movie was funny.
             distractors:
               - were
           - prompt: Tell Emma about the stores last Saturday.
@@ -635,6 +644,8 @@ lessons:
               - is sound fun
           - prompt: Ben plans a game night. React to the idea.
             order: A game / night / sounds / fun.
+            accepted:
+              - Sounds fun.
             distractors:
               - hears
       - id: get-back-to-work
@@ -687,6 +698,11 @@ lessons:
         reviews:
           - prompt: Your break is over. Say so.
             order: It's time / to get / back / to work.
+            accepted:
+              - It's time to get back.
+              - It's time to get to work.
+              - It's time to work.
+              - Back to work.
             distractors:
               - to job
           - prompt: End a chat with your manager politely.

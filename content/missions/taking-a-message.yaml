@@ -80,6 +80,8 @@ lessons:
               - catch a message
           - prompt: Ask Nina to write down what any caller says.
             order: Could you / take / a / message / for me?
+            accepted:
+              - Could you take a message?
             distractors:
               - make
       - id: out-of-the-office
@@ -133,6 +135,8 @@ lessons:
             order: He's / out / of / the office / until noon.
             accepted:
               - Until noon he's out of the office.
+              - He's out of the office.
+              - He's out until noon.
             distractors:
               - from
           - prompt: Tom is at the dentist. Tell a caller, without private details.
@@ -172,6 +176,8 @@ lessons:
             id: Saya bisa menelepon lagi sore nanti.
         use:
           order: Can I / call / you / back / after lunch?
+          accepted:
+            - Can I call back after lunch?
           distractors:
             - to
           translation:
@@ -321,6 +327,8 @@ lessons:
         reviews:
           - prompt: Daniel is out. Tell a caller what she can do.
             order: You can / leave / a message / for him.
+            accepted:
+              - You can leave a message.
             distractors:
               - let
           - prompt: You call Helen, but her assistant answers. You have news for Helen.
@@ -445,6 +453,9 @@ lessons:
               - hurry
           - prompt: Ask a caller if her problem needs a quick answer.
             order: Is / this / an / urgent / problem?
+            accepted:
+              - Is this problem urgent?
+              - Is this urgent?
             distractors:
               - a
       - id: ask-someone-to-verb
@@ -500,6 +511,7 @@ lessons:
             order: Please / ask / Sofia / to / email me.
             accepted:
               - Ask Sofia to email me, please.
+              - Ask Sofia to email me.
             distractors:
               - that
           - prompt: You want Ben in the Blue Room. Tell Nina.
@@ -550,6 +562,8 @@ lessons:
           order: Please / pass / it / on / to Daniel.
           accepted:
             - Pass it on to Daniel, please.
+            - Please pass it to Daniel.
+            - Pass it to Daniel, please.
           distractors:
             - away
           translation:

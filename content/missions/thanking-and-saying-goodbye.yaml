@@ -138,6 +138,7 @@ lessons:
             order: Your / support / means / a lot / to me.
             accepted:
               - To me, your support means a lot.
+              - Your support means a lot.
             distractors:
               - mean
           - gap: I really appreciate your <support> during my first month.
@@ -264,6 +265,8 @@ lessons:
               - It's kind from you to invite me.
           - prompt: Laura says good things about your work. Thank her.
             order: It's / kind / of you / to / say that.
+            accepted:
+              - It's kind of you.
             distractors:
               - for you
   - id: mark-a-last-day
@@ -455,6 +458,7 @@ lessons:
             order: You'll / learn / a lot / from / Laura.
             accepted:
               - From Laura you'll learn a lot.
+              - You'll learn from Laura.
             distractors:
               - of
       - id: for-since
@@ -511,6 +515,7 @@ lessons:
             order: Daniel / has been / here / for / five years.
             accepted:
               - For five years Daniel has been here.
+              - Daniel has been here five years.
             distractors:
               - since
           - gap: Greenwood has been our client <since> 2015.
@@ -647,6 +652,8 @@ lessons:
               - All the good to you and your family!
           - prompt: Tell Laura what you said to Tom on his last day.
             order: I / wished / him / all / the best.
+            accepted:
+              - I wished him the best.
             distractors:
               - hoped
       - id: have-a-safe-trip
@@ -700,6 +707,8 @@ lessons:
         reviews:
           - prompt: Daniel is leaving for the factory in Denver. Say goodbye.
             order: Have / a / safe / trip / to Denver!
+            accepted:
+              - Have a safe trip!
             distractors:
               - safety
           - gap: See you next week, Robert. Have a <safe trip>!

@@ -146,6 +146,8 @@ lessons:
               - Did you sign you in downstairs?
           - prompt: You are a visitor. Ask where to write your name.
             order: Where / do / I / sign / in?
+            accepted:
+              - Where do I sign?
             distractors:
               - am
       - id: front-desk
@@ -199,11 +201,13 @@ lessons:
         reviews:
           - prompt: Tell a driver where to put a package.
             order: Leave / it / at / the front / desk.
+            accepted:
+              - Leave it at the front.
             distractors:
               - in
           - gap: When you arrive, give your name at the <front desk>.
             distractors:
-              - front table
+              - forward desk
               - desk front
       - id: you-must-be-name
         kind: grammar
@@ -335,6 +339,7 @@ lessons:
             order: Have / a seat / while / I call / Daniel.
             accepted:
               - While I call Daniel, have a seat.
+              - Have a seat.
             distractors:
               - a sit
       - id: help-yourself
@@ -388,6 +393,8 @@ lessons:
         reviews:
           - prompt: Offer a visitor the fruit on the table.
             order: Help / yourself / to / the fruit.
+            accepted:
+              - Help yourself.
             distractors:
               - you
           - gap: There are sandwiches in the Green Room. Help <yourself to> one.
@@ -578,6 +585,8 @@ lessons:
         reviews:
           - prompt: Ask Helen when she flies home.
             order: What time / is / your / flight / home?
+            accepted:
+              - What time is your flight?
             distractors:
               - fly
           - gap: Helen's <flight> arrives at nine thirty.
@@ -618,6 +627,7 @@ lessons:
           order: Please / come / this / way.
           accepted:
             - Come this way, please.
+            - This way, please.
           distractors:
             - to
           translation:
@@ -761,6 +771,8 @@ lessons:
         reviews:
           - prompt: Ask if Helen knows Laura from an earlier meeting.
             order: Have / you / ever / met / Laura?
+            accepted:
+              - Have you met Laura?
             distractors:
               - meet
           - gap: Have you ever <seen> our factory in Denver?
