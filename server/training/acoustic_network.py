@@ -5,6 +5,7 @@ from torch import Tensor, nn
 
 from speech.scoring.features import MEL_BIN_COUNT
 from speech.scoring.states import STATE_COUNT
+from training.layers import join_neighbors
 
 WIDTH = 288
 DILATIONS = (1, 1, 2, 2, 3, 2, 1)
@@ -33,41 +34,43 @@ def normalize_features(log_mel: Tensor, frame_mask: Tensor) -> Tensor:
     return torch.stack([relative, centered], dim=1) / FEATURE_SCALE
 
 
-def create_layer(convolution: nn.Conv2d, dropout: float = 0.0) -> nn.Sequential:
-    normalization = nn.BatchNorm2d(convolution.out_channels)
-    return nn.Sequential(convolution, normalization, nn.ReLU(), nn.Dropout(dropout))
+def create_convolution(convolution: nn.Conv2d) -> nn.Sequential:
+    return nn.Sequential(convolution, nn.BatchNorm2d(convolution.out_channels), nn.ReLU())
+
+
+def create_dense_layer(input_size: int) -> nn.Sequential:
+    linear = nn.Linear(input_size, WIDTH, bias=False)
+    return nn.Sequential(linear, nn.BatchNorm1d(WIDTH), nn.ReLU(), nn.Dropout(DROPOUT))
 
 
 class AcousticNetwork(nn.Module):
-    """Runs at half the frame rate and predicts two frames a step. Its context is about 0.7 s.
+    """Runs at half the frame rate and predicts two frames a step.
 
-    A longer context would learn the corpus's sentences and hear the expected phoneme.
+    Its context is short, or it would learn the corpus's sentences and hear the expected phoneme.
     """
 
     def __init__(self) -> None:
         super().__init__()
         self.encoder = nn.Sequential(
-            create_layer(nn.Conv2d(2, 32, 5, stride=(FRAME_STRIDE, 2), padding=2, bias=False)),
-            create_layer(nn.Conv2d(32, 32, 3, padding=1, bias=False)),
-            create_layer(nn.Conv2d(32, 48, 3, stride=(1, 2), padding=1, bias=False)),
-            create_layer(nn.Conv2d(48, WIDTH, (1, MEL_BIN_COUNT // 4), bias=False), DROPOUT),
+            create_convolution(nn.Conv2d(2, 32, 5, (FRAME_STRIDE, 2), padding=2, bias=False)),
+            create_convolution(nn.Conv2d(32, 32, 3, padding=1, bias=False)),
+            create_convolution(nn.Conv2d(32, 48, 3, (1, 2), padding=1, bias=False)),
         )
-        self.blocks = nn.ModuleList(
-            create_layer(
-                nn.Conv2d(WIDTH, WIDTH, (3, 1), padding=(step, 0), dilation=(step, 1), bias=False),
-                DROPOUT,
-            )
-            for step in DILATIONS
-        )
+        self.projection = create_dense_layer(48 * MEL_BIN_COUNT // 4)
+        self.blocks = nn.ModuleList(create_dense_layer(3 * WIDTH) for _ in DILATIONS)
         self.output = nn.Linear(WIDTH, FRAME_STRIDE * (STATE_COUNT + QUALITY_COUNT))
 
     def forward(self, features: Tensor) -> tuple[Tensor, Tensor]:
         """Return state log posteriors and quality logits for (batch, 2, frames, bins) features."""
-        hidden = self.encoder(features)
-        for block in self.blocks:
-            hidden = hidden + block(hidden)
-        outputs = self.output(hidden[:, :, :, 0].transpose(1, 2)).float()
-        outputs = outputs.reshape(features.shape[0], -1, STATE_COUNT + QUALITY_COUNT)
+        batch_size = features.shape[0]
+        hidden = self.projection(
+            self.encoder(features).permute(0, 2, 3, 1).flatten(2).flatten(0, 1)
+        )
+        # Dilated convolutions as matrix products, which train twice as fast as Conv1d on a CPU.
+        for block, dilation in zip(self.blocks, DILATIONS, strict=True):
+            context = join_neighbors(hidden.reshape(batch_size, -1, WIDTH), dilation)
+            hidden = hidden + block(context.flatten(0, 1))
+        outputs = self.output(hidden).float().reshape(batch_size, -1, STATE_COUNT + QUALITY_COUNT)
         return outputs[:, :, :STATE_COUNT].log_softmax(dim=2), outputs[:, :, STATE_COUNT:]
 
 

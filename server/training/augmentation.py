@@ -11,8 +11,13 @@ from training.acoustic_network import normalize_features
 
 TEMPO_RANGE = (0.75, 1.4)
 FREQUENCY_WARPS = np.geomspace(0.87, 1.18, 33)
-SNR_RANGE_DECIBELS = (2.0, 32.0)
+SNR_RANGE_DECIBELS = (4.0, 30.0)
 IMPULSE_RESPONSE_LENGTH = 8000
+REVERBERANT_SHARE = 0.15
+BABBLE_SHARE = 0.15
+MACHINE_NOISE_SHARE = 0.3
+NOISE_ONLY_PROBABILITY = 0.05
+BABBLE_VOICE_COUNT = 5
 
 
 def sample_uniform(batch: Tensor, low: float, high: float) -> Tensor:
@@ -34,12 +39,11 @@ def compute_rms(signals: Tensor) -> Tensor:
     return signals.square().mean(dim=1, keepdim=True).sqrt() + 1e-6
 
 
-def add_reverberation(signals: Tensor, probability: float) -> Tensor:
+def add_reverberation(signals: Tensor) -> Tensor:
     time = torch.arange(IMPULSE_RESPONSE_LENGTH, device=signals.device) / SAMPLE_RATE
     decay = torch.exp(-6.9 * time / sample_uniform(signals, 0.1, 0.7))
     response = torch.randn_like(decay) * decay
     response *= 10 ** (sample_uniform(signals, -18, 0) / 20) / response.norm(dim=1, keepdim=True)
-    response *= sample_flags(signals, probability)
     response[:, 0] = 1
     length = 1 << (signals.shape[1] + IMPULSE_RESPONSE_LENGTH).bit_length()
     spectrum = torch.fft.rfft(signals, length) * torch.fft.rfft(response, length)
@@ -55,29 +59,38 @@ def create_machine_noise(signals: Tensor) -> Tensor:
     ripple = sample_curves(signals, 12, len(frequencies)) * sample_uniform(signals, 0, 0.8)
     envelope = frequencies ** sample_uniform(signals, -1.2, 0.2) * ripple.exp()
     hum_phases = torch.cos(2 * torch.pi * frequencies / sample_uniform(signals, 25, 130))
-    envelope *= 1 + 20 * sample_flags(signals, 0.15) * hum_phases.clamp(min=0) ** 200
+    envelope *= 1 + 20 * sample_flags(signals, 0.15) * (hum_phases > 0.995)
     noise: Tensor = torch.fft.irfft(spectrum * envelope, length)
     modulation = sample_curves(signals, 30, length) * sample_uniform(signals, -1, 1).clamp(min=0)
     noise *= modulation.exp()
     return noise / compute_rms(noise)
 
 
-def create_babble(signals: Tensor) -> Tensor:
-    voices = signals / compute_rms(signals)
-    babble = sum(
-        (voices[torch.randperm(len(voices), device=voices.device)] for _ in range(5)),
-        start=torch.zeros_like(voices),
-    )
+def create_babble(signals: Tensor, row_count: int) -> Tensor:
+    rows = torch.randint(len(signals), (row_count, BABBLE_VOICE_COUNT), device=signals.device)
+    babble = (signals / compute_rms(signals))[rows].roll(SAMPLE_RATE, dims=2).sum(dim=1)
     return babble / compute_rms(babble)
 
 
-def augment_waveforms(signals: Tensor, is_noise_only: Tensor) -> Tensor:
-    signals = add_reverberation(signals, probability=0.25)
-    uses_babble = sample_flags(signals, 0.3) & ~is_noise_only
-    noise = torch.where(uses_babble, create_babble(signals), create_machine_noise(signals))
-    snr = sample_uniform(signals, *SNR_RANGE_DECIBELS) + 3 * uses_babble
-    gain = compute_rms(signals) * 10 ** (-snr / 20) * (sample_flags(signals, 0.55) | is_noise_only)
-    return signals * ~is_noise_only + noise * gain
+def select_rows(batch: Tensor, share: float) -> Tensor:
+    return torch.randperm(len(batch), device=batch.device)[: round(share * len(batch))]
+
+
+def augment_waveforms(signals: Tensor) -> tuple[Tensor, Tensor]:
+    """Add rooms and noise to `signals` in place. Also flag the rows that lost their speech."""
+    rows = select_rows(signals, REVERBERANT_SHARE)
+    signals[rows] = add_reverberation(signals[rows])
+
+    rows = select_rows(signals, BABBLE_SHARE + MACHINE_NOISE_SHARE)
+    babble_rows, machine_rows = rows.tensor_split([round(BABBLE_SHARE * len(signals))])
+    noise = torch.cat(
+        [create_babble(signals, len(babble_rows)), create_machine_noise(signals[machine_rows])]
+    )
+    gain = compute_rms(signals[rows]) * 10 ** (-sample_uniform(rows, *SNR_RANGE_DECIBELS) / 20)
+    is_noise_only = torch.zeros_like(signals[:, :1], dtype=torch.bool)
+    is_noise_only[machine_rows] = sample_flags(machine_rows, NOISE_ONLY_PROBABILITY)
+    signals[rows] = signals[rows] * ~is_noise_only[rows] + noise * gain
+    return signals, is_noise_only
 
 
 class FeatureAugmenter:
@@ -96,7 +109,8 @@ class FeatureAugmenter:
         windows = emphasized.unfold(1, features.WINDOW_LENGTH, 1)
         rows = torch.arange(len(signals), device=signals.device)[:, None]
         selected = windows[rows, (positions * features.HOP_LENGTH).long()] * self._window
-        power = torch.fft.rfft(selected, features.FFT_LENGTH).abs().square()
+        spectrum = torch.fft.rfft(selected, features.FFT_LENGTH)
+        power = spectrum.real.square() + spectrum.imag.square()
         warps = torch.randint(len(self._filters), (len(signals),), device=signals.device)
         log_mel = torch.log(power @ self._filters[warps] + features.MIN_POWER)
         log_mel += 0.9 * sample_curves(signals, 6, features.MEL_BIN_COUNT)[:, None]

@@ -6,6 +6,7 @@ import torch
 from torch import Tensor, nn
 
 from speech.scoring.segments import FEATURE_COUNT, GAP_ID
+from training.layers import join_neighbors
 
 WIDTH = 64
 DROPOUT = 0.1
@@ -23,11 +24,6 @@ def create_perceptron(input_size: int, output_size: int) -> nn.Sequential:
     return nn.Sequential(
         nn.Linear(input_size, WIDTH), nn.ReLU(), nn.Dropout(DROPOUT), nn.Linear(WIDTH, output_size)
     )
-
-
-def join_neighbors(rows: Tensor) -> Tensor:
-    padded = nn.functional.pad(rows, (0, 0, 1, 1))
-    return torch.cat([padded[:, :-2], rows, padded[:, 2:]], dim=2)
 
 
 def average_rows(rows: Tensor, weights: Tensor) -> Tensor:

@@ -12,7 +12,7 @@ from torch.nn import functional
 from speech.scoring.features import MEL_BIN_COUNT
 from speech.scoring.states import SILENCE_STATE, STATE_COUNT, STATES_PER_PHONEME
 from training.acoustic_network import AcousticNetwork, RecordingAdapter
-from training.augmentation import TEMPO_RANGE, FeatureAugmenter, augment_waveforms, sample_flags
+from training.augmentation import TEMPO_RANGE, FeatureAugmenter, augment_waveforms
 from training.corpus import FOLD_COUNT, read_corpus
 from training.export import export_model
 from training.frames import FrameLabels, FrameTable
@@ -22,7 +22,6 @@ SOURCE_FRAME_COUNT = round(CROP_FRAME_COUNT * TEMPO_RANGE[1]) + 4
 LEARNING_RATE = 3e-3
 WEIGHT_DECAY = 0.1
 WARMUP_SHARE = 0.05
-NOISE_ONLY_PROBABILITY = 0.02
 MIN_CORRECT_ACCURACY = 0.8
 MAX_INCORRECT_ACCURACY = 0.4
 QUALITY_LOSS_WEIGHT = 0.5
@@ -55,8 +54,7 @@ def sample_batch(
     table: FrameTable, augmenter: FeatureAugmenter, batch_size: int
 ) -> tuple[Tensor, FrameLabels]:
     indices = table.sample_crops(batch_size, SOURCE_FRAME_COUNT)
-    is_noise_only = sample_flags(indices, NOISE_ONLY_PROBABILITY)
-    signals = augment_waveforms(table.get_signals(indices), is_noise_only)
+    signals, is_noise_only = augment_waveforms(table.get_signals(indices))
     features, positions = augmenter.compute_features(signals, CROP_FRAME_COUNT)
     labels = table.get_labels(indices.gather(1, positions), is_noise_only)
     return features.contiguous(memory_format=torch.channels_last), labels
