@@ -33,6 +33,7 @@ adapt.verb: điều chỉnh, cải biến | 合わせて変える | adaptar | ad
 add.verb: thêm | 加える | agregar | acrescentar | เพิ่ม | menambahkan
 address.noun: địa chỉ | 住所、宛先 | dirección | endereço | ที่อยู่ | alamat
 address.verb: nói với | 話しかける | dirigirse a | dirigir-se a | พูดกับ | berbicara kepada
+address.verb.solve: giải quyết | 対処する | atender, resolver | tratar, resolver | จัดการ | menangani
 adjective.noun: tính từ | 形容詞 | adjetivo | adjetivo | คำคุณศัพท์ | kata sifat
 adjust.verb: điều chỉnh | 調整する | ajustar | ajustar | ปรับ | menyesuaikan
 adjustment.noun: sự điều chỉnh | 調整 | ajuste | ajuste | การปรับ | penyesuaian

@@ -36,7 +36,9 @@ case.noun: trường hợp | 場合、事例 | caso | caso | กรณี | kasu
 case.noun.argument: lý lẽ | 主張、論拠 | argumento | argumento | ข้อสนับสนุน | argumen
 cash.noun: tiền mặt | 現金 | efectivo | dinheiro | เงินสด | uang tunai
 cat.noun: con mèo | 猫 | gato | gato | แมว | kucing
-catch.verb: bắt, nhận ra | とらえる、気づく | atrapar, captar | pegar, captar | จับ, จับได้ | menangkap
+catch.verb: phát hiện, bắt được | 見つける、とらえる | detectar, captar | detectar, captar | ตรวจพบ, จับได้ | menemukan, menangkap
+catch.verb.hear: nghe kịp | 聞き取る | alcanzar a oír | conseguir ouvir | ฟังทัน | menangkap (ucapan)
+catch.verb.trick: làm mắc lỗi, làm bất ngờ | 引っかける、不意をつく | hacer caer, tomar desprevenido | pegar (desprevenido) | ทำให้พลาด, ทำให้ตั้งตัวไม่ทัน | mengecoh, mengejutkan
 category.noun: loại | 分類 | categoría | categoria | หมวดหมู่ | kategori
 cause.noun: nguyên nhân | 原因 | causa | causa | สาเหตุ | penyebab
 cause.verb: gây ra | 引き起こす | causar | causar | ก่อให้เกิด | menyebabkan

@@ -1,5 +1,6 @@
 eager.adjective: háo hức | しきりに〜したがる | deseoso | ansioso | กระตือรือร้น | bersemangat
 ear.noun: tai | 耳 | oído | ouvido | หู | telinga
+earlier.adjective: trước đó | 以前の | anterior | anterior | ก่อนหน้า | sebelumnya
 earlier.adverb: trước đó, sớm hơn | 以前に、より早く | antes | antes | ก่อนหน้านั้น, เร็วกว่า | sebelumnya, lebih awal
 early.adjective: sớm, ban đầu | 早い、初期の | temprano, inicial | cedo, inicial | เร็ว, ช่วงต้น | awal
 early.adverb: sớm | 早く | temprano, pronto | cedo | เร็ว, แต่เนิ่น ๆ | lebih awal

@@ -97,7 +97,6 @@ fool.verb: đánh lừa | だます | engañar | enganar | หลอก | mengel
 foolish.adjective: dại dột | 愚かな | tonto | tolo | โง่เขลา | bodoh
 foot.noun: bàn chân | 足 | pie | pé | เท้า | kaki
 force.verb: buộc | 強いる | obligar | obrigar | บังคับ | memaksa
-forecast.noun: dự báo | 予報 | pronóstico | previsão | พยากรณ์ | prakiraan
 foreign.adjective: nước ngoài | 外国の | extranjero | estrangeiro | ต่างประเทศ | asing
 foreigner.noun: người nước ngoài | 外国人 | extranjero | estrangeiro | ชาวต่างชาติ | orang asing
 forever.adverb: mãi mãi | 永遠に | para siempre | para sempre | ตลอดไป | selamanya

@@ -73,5 +73,6 @@ overnight.adjective: qua đêm | 翌日着の | de un día para otro | de um dia
 overtake.verb: vượt qua | 追い越す | superar | ultrapassar | แซง | menyalip
 owe.verb: nợ | 借りがある | deber | dever | เป็นหนี้ | berutang
 own.adjective: của riêng mình | 自分自身の | propio | próprio | ของตัวเอง | sendiri
+own.adjective.alone: một mình (on one's own) | 一人で（on one's own） | solo (on one's own) | sozinho (on one's own) | ตามลำพัง (on one's own) | sendirian (on one's own)
 own.verb: sở hữu | 所有する | poseer | possuir | เป็นเจ้าของ | memiliki
 owner.noun: chủ sở hữu | 所有者 | dueño | dono | เจ้าของ | pemilik

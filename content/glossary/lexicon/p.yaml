@@ -211,7 +211,6 @@ proud.adjective: tự hào | 誇りに思う | orgulloso | orgulhoso | ภูม
 proudly.adverb: một cách tự hào | 誇らしげに | con orgullo | com orgulho | อย่างภูมิใจ | dengan bangga
 prove.verb: chứng minh | 証明する | demostrar | provar | พิสูจน์ | membuktikan
 provide.verb: cung cấp | 提供する | proporcionar | fornecer | จัดให้ | menyediakan
-psychological.adjective: tâm lý | 心理的な | psicológico | psicológico | ทางจิตใจ | psikologis
 psychologist.noun: nhà tâm lý học | 心理学者 | psicólogo | psicólogo | นักจิตวิทยา | psikolog
 public.adjective: công khai, công cộng | 公の | público | público | สาธารณะ | umum, publik
 public.noun: công chúng | 一般の人々 | público | público | สาธารณชน | masyarakat umum

@@ -78,7 +78,7 @@ by the time.conjunction: đến lúc | 〜する頃には | para cuando | quando
 by the way.phrase: nhân tiện | ところで | por cierto | a propósito | อ้อ อีกอย่าง | omong-omong
 call back.verb: gọi lại | かけ直す | devolver la llamada | ligar de volta | โทรกลับ | menelepon balik
 call center.noun: tổng đài | コールセンター | centro de llamadas | central de atendimento | คอลเซ็นเตอร์ | pusat panggilan
-call for.verb: đòi hỏi | 必要とする | requerir | exigir | ต้องใช้ | memerlukan
+call for.verb: đòi hỏi, kêu gọi | 必要とする、求める | requerir, pedir | exigir, pedir | ต้องใช้, ร้องขอ | memerlukan, meminta
 calm down.verb: bình tĩnh lại | 落ち着く | calmarse | acalmar-se | ใจเย็นลง | menenangkan diri
 care about.verb: quan tâm đến | 大切に思う | preocuparse por | importar-se com | ใส่ใจ | peduli pada
 carry on.verb: tiếp tục | 続ける | continuar | continuar | ทำต่อไป | melanjutkan

@@ -136,6 +136,7 @@ on board.phrase: lên tàu | 船上に | a bordo | a bordo | ขึ้นเร�
 on earth.phrase: rốt cuộc (nhấn mạnh) | いったい | diablos (para dar énfasis) | afinal (para dar ênfase) | กันแน่ (ใช้เน้น) | sih (penegas)
 on hand.phrase: có mặt sẵn | 待機して | a mano, disponible | à disposição | พร้อมช่วย | siap sedia
 on offer.phrase: đang được chào | 提供されている | en oferta | disponível | ที่มีให้เลือก | yang ditawarkan
+on our own.phrase: mỗi người tự làm | 各自で | cada uno por su cuenta | cada um por si | ต่างคนต่างทำ | sendiri-sendiri
 on sale.phrase: được bày bán | 販売中で | a la venta | à venda | วางขาย | dijual
 on the other hand.phrase: mặt khác | 一方で | por otro lado | por outro lado | ในทางกลับกัน | di sisi lain
 on the side.phrase.job: làm thêm bên ngoài | 副業で | por su cuenta, aparte | por fora | เป็นงานเสริม | sebagai sampingan

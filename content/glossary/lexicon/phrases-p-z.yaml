@@ -61,6 +61,7 @@ sit down.verb: ngồi xuống | 座る | sentarse | sentar-se | นั่งล�
 sit in on.verb: dự thính | 傍聴する | asistir como oyente a | assistir como ouvinte a | เข้าร่วมสังเกตการณ์ | ikut menyimak
 skin care.noun: chăm sóc da | スキンケア | cuidado de la piel | cuidados com a pele | การดูแลผิว | perawatan kulit
 slow down.verb: chậm lại, làm chậm | 遅くなる、遅らせる | ir más despacio, frenar | desacelerar | ช้าลง, ทำให้ช้า | melambat, memperlambat
+so much for.phrase: thế là xong về | 〜についてはここまで | hasta aquí lo de | isso é tudo sobre | จบเรื่อง | sekian tentang
 soft drink.noun: nước ngọt | 清涼飲料 | refresco | refrigerante | น้ำอัดลม | minuman ringan
 sort out.verb: giải quyết | 解決する | resolver | resolver | สะสาง | membereskan
 speak up.verb: lên tiếng | はっきり言う | decirlo, hablar | manifestar-se | พูดออกมา | angkat bicara

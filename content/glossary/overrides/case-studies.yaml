@@ -1,5 +1,7 @@
 3m-weak-glue:
   stick.verb: _ to things | _ to surfaces
+adobe-monthly-subscriptions:
+  slow.verb: will usually _
 aldi-low-prices:
   go.verb.belong: Products _ on the
 cemex-one-room-at-a-time:

@@ -42,6 +42,7 @@ name-files-so-people-find-them:
 one-message-on-each-slide:
   one.pronoun: Show _ to
   time.noun: waiting _
+  waiting.noun: whereas _ times
 read-each-email-once:
   go.verb.belong: _ on her task
 say-thank-you-with-details:

@@ -45,7 +45,8 @@ do.verb.auxiliary: long/often/much _ it/I/you/we/they | _ it/that/this take/mean
 done.adjective: be _ STOP/for/by | anything/work/it _ STOP | either _ | already _ STOP | said _ STOP
 down.adjective: was _ for
 drop.verb: connection _
-earlier.adverb: _
+earlier.adjective: the/an/their _
+earlier.adverb: week/month/year/years/leaving/in _
 either.conjunction: _ ... or | STOP _ for | than _ team
 end.noun: to _ STOP | beginning to _ | the _ | an _
 end.verb: never _ | really _ | meeting/paragraph/call/review/idea/discussion _ STOP/and/with/without | STOP _ with | sentences _ STOP
@@ -180,7 +181,7 @@ show.verb: contrast/once _ that
 sign.noun: which/up _
 since.preposition: _ March/Monday/noon/school/NUMBER
 slip.verb: does _
-slow.verb: usually _ things | will usually _
+slow.verb: usually _ things
 so.adverb: scattered _ | _ much/many
 so.conjunction: and _ | STOP _ will they
 sound.verb: other/leaving/fifteen/address/English _ nice/like/as/better

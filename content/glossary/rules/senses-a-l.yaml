@@ -1,6 +1,8 @@
+a.determiner.per: NUMBER _ day/week/month/year | meeting _ week
 account for.verb.explain: _ every
 account.noun.client: major _ | my _ are
 account.noun.report: in that _
+address.verb.solve: can _
 afraid.adjective.regret: I'm _ Friday
 appear.verb.seem: _ to | _ serious/lazy
 apply.verb.request: _ through/abroad | him to _
@@ -13,6 +15,8 @@ by.preposition.deadline: _ the age | done _ ten | _ December | it _ three for | 
 by.preposition.near: stands _
 call.verb.name: _ NAME/Old/Waiting/Proposal/Prices/Question/Lunch | _ it/this bad/the/positioning/question | _ the result/loss/tool | _ something difficult | researchers _ | _ all noodles | _ yourself | _ a team lazy | what we _ | are _ the boss | was _ STOP ... STOP
 case.noun.argument: his _ on | support her _
+catch.verb.hear: hard to _ | Budi _
+catch.verb.trick: _ everybody | _ by surprise
 character.noun.letter: NUMBER _ | thousands of _
 cleaner.noun.machine: his _
 come away.verb.leave: he _ with
@@ -20,7 +24,7 @@ company.noun.companionship: silence more than _
 condition.noun.illness: had a _ | painful _
 copy.noun.book: printed/away NUMBER _
 copy.noun.email: the _ line | person a _ | a _ to their
-copy.verb.email: _ her manager | only _ on | when _ somebody's | has _ the whole/entire | am/I'm _ NAME
+copy.verb.email: _ her manager | only _ on | when _ somebody's | has _ the whole/entire | am/I'm _ NAME | _ someone's boss | _ the person's manager
 cover.verb.pay: _ its costs
 cover.verb.substitute: _ for/mine | _ your calls
 credit.noun.praise: the _ STOP/for

@@ -19,6 +19,7 @@ order.noun.sequence: _ of events | in the _ that/he | in _ STOP | usual/differen
 order.verb.command: _ herself | Burke _
 over.preposition.during: _ the next/following/week | _ lunch/years/nearly | _ a few/cold/year | _ his first
 over.preposition.more: _ NUMBER/half | _ a fifth
+own.adjective.alone: on their _ STOP or
 pass.verb.skip: acceptable to _
 place.noun.rank: second _ | regained its _
 plant.noun.factory: the _ closed | some _ have
