@@ -15,7 +15,7 @@ goal:
   pt: Reserve um voo, passe pelo aeroporto, faça o check-in no hotel e peça o reembolso.
   th: จองเที่ยวบิน ผ่านขั้นตอนที่สนามบิน เช็กอินโรงแรม และเบิกค่าใช้จ่าย
   id: Pesan tiket, lewati bandara, masuk hotel, dan klaim biaya Anda.
-template: extend-business-trip
+template: expense-report
 lessons:
   - id: plan-a-trip
     title:
@@ -81,7 +81,7 @@ lessons:
             accepted:
               - How was your trip?
             distractors:
-              - travel
+              - were
           - gap: Daniel goes on two <business trips> a month.
             distractors:
               - business travels
@@ -541,7 +541,7 @@ lessons:
           es: registrarse
           pt: fazer o check-in
           th: เช็กอิน
-          id: melapor masuk
+          id: melakukan check-in, melapor masuk
         explanation:
           vi: Dùng ở khách sạn và sân bay; trả phòng là "check out". Nó không có nghĩa chụp ảnh ở điểm du lịch.
           ja: ホテルでも空港でも使い、そのまま動詞になります。2語をつなげて「チェッキン」のように言います。
@@ -561,7 +561,7 @@ lessons:
             es: Buenas noches. Quisiera registrarme.
             pt: Boa noite. Eu gostaria de fazer o check-in.
             th: สวัสดีตอนเย็นครับ ผมต้องการเช็กอินครับ
-            id: Selamat malam. Saya ingin melapor masuk.
+            id: Selamat malam. Saya ingin melakukan check-in.
         use:
           gap: I arrive at noon. Can I <check in> early?
           distractors:
@@ -1030,7 +1030,7 @@ roleplay:
       es: Buenas noches, señor. ¿Desea registrarse?
       pt: Boa noite, senhor. Gostaria de fazer o check-in?
       th: สวัสดีค่ะ ต้องการเช็กอินไหมคะ
-      id: Selamat malam, Pak. Apakah Bapak ingin melapor masuk?
+      id: Selamat malam, Pak. Apakah Bapak ingin melakukan check-in?
   - speaker: daniel
     text: Yes, I have a reservation under Brooks. It's a business trip.
     concepts:

@@ -366,7 +366,7 @@ lessons:
             - The price list is almost ready.
           translation:
             vi: Bảng giá gần xong rồi.
-            ja: 価格表はもうすぐ終わります。
+            ja: 価格表はもうすぐ完成します。
             es: La lista de precios está casi lista.
             pt: A lista de preços está quase pronta.
             th: รายการราคาเกือบเสร็จแล้วครับ
@@ -519,6 +519,8 @@ lessons:
               - Laura plans for visit the warehouse.
           - prompt: Ask Ben what day he wants to finish.
             order: When / do you / plan / to / finish?
+            accepted:
+              - When do you finish?
             distractors:
               - are you
   - id: say-what-blocks-you
@@ -581,6 +583,8 @@ lessons:
         reviews:
           - prompt: Sofia is late. Suggest that the meeting starts when she comes.
             order: Let's / wait / for / Sofia.
+            accepted:
+              - Let's wait.
             distractors:
               - to
           - gap: I'm running late, so please don't <wait for> me.

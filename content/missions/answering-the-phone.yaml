@@ -54,7 +54,7 @@ lessons:
             ja: おはようございます、ハーバー・ライティングです。マヤがお受けします。
             es: Buenos días, Harbor Lighting. Habla Maya.
             pt: Bom dia, Harbor Lighting. É a Maya quem fala.
-            th: อรุณสวัสดิ์ค่ะ ฮาร์เบอร์ ไลท์ติ้ง มายากำลังพูดค่ะ
+            th: อรุณสวัสดิ์ค่ะ ฮาร์เบอร์ ไลท์ติ้ง มายาพูดค่ะ
             id: Selamat pagi, Harbor Lighting. Dengan Maya di sini.
         use:
           prompt: You are Sofia. Your desk phone rings. Answer it.
@@ -180,6 +180,8 @@ lessons:
             id: Ya, beliau ada. Maaf, dari siapa ini?
         use:
           order: Sorry, / who / is / calling?
+          accepted:
+            - Who is calling, sorry?
           distractors:
             - call
           translation:
@@ -489,7 +491,7 @@ lessons:
           translation:
             vi: Để tôi kiểm tra số của anh ấy giúp anh.
             ja: 彼の番号をお調べしますね。
-            es: Permítame consultarle el número de él.
+            es: Permítame buscar el número de él para usted.
             pt: Deixe-me verificar o número dele para você.
             th: เดี๋ยวฉันเช็กเบอร์ของเขาให้นะคะ
             id: Biar saya periksakan nomornya untuk Anda.

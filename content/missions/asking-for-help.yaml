@@ -519,6 +519,8 @@ lessons:
               - to save
           - prompt: Offer to teach Maya to make a chart.
             order: I'll show you / how / to / make / a chart.
+            accepted:
+              - I'll show you how.
             distractors:
               - making
   - id: thank-a-helper

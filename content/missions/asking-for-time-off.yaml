@@ -904,7 +904,7 @@ lessons:
             accepted:
               - His reply says he's away.
             distractors:
-              - automatically
+              - say
           - gap: Put your return date in your <automatic reply>.
             distractors:
               - automatic replay

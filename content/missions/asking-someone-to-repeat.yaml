@@ -683,6 +683,8 @@ lessons:
           order: Thanks, / I've / got / it now.
           accepted:
             - I've got it now, thanks.
+            - Thanks, got it now.
+            - Got it now, thanks.
           distractors:
             - get
           translation:

@@ -240,6 +240,7 @@ lessons:
           order: The room / is free / from / nine / to eleven.
           accepted:
             - From nine to eleven the room is free.
+            - The room is free nine to eleven.
           distractors:
             - since
           translation:

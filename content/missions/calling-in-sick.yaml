@@ -450,6 +450,7 @@ lessons:
             accepted:
               - I'll rest.
               - I'll get rest.
+              - I'll rest some.
             distractors:
               - make
           - prompt: Maya is sick. End the call kindly.

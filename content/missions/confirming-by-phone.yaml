@@ -176,6 +176,7 @@ lessons:
           order: Are we / still / on / for Friday?
           accepted:
             - Are we on for Friday?
+            - Are we on for Friday still?
           distractors:
             - yet
           translation:
@@ -344,8 +345,8 @@ lessons:
         meaning:
           vi: đọc lại (để kiểm tra)
           ja: 復唱する
-          es: leer de vuelta (para comprobar)
-          pt: ler de volta (para conferir)
+          es: releer en voz alta (para confirmar)
+          pt: reler em voz alta (para conferir)
           th: อ่านทวน
           id: membacakan ulang
         explanation:
@@ -364,8 +365,8 @@ lessons:
           translation:
             vi: Để tôi đọc lại đơn hàng của anh.
             ja: ご注文を復唱します。
-            es: Permítame leerle de vuelta su pedido.
-            pt: Deixe-me ler seu pedido de volta.
+            es: Permítame leerle su pedido para confirmarlo.
+            pt: Deixe-me reler seu pedido para confirmar.
             th: ขออ่านทวนคำสั่งซื้อของคุณนะคะ
             id: Biar saya bacakan ulang pesanan Anda.
         use:
@@ -378,7 +379,7 @@ lessons:
             vi: Bạn đọc lại cho tôi nghe được không?
             ja: それを復唱していただけますか。
             es: ¿Podría leérmelo para confirmar?
-            pt: Você poderia lê-lo de volta para mim?
+            pt: Você poderia reler isso para mim?
             th: ช่วยอ่านทวนให้ฉันฟังได้ไหม
             id: Bisakah Anda membacakannya ulang untuk saya?
           hint:

@@ -478,7 +478,7 @@ lessons:
             vi: Tôi ở đây đến sáu giờ, nên chị gửi chậm nhất lúc năm giờ nhé.
             ja: 6時までここにいるので、5時までに送ってください。
             es: Estoy aquí hasta las seis, así que envíelo a más tardar a las cinco.
-            pt: Estou aqui até as seis, então envie até as cinco.
+            pt: Estou aqui até as seis, então envie no máximo até as cinco.
             th: ผมอยู่ที่นี่จนถึงหกโมง ดังนั้นส่งมาภายในห้าโมงนะครับ
             id: Saya di sini sampai jam enam, jadi kirimkan paling lambat jam lima.
         use:

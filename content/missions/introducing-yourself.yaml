@@ -102,17 +102,17 @@ lessons:
           id: Pakai untuk memberi tahu nama panggilan Anda. Nama langsung mengikuti "me", tanpa "with" atau "as".
         example:
           speaker: daniel
-          text: You can <call me> Dan.
+          text: You can <call me> Daniel.
           accepted:
-            - Please call me Dan.
-            - Just call me Dan.
+            - Please call me Daniel.
+            - Just call me Daniel.
           translation:
-            vi: Chị có thể gọi tôi là Dan.
-            ja: ダンと呼んでいただいていいですよ。
-            es: Puede llamarme Dan.
-            pt: Você pode me chamar de Dan.
-            th: เรียกผมว่าแดนก็ได้ครับ
-            id: Anda boleh memanggil saya Dan.
+            vi: Chị có thể gọi tôi là Daniel.
+            ja: ダニエルと呼んでいただいていいですよ。
+            es: Puede llamarme Daniel.
+            pt: Você pode me chamar de Daniel.
+            th: เรียกผมว่าแดเนียลก็ได้ครับ
+            id: Anda boleh memanggil saya Daniel.
         use:
           gap: My name is Benjamin, but please <call me> Ben.
           distractors:
@@ -661,7 +661,7 @@ lessons:
             vi: Tôi rất mong được làm việc với anh.
             ja: 一緒に働けるのを楽しみにしています。
             es: Tengo muchas ganas de trabajar con usted.
-            pt: Aguardo com expectativa trabalhar com você.
+            pt: Estou ansiosa para trabalhar com você.
             th: ฉันตั้งตารอที่จะได้ร่วมงานกับคุณค่ะ
             id: Saya menantikan kesempatan bekerja dengan Anda.
         use:

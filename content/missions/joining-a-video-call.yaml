@@ -138,7 +138,7 @@ lessons:
             accepted:
               - How do I turn my microphone on?
             distractors:
-              - open
+              - in
           - gap: We want to see the slides. Please <turn on> the projector.
             distractors:
               - turn off

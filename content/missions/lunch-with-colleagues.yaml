@@ -60,7 +60,7 @@ lessons:
           gap: I'm hungry. Can we <grab lunch> now?
           distractors:
             - grab to lunch
-            - grabbing lunch
+            - grab for lunch
           hint:
             vi: Động từ có nghĩa "chộp nhanh" đi liền với tên bữa ăn.
             ja: 「さっとつかむ」の動詞に、食事名を直接続けます。

@@ -204,6 +204,7 @@ lessons:
             order: I can / introduce / you / to / our designer.
             accepted:
               - I can introduce our designer to you.
+              - I can introduce you.
             distractors:
               - at
       - id: this-is-name

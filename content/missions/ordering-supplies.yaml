@@ -264,6 +264,7 @@ lessons:
             order: We / don't / need / any / folders.
             accepted:
               - We don't need folders.
+              - We don't need any.
             distractors:
               - some
   - id: place-an-order

@@ -692,6 +692,7 @@ lessons:
             order: I work / from home / once / a week.
             accepted:
               - Once a week I work from home.
+              - I work once a week from home.
             distractors:
               - one
           - prompt: You write a report every Thursday. Say how often.

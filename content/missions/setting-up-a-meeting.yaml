@@ -1141,5 +1141,5 @@ roleplay:
       ja: 空いています。ブルールームを使いましょうか。
       es: Sí. ¿Le parece si usamos la Sala Azul?
       pt: Estou. Vamos usar a Sala Azul?
-      th: ว่างค่ะ เราใช้ห้องบลูกันดีไหมคะ
+      th: ว่างค่ะ เราใช้ห้องสีฟ้ากันดีไหมคะ
       id: Ada. Bagaimana kalau kita pakai Ruang Biru?

@@ -178,6 +178,7 @@ lessons:
           order: Can I / call / you / back / after lunch?
           accepted:
             - Can I call back after lunch?
+            - After lunch, can I call you back?
           distractors:
             - to
           translation:
@@ -266,7 +267,7 @@ lessons:
           - prompt: Offer a caller a talk with your manager.
             order: Would / you / like / to talk / to my manager?
             distractors:
-              - talking
+              - talk
   - id: leave-a-message
     title:
       en: Leave a clear message

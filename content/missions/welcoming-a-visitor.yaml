@@ -617,11 +617,11 @@ lessons:
             - The Green Room is right this way.
             - The Green Room is over this way.
           translation:
-            vi: Phòng Green ở lối này ạ.
+            vi: Phòng Xanh Lá ở lối này ạ.
             ja: グリーンルームはこちらです。
             es: La Sala Verde está por aquí.
             pt: A Sala Verde é por aqui.
-            th: ห้องกรีนอยู่ทางนี้ครับ
+            th: ห้องสีเขียวอยู่ทางนี้ครับ
             id: Ruang Hijau lewat sini.
         use:
           order: Please / come / this / way.
