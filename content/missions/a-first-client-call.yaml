@@ -79,9 +79,12 @@ lessons:
               - Thank you for reach out.
               - Thank you for reaching out us.
           - prompt: Invite a client to contact you.
-            order: Please / feel free / to reach / out to / our team.
+            order: Please / feel free / to reach out / to / our team.
             accepted:
               - Feel free to reach out to our team, please.
+              - Feel free to reach out to our team.
+              - Please feel free to reach out.
+              - Feel free to reach out.
             distractors:
               - reaching
       - id: on-behalf-of
@@ -172,7 +175,7 @@ lessons:
             th: คุณเฮเลน คาร์เตอร์แนะนำให้ดิฉันติดต่อคุณค่ะ
             id: Helen Carter merujuk saya kepada Anda.
         use:
-          order: Who / referred / you / to / our company?
+          order: Who / referred you / to / our company?
           distractors:
             - at
           translation:
@@ -259,6 +262,8 @@ lessons:
               - I'm understand that you're moving in June.
           - prompt: Mention what you heard about their contract.
             order: I understand / that / your contract / ends soon.
+            accepted:
+              - I understand your contract ends soon.
             distractors:
               - what
   - id: present-your-company
@@ -325,6 +330,8 @@ lessons:
               - specializes at
           - prompt: Ask about a supplier's main area.
             order: What / does / your company / specialize / in?
+            accepted:
+              - In what does your company specialize?
             distractors:
               - specializes
       - id: a-range-of
@@ -443,6 +450,8 @@ lessons:
               - Your college makes great reputation.
           - prompt: Warn your team about the effect of late orders.
             order: Late orders / could / hurt / our reputation.
+            accepted:
+              - Late orders hurt our reputation.
             distractors:
               - hurts
       - id: help-object-verb
@@ -500,6 +509,8 @@ lessons:
               - for cut
           - prompt: Offer help with planning the rooms.
             order: Our designer / can help / you / plan / the rooms.
+            accepted:
+              - Our designer can help plan the rooms.
             distractors:
               - planned
   - id: ask-about-needs

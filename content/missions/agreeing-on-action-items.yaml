@@ -330,9 +330,9 @@ lessons:
               - acting items
               - items action
           - prompt: Ask who will do the last task.
-            order: Who / will take / the last / action / item?
+            order: Who / will take / the last / action item?
             distractors:
-              - actions
+              - actions item?
       - id: volunteer
         kind: verb
         text: volunteer
@@ -420,6 +420,9 @@ lessons:
             id: Saya akan menindaklanjuti dengan pihak pabrik hari Senin.
         use:
           order: Can you / follow / up / on / that order?
+          accepted:
+            - Can you follow up that order?
+            - Can you follow that order up?
           distractors:
             - of
           translation:
@@ -570,6 +573,8 @@ lessons:
         reviews:
           - prompt: Ask for a very short version of the plan.
             order: Can you / sum / it / up / in one sentence?
+            accepted:
+              - Can you sum up in one sentence?
             distractors:
               - down
           - prompt: Begin your final summary.
@@ -747,9 +752,9 @@ lessons:
             - You're <supposed to> choose the guests by Thursday.
         reviews:
           - prompt: Ask what your next task is.
-            order: What / am I / supposed / to do / next?
+            order: What / am I / supposed to / do / next?
             distractors:
-              - suppose
+              - suppose to
           - prompt: It was your job to call Grace, but you forgot.
             choice: I was supposed to call her yesterday.
             distractors:

@@ -59,7 +59,7 @@ lessons:
         use:
           order: We're / working on / a very / tight / deadline.
           distractors:
-            - narrow
+            - adjusted
           translation:
             vi: Chúng tôi đang làm với một hạn chót rất sát.
             ja: とても厳しい締め切りで作業しています。
@@ -144,6 +144,8 @@ lessons:
               - subestimated
           - prompt: Warn Alex that packing takes longer than people think.
             order: Don't / underestimate / the time / for / packing.
+            accepted:
+              - Don't underestimate packing.
             distractors:
               - about
       - id: heads-up
@@ -329,6 +331,7 @@ lessons:
             order: We / pushed / back / the test / by two days.
             accepted:
               - We pushed the test back by two days.
+              - We pushed the test by two days.
             distractors:
               - pulled
           - prompt: The review moves from the fifth to the ninth.
@@ -424,6 +427,8 @@ lessons:
             id: Seberapa fleksibel Greenwood soal tanggal pengiriman?
         use:
           order: Thanks / for / being / so / flexible.
+          accepted:
+            - Thanks for being flexible.
           distractors:
             - flexibility.
           translation:
@@ -559,6 +564,7 @@ lessons:
             - By Monday at the latest, the cables will arrive.
             - At the latest, the cables will arrive by Monday.
             - The cables will arrive at the latest by Monday.
+            - The cables will arrive by Monday.
           distractors:
             - last.
           translation:
@@ -696,6 +702,10 @@ lessons:
         reviews:
           - prompt: Report the factory's firm promise.
             order: The factory / has / committed / to / two thousand lamps.
+            accepted:
+              - The factory committed to two thousand lamps.
+              - The factory has committed two thousand lamps.
+              - The factory committed two thousand lamps.
             distractors:
               - with
           - prompt: Promise firmly that you will finish by Friday.

@@ -579,6 +579,7 @@ lessons:
             order: How can we / narrow / down / our options?
             accepted:
               - How can we narrow our options down?
+              - How can we narrow our options?
             distractors:
               - up
       - id: rule-out

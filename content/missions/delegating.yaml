@@ -320,6 +320,8 @@ lessons:
         reviews:
           - prompt: Ask if there is advice about using the logo.
             order: Are there / any / guidelines / for / using the logo?
+            accepted:
+              - Are there guidelines for using the logo?
             distractors:
               - Is there
           - prompt: Ask Alex to work in the recommended way.
@@ -681,6 +683,8 @@ lessons:
         reviews:
           - prompt: Tell Alex that he is welcome to ask Kevin.
             order: Feel / free / to / ask Kevin / for help.
+            accepted:
+              - Feel free to ask Kevin.
             distractors:
               - freely
           - prompt: Invite Ben to use your desk while you are away.

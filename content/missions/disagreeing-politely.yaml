@@ -196,6 +196,8 @@ lessons:
             order: Laura / is right / up / to / a point.
             accepted:
               - Up to a point, Laura is right.
+              - Laura is right to a point.
+              - To a point, Laura is right.
             distractors:
               - until
           - prompt: You accept only part of Ben's argument.
@@ -335,6 +337,8 @@ lessons:
               - concerning
           - prompt: Tell Sofia that you understand her worry.
             order: I understand / your / concern / about / the price.
+            accepted:
+              - I understand your concern.
             distractors:
               - concerned
       - id: downside
@@ -387,6 +391,9 @@ lessons:
         reviews:
           - prompt: Ask if the idea has any bad points.
             order: Are / there / any / downsides / to this idea?
+            accepted:
+              - Are there downsides to this idea?
+              - Are there any downsides?
             distractors:
               - Is
           - prompt: Name the bad side of a glass base.
@@ -800,6 +807,8 @@ lessons:
             id: Saya yakin kita bisa menemukan jalan tengah.
         use:
           order: That / sounds / like / a fair / compromise.
+          accepted:
+            - That sounds a fair compromise.
           distractors:
             - commitment
           translation:
@@ -885,6 +894,8 @@ lessons:
               - ground common
           - prompt: Ask whether the two plans share anything.
             order: Is there / any / common / ground / between the plans?
+            accepted:
+              - Is there common ground between the plans?
             distractors:
               - many
       - id: go-along-with
@@ -936,6 +947,8 @@ lessons:
         reviews:
           - prompt: Ask whether Robert will accept the idea.
             order: Will Robert / go / along / with / this idea?
+            accepted:
+              - Will Robert go with this idea?
             distractors:
               - get
           - prompt: Sofia had doubts yesterday but accepted the plan.

@@ -196,7 +196,7 @@ lessons:
             distractors:
               - The new model is user-friendly more.
               - The new model more user-friendly.
-          - prompt: Say what Ben created.
+          - prompt: Say that Ben made controls that are easy to use.
             order: Ben created / a / user-friendly / control panel.
             distractors:
               - an
@@ -383,6 +383,8 @@ lessons:
               - Is it have a built-in battery?
           - prompt: Explain how the lamp knows that someone is there.
             order: It / uses / a / built-in / sensor.
+            accepted:
+              - It uses a sensor.
             distractors:
               - build-in
       - id: give-it-a-try
@@ -438,7 +440,7 @@ lessons:
               - gave it a tried
               - did it a try
           - prompt: Ask to test the lamp yourself.
-            order: May I / give / it / a / try?
+            order: May I / give / it / a try?
             distractors:
               - make
       - id: allow-someone-to-verb
@@ -571,6 +573,8 @@ lessons:
             order: There are / real / benefits / for your staff.
             accepted:
               - For your staff there are real benefits.
+              - There are benefits for your staff.
+              - For your staff there are benefits.
             distractors:
               - benefit
       - id: warranty

@@ -76,6 +76,8 @@ lessons:
         reviews:
           - prompt: Ask if the project is still going as planned.
             order: Is / the project / still / on / track?
+            accepted:
+              - Is the project on track?
             distractors:
               - in
           - prompt: Last week's problem is solved, and the schedule is fine again.
@@ -623,7 +625,9 @@ lessons:
             - Yes, Robert <signed off on> it this morning.
         reviews:
           - prompt: Ask who gives the final approval for the change.
-            order: Who needs / to sign / off / on / this change?
+            order: Who needs / to / sign off / on / this change?
+            accepted:
+              - Who needs to sign off this change?
             distractors:
               - out
           - prompt: Laura approved the extra cost. Tell the team.
@@ -749,7 +753,7 @@ lessons:
           - prompt: Report that Kevin succeeded in saving the files.
             order: Kevin / managed / to / save / the files.
             distractors:
-              - saved
+              - saving
 roleplay:
   - speaker: daniel
     text: Maya, how's the Nova project? Are we on track?

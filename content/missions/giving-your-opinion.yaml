@@ -74,7 +74,7 @@ lessons:
             - <In my opinion>, we should start with black.
             - White is the better choice, <in my opinion>.
         reviews:
-          - prompt: Give your view of the packaging.
+          - prompt: Criticize the packaging, and make clear that it is only your view.
             order: In my / opinion, / the box / is / too big.
             accepted:
               - The box is too big, in my opinion.
@@ -257,7 +257,7 @@ lessons:
           - prompt: Say softly that the price is okay.
             order: I don't / think / the price / is / a problem.
             distractors:
-              - isn't
+              - be
           - prompt: You feel that the ad needs more work. Say so gently.
             choice: I don't think the ad is ready.
             distractors:
@@ -729,7 +729,7 @@ lessons:
         use:
           order: Laura doesn't / want to wait, / and / neither / do I.
           distractors:
-            - so
+            - so do I.
           translation:
             vi: Laura không muốn chờ, và tôi cũng không.
             ja: ローラさんは待ちたくないそうで、私もそうです。

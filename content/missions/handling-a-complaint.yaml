@@ -82,6 +82,8 @@ lessons:
               - I'd like to make a complain.
           - prompt: Ask who deals with unhappy clients.
             order: Who / handles / customer / complaints?
+            accepted:
+              - Who handles complaints?
             distractors:
               - complains?
       - id: damaged
@@ -505,7 +507,7 @@ lessons:
           - prompt: Guess why you never saw her email.
             order: It / must / have / gone / to my spam folder.
             distractors:
-              - went
+              - go
   - id: offer-a-solution
     title:
       en: Offer a solution
@@ -688,9 +690,9 @@ lessons:
               - free off charge
               - freely of charge
           - prompt: Offer installation at no cost.
-            order: We can / install them / free / of / charge.
+            order: We can / install them / free of / charge.
             distractors:
-              - for
+              - free for
       - id: have-something-participle
         kind: grammar
         text: have something + participle

@@ -87,6 +87,11 @@ lessons:
               - Interrupt me if you have questions, please.
               - Interrupt me, please, if you have questions.
               - If you have questions, interrupt me, please.
+              - Interrupt me if you have questions.
+              - If you have questions, interrupt me.
+              - Please interrupt if you have questions.
+              - If you have questions, please interrupt.
+              - Interrupt if you have questions.
             distractors:
               - to
       - id: jump-in
@@ -139,6 +144,8 @@ lessons:
         reviews:
           - prompt: Ask to add something at this moment.
             order: Could / I / jump / in / here?
+            accepted:
+              - Could I jump in?
             distractors:
               - on
           - prompt: Tell Alex that he can speak at any time.
@@ -177,6 +184,8 @@ lessons:
             id: Maaf, Anda duluan. Silakan.
         use:
           order: Go / ahead / and / ask / your question.
+          accepted:
+            - Go ahead, ask your question.
           distractors:
             - head
           translation:
@@ -447,7 +456,7 @@ lessons:
             distractors:
               - In other word
               - On other words
-          - prompt: Daniel gives many excuses. Check that he means no.
+          - prompt: Daniel gives many excuses. Signal that you are rephrasing, and check that he means no.
             order: In / other / words, / the answer is no?
             accepted:
               - The answer is no, in other words?
@@ -729,7 +738,7 @@ lessons:
             th: ที่ผมหมายถึงคือเราควรเริ่มจากเล็ก ๆ ครับ
             id: Maksud saya adalah kita sebaiknya mulai dari yang kecil.
         use:
-          order: What / I / mean / is / that we need proof.
+          order: What I / mean / is / that we need proof.
           distractors:
             - my
           translation:

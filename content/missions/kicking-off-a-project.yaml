@@ -133,6 +133,8 @@ lessons:
         reviews:
           - prompt: Say that the team needs goals that everyone understands.
             order: We / need / three / clear / objectives.
+            accepted:
+              - We need clear objectives.
             distractors:
               - objections.
           - prompt: The team did what it planned to do. Report it.
@@ -258,11 +260,11 @@ lessons:
               - for store
               - of storing
           - prompt: Explain why Daniel is traveling to Seattle.
-            order: He's going / in / order / to / meet Helen.
+            order: He's going / in order to / meet / Helen.
             accepted:
               - In order to meet Helen, he's going.
             distractors:
-              - for
+              - in order for
   - id: define-project-roles
     title:
       en: Say who is involved
@@ -684,7 +686,7 @@ lessons:
           - prompt: Ask if the product can go on sale now.
             order: Are / we / ready / to / launch?
             distractors:
-              - launching?
+              - launches?
           - prompt: Tell Helen about next month's new product.
             choice: We're launching a new model next month.
             distractors:
@@ -726,7 +728,7 @@ lessons:
           accepted:
             - All summer, Alex will be helping me.
           distractors:
-            - is
+            - being
           translation:
             vi: Alex sẽ hỗ trợ tôi suốt mùa hè.
             ja: 夏の間ずっと、アレックスさんが私を手伝ってくれることになります。

@@ -138,6 +138,8 @@ lessons:
               - isn't afford
           - prompt: Ask about the client's limit.
             order: How much / can / you / afford / to spend?
+            accepted:
+              - How much can you afford?
             distractors:
               - spending?
       - id: competitive
@@ -356,9 +358,9 @@ lessons:
             th: ช่วยลดราคาลงอีกนิดได้ไหมครับ
             id: Bisakah Anda menurunkan harganya sedikit?
         use:
-          order: We can / bring / it / down / to fifty-five.
+          order: We can / bring / it down / to fifty-five.
           distractors:
-            - go
+            - down it
           translation:
             vi: Chúng tôi có thể hạ xuống còn năm mươi lăm.
             ja: 55まで下げられます。
@@ -443,6 +445,8 @@ lessons:
               - In returning, we'd like a larger order.
           - prompt: Ask what the other side expects for the favor.
             order: What / do they / want / in / return?
+            accepted:
+              - In return, what do they want?
             distractors:
               - 'on'
       - id: be-willing-to-verb
@@ -501,7 +505,7 @@ lessons:
           - prompt: Say that you accept the cost of delivery.
             order: We're / willing / to / cover / the delivery.
             distractors:
-              - covering
+              - will
   - id: hold-your-position
     title:
       en: Hold your position
@@ -544,7 +548,7 @@ lessons:
         use:
           order: That discount / would / cut / our margin in half.
           distractors:
-            - cuts
+            - cutting
           translation:
             vi: Mức giảm đó sẽ làm biên lợi nhuận của chúng tôi mất một nửa.
             ja: その値引きでは利幅が半分になってしまいます。
@@ -626,7 +630,7 @@ lessons:
             distractors:
               - Is that your finally offer?
               - Does that your final offer?
-          - prompt: Report that the client said yes.
+          - prompt: Report that the client said yes to the last price that you could give.
             order: Lakeside / accepted / our / final / offer.
             distractors:
               - finish
@@ -684,6 +688,8 @@ lessons:
               - met half
           - prompt: Tell the client that you will give up some ground, too.
             order: I'm willing / to / meet / you / halfway.
+            accepted:
+              - I'm willing to meet halfway.
             distractors:
               - half
       - id: provided-that-clause
@@ -721,6 +727,8 @@ lessons:
           order: Delivery is free, / provided / that / you order / today.
           accepted:
             - Provided that you order today, delivery is free.
+            - Delivery is free, provided you order today.
+            - Provided you order today, delivery is free.
           distractors:
             - provide
           translation:
@@ -816,6 +824,8 @@ lessons:
               - Are these term acceptable to you?
           - prompt: Say that Sofia must check the conditions.
             order: Sofia needs / to review / the terms / of the contract.
+            accepted:
+              - Sofia needs to review the terms.
             distractors:
               - reviewing
       - id: draw-up
@@ -874,7 +884,7 @@ lessons:
           - prompt: Ask who will prepare the new contract.
             order: Who / will / draw up / the new contract?
             distractors:
-              - draws up
+              - drawing up
       - id: close-a-deal
         kind: phrase
         text: close a deal

@@ -261,7 +261,7 @@ lessons:
             accepted:
               - Let's meet now that Daniel is back.
             distractors:
-              - so
+              - Now what
   - id: state-the-purpose
     title:
       en: State the purpose
@@ -322,6 +322,8 @@ lessons:
         reviews:
           - prompt: Check that people have the list of topics.
             order: Does / everyone / have / a copy of / the agenda?
+            accepted:
+              - Does everyone have the agenda?
             distractors:
               - has
           - prompt: You want the meeting to cover packaging too.
@@ -682,7 +684,7 @@ lessons:
             - Let's <move on to> Sofia's report.
         reviews:
           - prompt: Ask to begin the final topic.
-            order: Can we / move / on / to / the last item?
+            order: Can we / move on / to / the last item?
             distractors:
               - at
           - prompt: The price is agreed. Advertising comes next.

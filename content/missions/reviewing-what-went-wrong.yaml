@@ -143,6 +143,8 @@ lessons:
               - overlooked
           - prompt: Ask if the team has missed something.
             order: Have / we / overlooked / anything / important?
+            accepted:
+              - Have we overlooked anything?
             distractors:
               - overlook
       - id: turn-out
@@ -195,6 +197,8 @@ lessons:
         reviews:
           - prompt: Say that the job was more difficult than you expected.
             order: The job / turned / out / to be / harder.
+            accepted:
+              - The job turned out harder.
             distractors:
               - off
           - prompt: You learned later that Sofia was right.
@@ -234,7 +238,7 @@ lessons:
             th: ตอนที่ฉันโทรไป แอตลาสได้ส่งของออกไปแล้วค่ะ
             id: Ketika saya menelepon, Atlas sudah mengirim pesanannya.
         use:
-          order: Nobody / had / told / the factory / about the change.
+          order: Nobody had / told / the factory / about the change.
           distractors:
             - tell
           translation:
@@ -329,11 +333,11 @@ lessons:
               - route cause
               - cause root
           - prompt: Name poor communication as the real reason.
-            order: The / root / cause / was / poor communication.
+            order: The / root cause / was / poor communication.
             accepted:
               - Poor communication was the root cause.
             distractors:
-              - because
+              - cause root
       - id: blame
         kind: verb
         text: blame
@@ -614,6 +618,8 @@ lessons:
             id: Bagaimana kita bisa mencegah hal ini terjadi lagi?
         use:
           order: A checklist / will / prevent us / from / forgetting steps.
+          accepted:
+            - A checklist will prevent us forgetting steps.
           distractors:
             - to
           translation:

@@ -444,6 +444,8 @@ lessons:
         reviews:
           - prompt: Ask if the company pays for extra hours.
             order: Do / we / get paid / for / overtime?
+            accepted:
+              - Do we get paid overtime?
             distractors:
               - overtimes?
           - prompt: Say how much extra Alex worked.
