@@ -128,6 +128,7 @@ no longer.phrase: không còn | もはや〜ない | ya no | não mais | ไม�
 no matter.conjunction: bất kể | たとえ〜でも | sin importar | não importa | ไม่ว่า | tak peduli
 no problem.interjection: không sao, được thôi | 問題ありません | no hay problema | sem problema | ไม่มีปัญหา | tidak masalah
 note down.verb: ghi lại | 書き留める | anotar | anotar | จดไว้ | mencatat
+nothing but.preposition: chỉ, không gì ngoài | 〜だけ | nada más que | nada além de | ไม่มีอะไรนอกจาก | tidak ada selain
 occur to.verb: chợt nảy ra trong đầu | 思い浮かぶ | ocurrírsele a | ocorrer a | ผุดขึ้นในใจ | terpikir oleh
 of course.phrase: tất nhiên | もちろん | por supuesto | claro | แน่นอน | tentu saja
 off topic.adjective: lạc đề | 本題から外れた | fuera de tema | fora do assunto | นอกเรื่อง | di luar topik

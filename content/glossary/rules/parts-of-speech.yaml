@@ -42,7 +42,7 @@ demanding.adjective: _ users
 design.noun: teaching _ | his _ | _ software/firm/team
 design.verb: _ for hands
 do.verb.auxiliary: long/often/much _ it/I/you/we/they | _ it/that/this take/mean/sound
-done.adjective: be _ STOP/for/by | anything/work/it _ STOP | either _ | already _ STOP | said _ STOP
+done.adjective: be _ STOP/for/by | anything/work/it _ STOP | either _ | already _ STOP | said _ STOP | I'm _
 down.adjective: was _ for
 drop.verb: connection _
 earlier.adjective: the/an/their _
