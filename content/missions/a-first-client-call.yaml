@@ -15,6 +15,7 @@ goal:
   pt: Apresente sua empresa, descubra o que o cliente precisa e combine o próximo passo.
   th: แนะนำบริษัท สอบถามความต้องการของลูกค้า และตกลงขั้นตอนต่อไป
   id: Perkenalkan perusahaan, gali kebutuhan klien, dan sepakati langkah berikutnya.
+template: discovery-call-recap
 lessons:
   - id: open-a-client-call
     title:

@@ -138,6 +138,8 @@ lessons:
               - backward
           - prompt: Ask about someone's education and past work.
             order: Tell / me / about / your background.
+            accepted:
+              - Tell me your background.
             distractors:
               - Say
       - id: degree
@@ -248,7 +250,7 @@ lessons:
           question: Do you have experience leading projects?
           replies:
             - Yes, I <have led> three projects so far.
-            - Yes, I <led> the Nova launch last year.
+            - Yes, I <led> the Nova launch two years ago.
         reviews:
           - prompt: You started managing orders in March and still do.
             choice: I've managed orders since March.
@@ -328,6 +330,8 @@ lessons:
             order: Daniel's / biggest / strength / is / his energy.
             accepted:
               - His energy is Daniel's biggest strength.
+              - Daniel's strength is his energy.
+              - His energy is Daniel's strength.
             distractors:
               - strong
       - id: weakness
@@ -879,9 +883,9 @@ lessons:
               - a well fit
               - good fit
           - prompt: Ask what kind of person would suit the team.
-            order: Who / would be / a / good / fit?
+            order: Who / would / be / a good fit?
             distractors:
-              - well
+              - a well fit?
       - id: candidate
         kind: noun
         text: candidate
@@ -998,7 +1002,7 @@ lessons:
               - How's it like to visit the factory?
               - What's like to visit the factory?
           - prompt: Ask about the experience of leading Sales.
-            order: What / is it / like / to lead / the sales team?
+            order: What / is it like / to lead / the sales team?
             distractors:
               - How
 roleplay:
@@ -1063,16 +1067,16 @@ roleplay:
       th: เล่าถึงความท้าทายที่คุณรับมือได้ดีหน่อยครับ
       id: Ceritakan tantangan yang Anda tangani dengan baik.
   - speaker: maya
-    text: When Atlas was late, I took the initiative and found a second supplier.
+    text: When Atlas was late, I took the initiative and shipped cables by air.
     concepts:
       - take-the-initiative
     translation:
-      vi: Khi Atlas giao trễ, tôi đã chủ động tìm nhà cung cấp thứ hai.
-      ja: アトラス社が遅れたとき、率先して二社目の仕入先を見つけました。
-      es: Cuando Atlas se atrasó, tomé la iniciativa y encontré otro proveedor.
-      pt: Quando a Atlas atrasou, tomei a iniciativa e achei um segundo fornecedor.
-      th: ตอนแอตลาสส่งช้า ดิฉันริเริ่มหาซัพพลายเออร์รายที่สองค่ะ
-      id: Saat Atlas terlambat, saya berinisiatif mencari pemasok kedua.
+      vi: Khi Atlas giao trễ, tôi đã chủ động chuyển dây cáp bằng đường hàng không.
+      ja: アトラス社が遅れたとき、率先してケーブルを航空便で取り寄せました。
+      es: Cuando Atlas se atrasó, tomé la iniciativa y traje cables por avión.
+      pt: Quando a Atlas atrasou, tomei a iniciativa e trouxe cabos de avião.
+      th: ตอนแอตลาสส่งช้า ดิฉันริเริ่มให้ส่งสายไฟมาทางอากาศค่ะ
+      id: Saat Atlas terlambat, saya berinisiatif mendatangkan kabel lewat udara.
   - speaker: daniel
     text: And what difference did that make?
     translation:

@@ -15,6 +15,7 @@ goal:
   pt: Apresente seus resultados, reconheça as dificuldades e defina novas metas.
   th: นำเสนอผลงาน พูดถึงอุปสรรคอย่างตรงไปตรงมา และตั้งเป้าหมายใหม่
   id: Sampaikan hasil kerja, akui kesulitan, dan tetapkan tujuan baru.
+template: performance-review-recap
 lessons:
   - id: review-your-year
     title:
@@ -83,6 +84,7 @@ lessons:
             order: Please / list / your main / achievements.
             accepted:
               - List your main achievements, please.
+              - List your main achievements.
             distractors:
               - achieves.
       - id: meet-a-target
@@ -141,7 +143,7 @@ lessons:
           - prompt: Say that you expect to reach the goal.
             order: We're / on track / to meet / the target.
             distractors:
-              - meeting
+              - for meet
       - id: proud-of
         kind: adjective
         text: proud of
@@ -173,6 +175,8 @@ lessons:
             id: Saya sangat bangga akan tim saya.
         use:
           order: What / are you / most / proud / of?
+          accepted:
+            - Of what are you most proud?
           distractors:
             - pride
           translation:
@@ -258,8 +262,8 @@ lessons:
             distractors:
               - I've learned a lot over the past two years ago.
               - I learn a lot over past two years.
-          - prompt: Say how many clients you have added lately.
-            order: We've added / ten clients / over / the past / three months.
+          - prompt: Say how many clients you have added lately, and in what period.
+            order: We've added / ten clients / over the past / three months.
             accepted:
               - Over the past three months we've added ten clients.
             distractors:
@@ -328,6 +332,8 @@ lessons:
               - struggling of
           - prompt: Ask what she found hard.
             order: What / did you / struggle / with?
+            accepted:
+              - With what did you struggle?
             distractors:
               - struggled
       - id: fall-short
@@ -722,7 +728,7 @@ lessons:
             th: ดิฉันอยากเจรจาต่อรองให้เก่งขึ้นค่ะ
             id: Saya ingin lebih mahir bernegosiasi.
         use:
-          order: You're / getting / better / at / delegating.
+          order: You're / getting better / at / delegating.
           distractors:
             - delegate.
           translation:
@@ -756,7 +762,7 @@ lessons:
               - How can I get better at say no?
 roleplay:
   - speaker: daniel
-    text: As your director, Maya, I'd like to hear your main achievement.
+    text: As your director, Maya, I'd like to hear about your main achievement.
     concepts:
       - achievement
     translation:

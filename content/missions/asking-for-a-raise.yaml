@@ -15,6 +15,7 @@ goal:
   pt: Fale sobre salário, justifique seu pedido e reaja à resposta.
   th: เริ่มคุยเรื่องค่าตอบแทน ให้เหตุผล และตอบรับคำตอบที่ได้
   id: Buka pembicaraan soal gaji, beri alasan, dan tanggapi jawabannya.
+template: salary-discussion-recap
 lessons:
   - id: open-a-pay-talk
     title:
@@ -632,9 +633,12 @@ lessons:
               - I've thinked it over, and I accept.
               - I've think it over, and I accept.
           - prompt: Give someone time to consider it.
-            order: Take / a few days / to think / it / over.
+            order: Take / a few days / to think / it over.
+            accepted:
+              - Take a few days to think.
+              - Take a few days.
             distractors:
-              - thinking
+              - for think
       - id: take-effect
         kind: phrase
         text: take effect

@@ -743,7 +743,7 @@ lessons:
             es: Para octubre, habremos probado cada lámpara.
             pt: Até outubro, teremos testado cada luminária.
             th: ภายในเดือนตุลาคม เราจะทดสอบโคมไฟครบทุกดวงแล้วค่ะ
-            id: Menjelang Oktober, kita akan sudah menguji setiap lampu.
+            id: Paling lambat Oktober, kita akan sudah menguji setiap lampu.
         use:
           order: Ben / will / have / written the manual / by Friday.
           accepted:

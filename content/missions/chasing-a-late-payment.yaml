@@ -15,6 +15,7 @@ goal:
   pt: Cobre uma fatura com educação e combine uma data certa.
   th: ทวงใบแจ้งหนี้อย่างสุภาพและตกลงวันชำระที่แน่นอน
   id: Tagih faktur dengan sopan dan sepakati tanggal yang pasti.
+template: payment-reminder
 lessons:
   - id: send-a-reminder
     title:
@@ -78,7 +79,7 @@ lessons:
             distractors:
               - I'm calling about an overdo invoice.
               - I'm calling about a overdue invoice.
-          - prompt: Ask Sofia about late invoices.
+          - prompt: Ask Sofia for the number of late invoices.
             order: How many / invoices / are / overdue?
             distractors:
               - is
@@ -444,6 +445,8 @@ lessons:
               - Our cash flow should improves in June.
           - prompt: Say why small shops need prompt payment.
             order: Small shops / depend / on / steady / cash flow.
+            accepted:
+              - Small shops depend on cash flow.
             distractors:
               - of
       - id: said-that-reported-speech
@@ -501,6 +504,8 @@ lessons:
               - would called
           - prompt: Report the owner's request for more time.
             order: She said / that / she / needed / more time.
+            accepted:
+              - She said she needed more time.
             distractors:
               - me
   - id: agree-on-payment

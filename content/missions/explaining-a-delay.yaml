@@ -15,6 +15,7 @@ goal:
   pt: Avise o cliente sobre um atraso, explique o motivo e ofereça uma saída.
   th: แจ้งลูกค้าว่าสินค้าล่าช้า บอกเหตุผล และเสนอทางออก
   id: Beri tahu klien bahwa pesanan terlambat, jelaskan sebabnya, dan tawarkan jalan keluar.
+template: delivery-delay
 lessons:
   - id: break-bad-news
     title:
@@ -83,6 +84,7 @@ lessons:
             accepted:
               - The truck broke down, unfortunately.
               - The truck unfortunately broke down.
+              - Unfortunately, the truck broke.
             distractors:
               - broken
       - id: shipment
@@ -139,6 +141,8 @@ lessons:
               - shipped
           - prompt: Say what is in the delivery.
             order: This shipment / contains / three hundred / lamps.
+            accepted:
+              - This shipment contains lamps.
             distractors:
               - contain
       - id: held-up
@@ -171,9 +175,9 @@ lessons:
             th: สายไฟติดค้างอยู่ที่ท่าเรือค่ะ
             id: Kabel-kabelnya tertahan di pelabuhan.
         use:
-          order: The driver / got / held / up / in traffic.
+          order: The driver / got / held up / in traffic.
           distractors:
-            - hold
+            - hold up
           translation:
             vi: Tài xế bị kẹt xe nên chậm.
             ja: 運転手が渋滞で足止めされました。
@@ -545,7 +549,7 @@ lessons:
             th: เรากำลังพยายามเร่งการจัดส่งค่ะ
             id: Kami sedang berusaha mempercepat pengirimannya.
         use:
-          order: Can you / speed / it / up / a little?
+          order: Can you / speed / it up / a little?
           distractors:
             - fast
           translation:
@@ -687,6 +691,9 @@ lessons:
               - patiently
           - prompt: Ask the client to wait a bit longer.
             order: We ask / for / a little more / patience.
+            accepted:
+              - We ask for patience.
+              - We ask a little more patience.
             distractors:
               - patient.
       - id: so-that-clause
@@ -723,6 +730,8 @@ lessons:
           order: I'll call daily / so / that / you / know the status.
           accepted:
             - So that you know the status I'll call daily.
+            - I'll call daily so you know the status.
+            - So you know the status, I'll call daily.
           distractors:
             - for
           translation:

@@ -15,6 +15,7 @@ goal:
   pt: Conduza o público por um gráfico, descreva tendências e compare resultados.
   th: พาผู้ฟังดูกราฟ อธิบายแนวโน้ม และเปรียบเทียบผลลัพธ์
   id: Pandu hadirin membaca grafik, jelaskan tren, dan bandingkan hasil.
+template: quarterly-results-report
 lessons:
   - id: introduce-a-chart
     title:
@@ -137,7 +138,7 @@ lessons:
           - prompt: Ask about the gray part of the chart.
             order: What / does / the gray area / represent?
             distractors:
-              - is
+              - represents?
       - id: quarter
         kind: noun
         text: quarter
@@ -257,11 +258,11 @@ lessons:
               - As you can watch, our costs are down.
               - As can you see, our costs are down.
           - prompt: Point to the slide and say that returns are rare.
-            order: As / you can / see, / returns are rare.
+            order: As you / can see, / returns / are rare.
             accepted:
               - Returns are rare, as you can see.
             distractors:
-              - look,
+              - can look,
   - id: describe-a-trend
     title:
       en: Describe a trend
@@ -359,9 +360,9 @@ lessons:
             th: ยอดสั่งซื้อเริ่มคงที่หลังช่วงวันหยุดค่ะ
             id: Pesanan mendatar setelah masa liburan.
         use:
-          order: Prices / are starting / to / level / off.
+          order: Prices / are starting / to / level off.
           distractors:
-            - of.
+            - level of.
           translation:
             vi: Giá đang bắt đầu chững lại.
             ja: 価格は横ばいになり始めています。
@@ -507,7 +508,7 @@ lessons:
             accepted:
               - Our client list has steadily grown.
             distractors:
-              - grew
+              - steady
   - id: give-exact-figures
     title:
       en: Give figures clearly
@@ -574,7 +575,7 @@ lessons:
           - gap: Profit is <revenue> minus costs.
             distractors:
               - receipt
-              - margin
+              - benefit
           - prompt: Ask about the money that the Nova brought in.
             choice: How much revenue did the Nova bring in?
             distractors:
@@ -823,6 +824,7 @@ lessons:
             order: Our budget / is small / compared / with theirs.
             accepted:
               - Compared with theirs our budget is small.
+              - Our budget, compared with theirs, is small.
             distractors:
               - than
       - id: exceed
@@ -912,6 +914,8 @@ lessons:
             id: Bagaimana proyeksi untuk kuartal depan?
         use:
           order: Sofia / has / updated / the sales / forecast.
+          accepted:
+            - Sofia updated the sales forecast.
           distractors:
             - prevision.
           translation:

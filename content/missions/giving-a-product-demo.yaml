@@ -15,6 +15,7 @@ goal:
   pt: Mostre ao cliente como o produto funciona e por que vale a pena.
   th: แสดงให้ลูกค้าเห็นว่าสินค้าทำงานอย่างไรและทำไมจึงน่าซื้อ
   id: Tunjukkan cara kerja produk dan alasan produk itu layak dibeli.
+template: demo-recap
 lessons:
   - id: introduce-a-product
     title:

@@ -15,6 +15,7 @@ goal:
   pt: Elogie um bom trabalho, sugira mudanças com tato e aceite bem as críticas.
   th: ชมงานที่ดี แนะนำอย่างนุ่มนวล และรับคำวิจารณ์อย่างเปิดใจ
   id: Puji hasil kerja yang baik, sarankan perbaikan dengan halus, dan terima kritik.
+template: one-on-one-recap
 lessons:
   - id: give-praise
     title:
@@ -261,7 +262,7 @@ lessons:
             accepted:
               - Nina greets them the way clients love.
             distractors:
-              - how
+              - form
   - id: suggest-an-improvement
     title:
       en: Suggest an improvement

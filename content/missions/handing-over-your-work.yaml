@@ -15,6 +15,7 @@ goal:
   pt: Passe suas tarefas e seu conhecimento ao sucessor e deixe tudo em ordem.
   th: ส่งต่องานและความรู้ให้คนถัดไป และจัดทุกอย่างให้เรียบร้อย
   id: Serahkan tugas dan pengetahuan kepada pengganti, dan tinggalkan semuanya dengan rapi.
+template: handover-meeting-recap
 lessons:
   - id: plan-a-handover
     title:
@@ -449,6 +450,7 @@ lessons:
             order: My access / ends / on / Friday.
             accepted:
               - On Friday my access ends.
+              - My access ends Friday.
             distractors:
               - in
       - id: whenever-whoever
@@ -552,6 +554,9 @@ lessons:
             id: Saya perlu membereskan beberapa urusan kecil yang tersisa.
         use:
           order: I don't want / to leave / any / loose / ends.
+          accepted:
+            - I don't want to leave loose ends.
+            - I don't want any loose ends.
           distractors:
             - lose
           translation:

@@ -15,6 +15,7 @@ goal:
   pt: Ouça um cliente insatisfeito, resolva o problema e recupere a confiança dele.
   th: รับฟังลูกค้าที่ไม่พอใจ แก้ปัญหา และเรียกความไว้วางใจกลับมา
   id: Dengarkan klien yang kecewa, atasi masalahnya, dan raih kembali kepercayaannya.
+template: damaged-goods-reply
 pronunciations:
   refund: R IY1 F AH0 N D
 lessons:

@@ -143,6 +143,8 @@ lessons:
               - elaborating on
           - prompt: Say that the speaker gave no more details.
             order: She / didn't / elaborate / on her answer.
+            accepted:
+              - She didn't elaborate.
             distractors:
               - elaborated
       - id: rephrase
@@ -265,6 +267,7 @@ lessons:
             order: I'm not sure / whether / the clients / noticed.
             accepted:
               - Whether the clients noticed I'm not sure.
+              - I'm not sure the clients noticed.
             distractors:
               - did
   - id: admit-you-do-not-know
@@ -454,6 +457,8 @@ lessons:
               - It's still too early to saying.
           - prompt: Say that you can't judge the trend yet.
             order: It's / too early / to say / whether / it will last.
+            accepted:
+              - It's too early to say.
             distractors:
               - very
       - id: it-depends-on-wh-clause
@@ -553,9 +558,9 @@ lessons:
             th: นั่นเป็นคำถามที่สมเหตุสมผลมากค่ะ
             id: Itu pertanyaan yang sangat beralasan.
         use:
-          order: You / have / a / valid / point.
+          order: You / have / a valid / point.
           distractors:
-            - validly
+            - a validly
           translation:
             vi: Anh có một ý kiến xác đáng.
             ja: ごもっともなご指摘です。
@@ -640,6 +645,8 @@ lessons:
               - We don't have an evidence yet.
           - prompt: Say that the data is on your side.
             order: All / the evidence / supports / our decision.
+            accepted:
+              - The evidence supports our decision.
             distractors:
               - support
       - id: address
@@ -697,7 +704,7 @@ lessons:
           - prompt: Check that you dealt with the listener's question.
             order: Does / that / address / your question?
             distractors:
-              - addresses
+              - address to
       - id: despite-noun
         kind: grammar
         text: despite + noun

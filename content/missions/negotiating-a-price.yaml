@@ -15,6 +15,7 @@ goal:
   pt: Responda a uma oferta, troque condições e chegue a um preço bom para os dois lados.
   th: ตอบข้อเสนอ แลกเปลี่ยนเงื่อนไข และตกลงราคาที่พอใจทั้งสองฝ่าย
   id: Tanggapi tawaran, rundingkan syarat, dan capai harga yang cocok bagi kedua pihak.
+template: price-negotiation-recap
 pronunciations:
   close: K L OW1 Z
 lessons:

@@ -15,6 +15,7 @@ goal:
   pt: Puxe conversa com um desconhecido, ache algo em comum e troque contatos.
   th: ชวนคนที่ไม่รู้จักคุย หาจุดร่วม และแลกข้อมูลติดต่อ
   id: Sapa orang baru, temukan kesamaan, dan bertukar kontak.
+template: trade-show-follow-up
 lessons:
   - id: approach-a-stranger
     title:
@@ -136,7 +137,7 @@ lessons:
             distractors:
               - speaker keynote
               - keynote speech
-          - prompt: Say that your late flight made you miss the main talk.
+          - prompt: Say that you didn't get to hear the first main talk.
             order: I / missed / the opening / keynote.
             distractors:
               - lost
@@ -171,9 +172,9 @@ lessons:
             th: คุณทำงานในวงการไหนครับ
             id: Anda bekerja di industri apa?
         use:
-          order: I work / in / the / lighting / industry.
+          order: I work / in / the / lighting industry.
           distractors:
-            - industrial.
+            - lighting industrial.
           translation:
             vi: Tôi làm trong ngành chiếu sáng.
             ja: 照明業界で働いています。
@@ -256,7 +257,7 @@ lessons:
             distractors:
               - You've been here before, isn't it?
               - You've been here before, didn't you?
-          - prompt: Comment on the crowded workshops.
+          - prompt: Say that the workshops are full, then add a short question that invites agreement.
             order: The workshops / are / crowded, / aren't / they?
             distractors:
               - isn't
@@ -325,7 +326,7 @@ lessons:
           - prompt: Ask who took part in the design.
             order: Who / was / involved / in / the design?
             distractors:
-              - did
+              - involve
       - id: have-in-common
         kind: phrase
         text: have in common
@@ -723,7 +724,7 @@ lessons:
         use:
           order: We'd / better / get / our seats.
           distractors:
-            - to
+            - to get
           translation:
             vi: Chúng ta nên vào chỗ ngồi thôi.
             ja: 席を取らないといけませんね。

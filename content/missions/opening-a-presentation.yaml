@@ -82,6 +82,8 @@ lessons:
               - We had a small audition.
           - prompt: Give a new speaker some advice.
             order: Always / look / at / your audience.
+            accepted:
+              - Look at your audience.
             distractors:
               - to see
       - id: delighted
@@ -499,9 +501,9 @@ lessons:
               - by introduce
               - for introducing
           - prompt: Suggest looking at last year first.
-            order: Let's / begin / by / reviewing / last year.
+            order: Let's / begin by / reviewing / last year.
             distractors:
-              - review
+              - to review
   - id: catch-attention
     title:
       en: Catch people's attention

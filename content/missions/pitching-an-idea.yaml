@@ -169,7 +169,7 @@ lessons:
             th: เรากำลังพลาดรายได้ไปมากค่ะ
             id: Kita sedang melewatkan banyak pendapatan.
         use:
-          order: Let's not / miss / out / on / this market.
+          order: Let's not / miss out / on / this market.
           distractors:
             - of
           translation:
@@ -444,6 +444,8 @@ lessons:
               - Does this plan really cost-effective?
           - prompt: Describe your idea as good value.
             order: It's / a / cost-effective / way / to keep clients.
+            accepted:
+              - It's cost-effective.
             distractors:
               - an
       - id: which-for-a-whole-clause
@@ -544,6 +546,8 @@ lessons:
             id: Mari jalankan uji coba tiga bulan dengan Greenwood.
         use:
           order: We / could start / with / a small / pilot.
+          accepted:
+            - We could start a small pilot.
           distractors:
             - piloting.
           translation:
@@ -629,9 +633,9 @@ lessons:
               - Our hard work is paying on.
               - Our hard work is pay off.
           - prompt: Ask when the project will bring a return.
-            order: How soon / will / the project / pay / off?
+            order: How soon / will / the project / pay off?
             distractors:
-              - pays
+              - pays off?
       - id: on-board
         kind: phrase
         text: on board
@@ -687,7 +691,7 @@ lessons:
           - prompt: Say that you are pleased to have Sofia's support.
             order: I'm glad / that Sofia / is / on / board.
             distractors:
-              - in
+              - at
       - id: all-we-need-is-noun
         kind: grammar
         text: All we need is + noun
@@ -724,7 +728,7 @@ lessons:
           accepted:
             - One technician is all we need.
           distractors:
-            - what
+            - All what
           translation:
             vi: Chúng ta chỉ cần một kỹ thuật viên.
             ja: 必要なのは技術者一人だけです。
