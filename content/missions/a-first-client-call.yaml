@@ -176,9 +176,9 @@ lessons:
             th: คุณเฮเลน คาร์เตอร์แนะนำให้ดิฉันติดต่อคุณค่ะ
             id: Helen Carter merujuk saya kepada Anda.
         use:
-          order: Who / referred you / to / our company?
+          order: Who / referred / you / to our company?
           distractors:
-            - at
+            - at our company?
           translation:
             vi: Ai đã giới thiệu anh đến công ty chúng tôi?
             ja: どなたから弊社を紹介されましたか。

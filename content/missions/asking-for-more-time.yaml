@@ -68,12 +68,12 @@ lessons:
             th: เรากำลังทำงานกับกำหนดส่งที่กระชั้นมาก
             id: Kami bekerja dengan tenggat yang sangat mepet.
           hint:
-            vi: Chọn từ tả đôi giày chật, không phải con đường hẹp.
-            ja: 狭い道ではなく、きつい靴を表す語です。
-            es: Use la palabra de un zapato apretado, no de una calle angosta.
-            pt: Use a palavra de sapato apertado, não de rua estreita.
-            th: ใช้คำเดียวกับรองเท้าคับ ไม่ใช่ถนนแคบ
-            id: Pakai kata untuk sepatu sesak, bukan jalan sempit.
+            vi: Chọn từ cũng dùng để tả đôi giày chật.
+            ja: きつい靴にも使う語を選びます。
+            es: No traduzca "ajustado" literalmente; piense en un zapato apretado.
+            pt: Use a palavra que também descreve um sapato apertado.
+            th: ใช้คำเดียวกับที่บอกว่ารองเท้าคับ
+            id: Pakai kata yang juga menggambarkan sepatu sesak.
         react:
           question: Can you finish the report by tomorrow morning?
           replies:
@@ -743,7 +743,7 @@ lessons:
             es: Para octubre, habremos probado cada lámpara.
             pt: Até outubro, teremos testado cada luminária.
             th: ภายในเดือนตุลาคม เราจะทดสอบโคมไฟครบทุกดวงแล้วค่ะ
-            id: Paling lambat Oktober, kita akan sudah menguji setiap lampu.
+            id: Paling lambat Oktober, kita sudah selesai menguji setiap lampu.
         use:
           order: Ben / will / have / written the manual / by Friday.
           accepted:
@@ -756,7 +756,7 @@ lessons:
             es: Ben habrá escrito el manual para el viernes.
             pt: O Ben terá escrito o manual até sexta.
             th: คุณเบนจะเขียนคู่มือเสร็จแล้วภายในวันศุกร์
-            id: Ben akan sudah menulis buku panduannya sebelum Jumat.
+            id: Paling lambat Jumat, Ben sudah selesai menulis buku panduannya.
           hint:
             vi: Sau "will", trợ động từ không chia theo chủ ngữ.
             ja: will の後ろは、主語が誰でも原形です。
@@ -838,7 +838,7 @@ roleplay:
       es: Un mes. Para el diez de octubre habremos fabricado dos mil lámparas.
       pt: Um mês. Até dez de outubro, teremos fabricado duas mil luminárias.
       th: หนึ่งเดือนค่ะ ภายในสิบตุลาคม เราจะผลิตเสร็จแล้วสองพันดวง
-      id: Satu bulan. Pada sepuluh Oktober, kita akan sudah membuat dua ribu lampu.
+      id: Satu bulan. Pada sepuluh Oktober nanti, kita sudah selesai membuat dua ribu lampu.
   - speaker: daniel
     text: I can only ask her once. Can you really commit to that?
     concepts:

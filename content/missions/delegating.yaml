@@ -484,12 +484,12 @@ lessons:
             - you count
             - you counting
           hint:
-            vi: Nêu người làm trước, rồi đến động từ có "to".
+            vi: Động từ sau người làm có cùng dạng như sau "want".
             ja: する人を先に置き、不定詞を続けます。
             es: Nombre a la persona y siga con un infinitivo.
             pt: Cite a pessoa e continue com um infinitivo.
-            th: บอกคนทำก่อน แล้วตามด้วยกริยาที่มี to
-            id: Sebut pelakunya, lalu kata kerja dengan "to".
+            th: กริยาหลังคนทำใช้รูปเดียวกับกริยาที่ตามหลัง want
+            id: Kata kerja setelah pelakunya berbentuk sama seperti setelah "want".
         react:
           question: What's my role at the launch event?
           replies:

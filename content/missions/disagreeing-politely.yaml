@@ -15,7 +15,6 @@ goal:
   pt: Questione uma ideia, sugira outra e chegue a um plano que todos aceitem.
   th: ตั้งข้อสงสัย เสนอทางเลือก และหาแผนที่ทุกคนยอมรับได้
   id: Pertanyakan gagasan, tawarkan yang lain, dan temukan rencana yang diterima semua.
-template: undecided-meeting-recap
 lessons:
   - id: disagree-softly
     title:

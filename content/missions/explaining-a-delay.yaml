@@ -551,7 +551,7 @@ lessons:
         use:
           order: Can you / speed / it up / a little?
           distractors:
-            - fast
+            - up it
           translation:
             vi: Anh có thể đẩy nhanh việc đó một chút không?
             ja: それを少し早められますか。

@@ -486,12 +486,12 @@ lessons:
             - You might to want add a summary.
             - You might want adding a summary.
           hint:
-            vi: Từ "to" chỉ đứng trước động từ cuối.
-            ja: to を置くのは最後の動詞の前だけです。
-            es: '"To" va solo antes del último verbo.'
-            pt: O "to" vem só antes do último verbo.
-            th: to อยู่หน้ากริยาตัวสุดท้ายเท่านั้น
-            id: '"To" hanya ada sebelum kata kerja terakhir.'
+            vi: Sau "might" và sau "want" là hai dạng động từ khác nhau.
+            ja: might と want では、後ろに続く動詞の形が違います。
+            es: Revise qué forma verbal pide "might" y cuál pide "want".
+            pt: Confira qual forma verbal vem após "might" e qual vem após "want".
+            th: กริยาที่ตามหลัง might กับ want ใช้รูปต่างกัน
+            id: Bentuk kata kerja setelah "might" dan setelah "want" berbeda.
         react:
           question: How can I make this chart clearer?
           replies:

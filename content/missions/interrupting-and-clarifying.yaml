@@ -15,7 +15,6 @@ goal:
   pt: Peça a palavra, pergunte detalhes e retome sua ideia.
   th: ขอโอกาสพูด ถามรายละเอียด และกลับเข้าประเด็นของคุณ
   id: Minta giliran bicara, tanyakan rincian, dan kembali ke pokok Anda.
-template: correction-recap
 lessons:
   - id: interrupt-politely
     title:
@@ -740,7 +739,7 @@ lessons:
         use:
           order: What I / mean / is / that we need proof.
           distractors:
-            - my
+            - What my
           translation:
             vi: Ý tôi là chúng ta cần bằng chứng.
             ja: 私が言いたいのは、証拠が必要だということです。

@@ -722,7 +722,7 @@ lessons:
             es: En julio, la fábrica estará haciendo las primeras lámparas.
             pt: Em julho, a fábrica estará fazendo as primeiras luminárias.
             th: ในเดือนกรกฎาคม โรงงานจะกำลังผลิตโคมไฟชุดแรกอยู่ค่ะ
-            id: Pada bulan Juli, pabrik akan sedang membuat lampu-lampu pertama.
+            id: Pada bulan Juli nanti, pabrik sedang membuat lampu-lampu pertama.
         use:
           order: Alex / will / be / helping me / all summer.
           accepted:

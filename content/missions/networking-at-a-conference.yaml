@@ -174,7 +174,7 @@ lessons:
         use:
           order: I work / in / the / lighting industry.
           distractors:
-            - lighting industrial.
+            - industry lighting.
           translation:
             vi: Tôi làm trong ngành chiếu sáng.
             ja: 照明業界で働いています。
