@@ -267,7 +267,7 @@ hours:
     pt: Horas ou minutos
     th: จำนวนชั่วโมงหรือนาที
     id: Jumlah jam atau menit
-  example: three hours
+  example: 45 minutes
 amount:
   label:
     en: Amount of money
@@ -280,13 +280,13 @@ amount:
   example: $2,400
 number:
   label:
-    en: Number
-    vi: Số lượng
-    ja: 数
-    es: Cantidad
-    pt: Quantidade
-    th: จำนวน
-    id: Jumlah
+    en: Number (2 or more)
+    vi: Số lượng (từ 2 trở lên)
+    ja: 数（2以上）
+    es: Cantidad (2 o más)
+    pt: Quantidade (2 ou mais)
+    th: จำนวน (ตั้งแต่ 2 ขึ้นไป)
+    id: Jumlah (2 atau lebih)
   example: '25'
 percent:
   label:

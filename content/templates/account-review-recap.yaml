@@ -50,6 +50,7 @@ body:
       id: Katakan ia menyoroti bahwa karyawan baru sedang kesulitan memakainya.
     accepted:
       - You mentioned that newer employees are struggling with it.
+      - You pointed out newer employees are struggling with it.
     distractors:
       - struggle
   - text: To address this, we will run a workshop in {month}.
@@ -63,6 +64,8 @@ body:
       id: Katakan untuk mengatasinya, kalian akan mengadakan lokakarya pada bulan itu.
     accepted:
       - We will run a workshop in {month} to address this.
+      - We will run a workshop to address this in {month}.
+      - To address this, in {month} we will run a workshop.
     distractors:
       - addressing
 sign_off:

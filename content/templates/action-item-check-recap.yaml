@@ -64,6 +64,7 @@ body:
       id: Tanyakan apakah ada yang bisa mengajukan diri sebelum hari berakhir.
     accepted:
       - Can somebody volunteer by the end of the day?
+      - By the end of the day, could someone volunteer?
     distractors:
       - until
 sign_off:

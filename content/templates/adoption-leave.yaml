@@ -63,7 +63,8 @@ body:
       id: Katakan Anda juga ingin tahu dokumen apa yang diperlukan.
     accepted:
       - I would also like to know which documents you need.
-      - I would like to know also which documents are required.
+      - Also, I would like to know which documents are required.
+      - I also would like to know which documents are required.
     distractors:
       - requiring
 sign_off:

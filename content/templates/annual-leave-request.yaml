@@ -66,7 +66,6 @@ body:
       - Can you tell me if these dates work?
     distractors:
       - works
-      - this
 sign_off:
   text: Best regards,
   cue: close-neutral

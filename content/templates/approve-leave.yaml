@@ -62,6 +62,7 @@ body:
       id: Katakan Anda berharap ia menikmati waktu yang menyenangkan.
     accepted:
       - I hope you have a great time!
+      - I wish you a wonderful time!
     distractors:
       - wish
 sign_off:

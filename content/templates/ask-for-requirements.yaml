@@ -52,6 +52,7 @@ body:
       id: Tanyakan fitur mana yang paling penting baginya.
     accepted:
       - Which features are most important to you?
+      - Which features matter to you most?
     distractors:
       - matters
   - text: Could you also tell me what your budget is?
@@ -64,7 +65,7 @@ body:
       id: Tanyakan apakah ia juga bisa memberi tahu berapa anggarannya.
     accepted:
       - Can you also tell me what your budget is?
-      - Could you tell me also what your budget is?
+      - Also, could you tell me what your budget is?
     distractors:
       - does
   - text: Your answers will help us recommend the right plan.

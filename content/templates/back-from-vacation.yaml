@@ -64,6 +64,7 @@ body:
       id: Katakan ada camilan dari kota itu di dapur.
     accepted:
       - In the kitchen, there are some snacks from {city}.
+      - There are some snacks in the kitchen from {city}.
     distractors:
       - is
 sign_off:

@@ -26,6 +26,8 @@ body:
       id: Tuliskan bahwa direksi bersidang pada tanggal itu dengan semua anggota hadir.
     accepted:
       - On {date}, the board met with all members present.
+      - With all members present, the board met on {date}.
+      - The board met with all members present on {date}.
     distractors:
       - presence
   - text: The previous minutes were approved without changes.
@@ -88,8 +90,9 @@ body:
       id: Katakan koreksi apa pun sebaiknya dikirim kepada Anda paling lambat pada tenggat.
     accepted:
       - Any corrections should reach me by {deadline}.
+      - By {deadline}, any corrections should be sent to me.
     distractors:
-      - send
+      - sending
 sign_off:
   text: Sincerely,
   cue: close-formal

@@ -26,6 +26,7 @@ body:
       id: Katakan kita bertemu pada tanggal itu untuk meninjau anggaran tahun depan.
     accepted:
       - On {date}, we met to review next year's budget.
+      - We met to review next year's budget on {date}.
     distractors:
       - for
   - text: Travel spending will be reduced by {percent}.

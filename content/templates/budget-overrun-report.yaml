@@ -26,6 +26,7 @@ body:
       id: Katakan Anda perlu menyoroti masalah pada anggaran proyek.
     accepted:
       - I need to report a problem with the budget for {project}.
+      - I need to flag a problem with the {project} budget.
     distractors:
       - flagging
   - text: At the current rate, we will overspend by {amount}.

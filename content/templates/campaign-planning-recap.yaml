@@ -38,6 +38,7 @@ body:
       id: Katakan pesan utamanya adalah produk itu menghemat waktu.
     accepted:
       - The main message is that {product} saves time.
+      - The key message is {product} saves time.
     distractors:
       - save
   - text: Most of the money will go to online ads.

@@ -37,7 +37,7 @@ body:
       th: บอกว่าสุดท้ายแล้วเพื่อน ๆ มาเยี่ยมคุณไม่ได้
       id: Katakan ternyata teman-teman Anda tidak bisa berkunjung.
     accepted:
-      - After all, my friends can't visit me.
+      - My friends can't come to visit me after all.
     distractors:
       - visits
   - text: I will come to work as usual.
@@ -63,7 +63,7 @@ body:
     accepted:
       - Could I keep these days for later?
     distractors:
-      - this
+      - saving
 sign_off:
   text: Best regards,
   cue: close-neutral

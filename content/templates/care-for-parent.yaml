@@ -26,6 +26,7 @@ body:
       id: Sampaikan bahwa salah satu orang tua Anda pulang dari rumah sakit pada tanggal itu.
     accepted:
       - On {date}, one of my parents is coming home from the hospital.
+      - One of my parents is coming home on {date} from the hospital.
     distractors:
       - are
   - text: Nobody else is available to provide daily care.
@@ -50,6 +51,7 @@ body:
       id: Katakan karena itu Anda mengajukan cuti merawat selama waktu tersebut.
     accepted:
       - Therefore, I am requesting {duration} of caregiver leave.
+      - I therefore am requesting {duration} of caregiver leave.
     distractors:
       - requested
   - text: I could still join important meetings online.

@@ -26,6 +26,7 @@ body:
       id: Sebutkan posisi saldo kas kita pada tanggal itu.
     accepted:
       - On {date}, our cash balance stood at {amount}.
+      - Our cash balance on {date} stood at {amount}.
     distractors:
       - standed
   - text: This is sufficient to cover operating expenses for {duration}.

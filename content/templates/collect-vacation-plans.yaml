@@ -39,6 +39,7 @@ body:
     accepted:
       - Send me your preferred dates by {deadline}, please.
       - By {deadline}, please send me your preferred dates.
+      - Please send your preferred dates by {deadline}.
     distractors:
       - until
   - text: We need someone in the office every day.

@@ -50,6 +50,7 @@ body:
       id: Katakan tidak seperti kita, mereka menarik biaya tambahan untuk dukungan.
     accepted:
       - They charge extra for support, unlike us.
+      - They, unlike us, charge extra for support.
     distractors:
       - Dislike
   - text: Their warranty is also not as long as ours.
@@ -62,6 +63,7 @@ body:
       id: Katakan garansi mereka juga tidak selama garansi kita.
     accepted:
       - Also, their warranty is not as long as ours.
+      - Their warranty also is not as long as ours.
     distractors:
       - than
   - text: Let's highlight these differences when talking to customers.

@@ -39,6 +39,7 @@ body:
       id: Sebutkan berapa persen kasus yang menyangkut daya tahan baterai.
     accepted:
       - Battery life makes up {percent} of the cases.
+      - Battery life accounts for {percent} of cases.
     distractors:
       - account
   - text: The increase coincides with our change of supplier.

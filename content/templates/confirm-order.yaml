@@ -26,6 +26,7 @@ body:
       id: Sampaikan bahwa kalian menerima pesanan produknya hari ini.
     accepted:
       - Today we received your order for {product}.
+      - We received your {product} order today.
     distractors:
       - receiving
   - text: Your order number is {reference}.

@@ -50,6 +50,7 @@ body:
       id: Katakan ke depannya, Anda akan berkonsultasi dengannya sebelum mengubah rencana.
     accepted:
       - I will consult you before changing the plan in the future.
+      - I will consult you in the future before changing the plan.
     distractors:
       - change
   - text: You offered to raise any concerns with me directly.

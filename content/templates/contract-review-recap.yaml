@@ -26,6 +26,7 @@ body:
       id: Katakan pengacara kita dan Anda menelaah kontrak dengan pemasok.
     accepted:
       - Our lawyer and I reviewed the contract with {supplier}.
+      - Our lawyer and I went over the {supplier} contract.
     distractors:
       - gone
   - text: The main issue is a clause that renews it automatically.

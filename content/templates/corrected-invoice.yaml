@@ -39,6 +39,7 @@ body:
     accepted:
       - By mistake, we charged you twice for {product}.
       - We charged you for {product} twice by mistake.
+      - We charged you twice by mistake for {product}.
     distractors:
       - two
   - text: The attached version shows the correct total of {amount}.

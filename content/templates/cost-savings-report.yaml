@@ -39,6 +39,7 @@ body:
     accepted:
       - We have saved {amount} on paper and postage since then.
       - Since then, we have saved {amount} on postage and paper.
+      - We have since saved {amount} on paper and postage.
     distractors:
       - save
   - text: The staff also spend less time filing documents.
@@ -52,6 +53,7 @@ body:
     accepted:
       - The staff spend less time filing documents too.
       - Also, the staff spend less time filing documents.
+      - Staff also spend less time filing documents.
     distractors:
       - fewer
   - text: I suggest doing the same with contracts.

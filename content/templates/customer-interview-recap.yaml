@@ -26,6 +26,7 @@ body:
       id: Sebutkan berapa lama Anda berbicara dengan pengguna di perusahaan klien.
     accepted:
       - I spent {hours} speaking with users at {client_company}.
+      - I spent {hours} at {client_company} talking to users.
     distractors:
       - talk
   - text: They mostly use {product} on their phones.
@@ -52,6 +53,7 @@ body:
     accepted:
       - Having to log in repeatedly is what annoys them most.
       - What most annoys them is having to log in repeatedly.
+      - What annoys them most is having to repeatedly log in.
     distractors:
       - annoy
   - text: Surprisingly, nobody knew about the search feature.

@@ -62,6 +62,7 @@ body:
       id: Katakan namun sekian persen menganggap jam buka kita tidak praktis.
     accepted:
       - '{percent}, however, found our opening hours inconvenient.'
+      - "{percent} found our opening hours inconvenient, however."
     distractors:
       - inconvenience
   - text: We are considering staying open later on weekdays.
@@ -75,6 +76,7 @@ body:
       id: Katakan kita sedang mempertimbangkan buka lebih malam pada hari kerja.
     accepted:
       - We are thinking about staying open later on weekdays.
+      - On weekdays, we are considering staying open later.
     distractors:
       - stay
 sign_off:

@@ -52,7 +52,7 @@ body:
     accepted:
       - Can you send it to me as soon as possible?
     distractors:
-      - possibly
+      - forwarding
   - text: Otherwise, storage fees will be charged after {deadline}.
     new_paragraph: true
     cue:
@@ -64,6 +64,7 @@ body:
       id: Katakan jika tidak, biaya penyimpanan akan dikenakan setelah tenggat.
     accepted:
       - Otherwise, after {deadline}, storage fees will be charged.
+      - Storage fees will otherwise be charged after {deadline}.
     distractors:
       - charging
 sign_off:

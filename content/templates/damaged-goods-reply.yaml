@@ -26,6 +26,7 @@ body:
       id: Katakan Anda menyesal mendengar pesanannya tiba dalam keadaan rusak.
     accepted:
       - I am sorry to hear your order arrived damaged.
+      - I was sorry to hear your order arrived damaged.
     distractors:
       - damage
       - listen
@@ -39,6 +40,7 @@ body:
       id: Tanyakan apakah ia bisa mengirim foto bagian yang rusak.
     accepted:
       - Can you send me pictures of the broken parts?
+      - Could you send photos of the broken parts?
     distractors:
       - broke
   - text: We need them for our claim with the carrier.
@@ -50,7 +52,7 @@ body:
       th: อธิบายว่าเราต้องใช้รูปเพื่อเคลมกับบริษัทขนส่ง
       id: Jelaskan bahwa kalian memerlukannya untuk klaim ke perusahaan ekspedisi.
     accepted:
-      - For our claim with the carrier, we need them.
+      - We need them to make a claim with the carrier.
     distractors:
       - they
   - text: We will replace everything free of charge.
@@ -65,7 +67,7 @@ body:
     accepted:
       - We will replace everything at no cost.
     distractors:
-      - freely
+      - replacing
 sign_off:
   text: Kind regards,
   cue: close-warm

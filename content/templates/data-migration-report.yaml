@@ -63,6 +63,7 @@ body:
       id: Katakan meski begitu, kalian sudah akan memindahkan semuanya pada tenggat.
     accepted:
       - Even so, by {deadline} we will have moved everything.
+      - We will have moved everything by {deadline}, even so.
     distractors:
       - moving
   - text: The old system can then be shut down.

@@ -64,6 +64,7 @@ body:
       id: Katakan yang bisa kalian tawarkan adalah pengiriman gratis.
     accepted:
       - Free delivery is what we can offer.
+      - We can offer free delivery.
     distractors:
       - offering
   - text: Would that be acceptable to you?
@@ -76,8 +77,9 @@ body:
       id: Tanyakan apakah itu dapat ia terima.
     accepted:
       - Would you find that acceptable?
+      - Would you accept that?
     distractors:
-      - accept
+      - accepting
 sign_off:
   text: Kind regards,
   cue: close-warm

@@ -26,6 +26,7 @@ body:
       id: Katakan Anda menyesal mengabarkan bahwa pengirimannya tertunda.
     accepted:
       - I am sorry to say that your delivery is delayed.
+      - I am sorry to tell you your delivery is delayed.
     distractors:
       - delay
   - text: The port was closed due to bad weather.

@@ -38,6 +38,7 @@ body:
       id: Sebutkan kira-kira berapa persen pesanan yang terlambat.
     accepted:
       - Around {percent} of the orders were late.
+      - About {percent} of orders were late.
     distractors:
       - lately
   - text: The main reason was heavy traffic in {city}.

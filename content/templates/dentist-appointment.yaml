@@ -27,6 +27,7 @@ body:
     accepted:
       - I have a dentist appointment at {time} on {date}.
       - On {date} at {time}, I have a dentist appointment.
+      - On {date}, I have a dentist appointment at {time}.
     distractors:
       - promise
   - text: I couldn't get an evening appointment.
@@ -52,6 +53,7 @@ body:
       id: Sebutkan kira-kira berapa lama Anda akan keluar.
     accepted:
       - I will be away for around {hours}.
+      - I will be out about {hours}.
     distractors:
       - since
   - text: I can stay late to make up the time.
@@ -64,6 +66,7 @@ body:
       id: Katakan Anda bisa pulang lebih malam untuk mengganti waktunya.
     accepted:
       - To make up the time, I can stay late.
+      - I can stay late to make the time up.
     distractors:
       - lately
 sign_off:

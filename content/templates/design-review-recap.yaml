@@ -26,6 +26,7 @@ body:
       id: Katakan semua menyukai desain barunya untuk produk itu.
     accepted:
       - Everybody liked your new design for {product}.
+      - Everyone liked your new {product} design.
     distractors:
       - like
   - text: It looks simpler than the old one.

@@ -38,6 +38,7 @@ body:
       id: Katakan ia menyebut bahwa prosesnya saat ini terlalu lambat.
     accepted:
       - You said that your current process is too slow.
+      - You mentioned your current process is too slow.
     distractors:
       - slowly
   - text: You need a solution in place by {month}.

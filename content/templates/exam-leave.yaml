@@ -27,7 +27,7 @@ body:
     accepted:
       - I have been taking an evening course on {topic}.
     distractors:
-      - taken
+      - took
   - text: The final exam takes place on {date}.
     cue:
       vi: Cho biết kỳ thi cuối khóa diễn ra ngày nào.

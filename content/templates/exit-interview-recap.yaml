@@ -26,6 +26,7 @@ body:
       id: Katakan Anda mengadakan wawancara keluar dengan rekan Anda pada tanggal itu.
     accepted:
       - On {date}, I held an exit interview with {colleague}.
+      - I held an exit interview on {date} with {colleague}.
     distractors:
       - holded
   - text: The main reason for leaving was the long commute.

@@ -26,6 +26,7 @@ body:
       id: Katakan ini laporan pengeluaran Anda untuk acara itu.
     accepted:
       - Here is my expense report for {event}.
+      - This is my {event} expense report.
     distractors:
       - expensive
   - text: I spent {amount} on taxis and meals.

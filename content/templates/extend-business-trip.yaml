@@ -64,6 +64,7 @@ body:
     accepted:
       - I would naturally pay any additional costs myself.
       - I would pay any additional costs myself, naturally.
+      - Naturally, I myself would pay any additional costs.
     distractors:
       - me
 sign_off:

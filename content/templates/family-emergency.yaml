@@ -27,6 +27,7 @@ body:
     accepted:
       - I have a family emergency.
       - In my family, there is an emergency.
+      - There is a family emergency.
     distractors:
       - urgent
       - a

@@ -64,6 +64,7 @@ body:
       id: Katakan kalian jauh lebih ingin menghindari langkah ini.
     accepted:
       - We would much prefer to avoid taking this step.
+      - We would rather avoid taking this step.
     distractors:
       - take
   - text: If you are having difficulties, call me at {phone}.

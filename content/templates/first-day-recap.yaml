@@ -27,7 +27,7 @@ body:
     accepted:
       - I hope you liked your first day at {company}.
     distractors:
-      - one
+      - enjoying
   - text: We set up your laptop and met the {team} team.
     cue:
       vi: Nhắc lại hai người đã cài máy tính cho họ và gặp nhóm đó.
@@ -65,6 +65,9 @@ body:
     accepted:
       - Let's meet tomorrow at {time} at my desk.
       - Let's meet at my desk at {time} tomorrow.
+      - Let's meet tomorrow at my desk at {time}.
+      - Let's meet at {time} tomorrow at my desk.
+      - Tomorrow at {time}, let's meet at my desk.
     distractors:
       - meeting
 sign_off:

@@ -51,6 +51,7 @@ body:
       id: Sebutkan berapa persen satu klien serupa memangkas pengeluarannya.
     accepted:
       - One similar client reduced its spending by {percent}.
+      - One similar client cut spending by {percent}.
     distractors:
       - it's
   - text: Would you be open to a short call next week?

@@ -51,6 +51,7 @@ body:
       id: Mintalah ia mengingat bahwa klien lebih suka telepon daripada email.
     accepted:
       - Remember that {client} prefers calls to emails.
+      - Keep in mind {client} prefers calls to emails.
     distractors:
       - than
   - text: I'll be around to answer questions until {end_date}.

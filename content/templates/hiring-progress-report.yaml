@@ -26,6 +26,7 @@ body:
       id: Sebutkan berapa orang yang telah melamar pekerjaan itu sejauh ini.
     accepted:
       - '{number} people have applied for the job so far.'
+      - "{number} people have so far applied for the job."
     distractors:
       - has
   - text: Only a few of them have enough experience.

@@ -26,6 +26,8 @@ body:
       id: Sebutkan rata-rata berapa persen kamar kita terisi pada bulan itu.
     accepted:
       - In {month}, {percent} of our rooms were occupied on average.
+      - In {month}, on average, {percent} of our rooms were occupied.
+      - "{percent} of our rooms were occupied on average in {month}."
     distractors:
       - occupying
   - text: We were fully booked during {event}.

@@ -26,6 +26,7 @@ body:
       id: Katakan tujuan kita adalah memahami insiden, bukan mencari siapa yang salah.
     accepted:
       - Our goal was to understand the incident, not to assign blame.
+      - Our aim was to understand the incident, not assign blame.
     distractors:
       - 'no'
   - text: We concluded that the warning had gone to the wrong team.
@@ -50,6 +51,7 @@ body:
       id: Katakan seandainya melihatnya, kita bisa menanggapi lebih cepat.
     accepted:
       - We could have responded sooner if we had seen it.
+      - Had we seen it, we could have responded sooner.
     distractors:
       - saw
   - text: '{colleague} volunteered to update the contact list by {deadline}.'

@@ -50,6 +50,7 @@ body:
       id: Katakan namun sejumlah unit produk itu hilang.
     accepted:
       - '{number} units of {product} are missing, however.'
+      - "{number} units of {product}, however, are missing."
     distractors:
       - missed
   - text: They may be on the wrong shelf.

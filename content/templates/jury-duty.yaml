@@ -26,6 +26,7 @@ body:
       id: Sampaikan bahwa Anda dipanggil menjadi juri pengadilan mulai tanggal itu.
     accepted:
       - I have been summoned for jury duty starting on {start_date}.
+      - I have been called for jury duty starting {start_date}.
     distractors:
       - call
   - text: According to the court, the trial may last {duration}.

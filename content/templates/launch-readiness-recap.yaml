@@ -26,6 +26,7 @@ body:
       id: Sampaikan bahwa kita memutuskan melanjutkan peluncuran produk.
     accepted:
       - We have decided to proceed with the launch of {product}.
+      - We have decided to go ahead with the {product} launch.
     distractors:
       - going
   - text: Every team confirmed that it is ready.
@@ -38,6 +39,7 @@ body:
       id: Katakan setiap tim memastikan sudah siap.
     accepted:
       - Each team confirmed that it is ready.
+      - Every team confirmed it is ready.
     distractors:
       - teams
   - text: The website goes live at {time} on {date}.
@@ -51,6 +53,7 @@ body:
     accepted:
       - The website goes live on {date} at {time}.
       - On {date}, the website goes live at {time}.
+      - At {time} on {date}, the website goes live.
     distractors:
       - alive
   - text: Keep your phones on in case there are problems.

@@ -51,6 +51,7 @@ body:
     accepted:
       - In fact, that day I was visiting a client.
       - I was, in fact, visiting a client that day.
+      - I was visiting a client that day, in fact.
     distractors:
       - visit
   - text: My manager, {manager}, can confirm this.

@@ -38,6 +38,7 @@ body:
       id: Katakan mesin itu berbunyi keras lalu berhenti.
     accepted:
       - It made a loud sound and then stopped.
+      - It made a loud noise and stopped.
     distractors:
       - did
   - text: I turned off the power and called a technician.

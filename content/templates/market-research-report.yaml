@@ -26,6 +26,7 @@ body:
       id: Katakan atasan meminta Anda menilai permintaan produk di kota itu.
     accepted:
       - You asked me to evaluate demand for {product} in {city}.
+      - You asked me to assess {product} demand in {city}.
     distractors:
       - access
   - text: My research suggests that the market is growing by {percent} annually.
@@ -38,6 +39,8 @@ body:
       id: Katakan riset Anda menunjukkan pasar tumbuh sekian persen per tahun.
     accepted:
       - My research suggests that the market is growing annually by {percent}.
+      - My research suggests the market is growing by {percent} annually.
+      - My research suggests that the market is growing {percent} annually.
     distractors:
       - annual
   - text: Local buyers tend to value reliability over price.

@@ -26,9 +26,10 @@ body:
       id: Katakan Anda senang mengabarkan bahwa Anda sedang mengandung.
     accepted:
       - I am pleased to tell you that I am expecting a baby.
+      - I am happy to say that I am expecting a baby.
+      - I am happy to tell you I am expecting a baby.
     distractors:
       - waiting
-      - say
   - text: I plan to start my maternity leave on {start_date}.
     cue:
       vi: Cho biết ngày bạn dự định bắt đầu nghỉ thai sản.

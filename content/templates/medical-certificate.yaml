@@ -51,7 +51,7 @@ body:
     accepted:
       - Can you record these days as sick leave?
     distractors:
-      - this
+      - recording
   - text: Do you need the original document?
     new_paragraph: true
     cue:

@@ -64,7 +64,7 @@ body:
     accepted:
       - On {start_date}, the second stage begins.
     distractors:
-      - two
+      - begin
 sign_off:
   text: Many thanks,
   cue: close-thanks

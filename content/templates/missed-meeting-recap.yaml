@@ -23,7 +23,7 @@ body:
       es: Diga que le extrañaron en la reunión de hoy.
       pt: Diga que sentiram a falta dele na reunião de hoje.
       th: บอกว่าเราเสียดายที่เขาไม่อยู่ในการประชุมวันนี้
-      id: Katakan kalian kehilangan dia di rapat hari ini.
+      id: Katakan kalian menyayangkan ia tidak hadir di rapat hari ini.
     accepted:
       - Today we missed you at the meeting.
       - We missed you today at the meeting.

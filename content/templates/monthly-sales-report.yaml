@@ -27,6 +27,7 @@ body:
     accepted:
       - In {month}, our sales were {amount}.
       - Our sales were {amount} in {month}.
+      - Our {month} sales were {amount}.
     distractors:
       - was
   - text: That is {percent} higher than last year.

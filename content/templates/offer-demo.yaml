@@ -64,6 +64,7 @@ body:
     accepted:
       - Are you free at {time} on {date}?
       - On {date} at {time}, are you free?
+      - On {date}, are you free at {time}?
     distractors:
       - Do
 sign_off:

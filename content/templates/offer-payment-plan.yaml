@@ -50,6 +50,7 @@ body:
       id: Sebutkan jumlah cicilan pertama dan kapan akan jatuh tempo.
     accepted:
       - On {date}, the first installment of {amount} would be due.
+      - The first {amount} installment would be due on {date}.
     distractors:
       - installation
   - text: No interest will be added, provided you pay on time.

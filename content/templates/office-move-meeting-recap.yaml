@@ -26,6 +26,7 @@ body:
       id: Katakan hari ini kita membuat rencana pindah kantor.
     accepted:
       - We made a plan for the office move today.
+      - We made a plan today for the office move.
     distractors:
       - did
   - text: Everyone needs to pack their things by {deadline}.
@@ -75,6 +76,7 @@ body:
       id: Sebutkan kapan kita mulai bekerja di alamat itu.
     accepted:
       - On {start_date}, we start working at {address}.
+      - We start working on {start_date} at {address}.
     distractors:
       - worked
 sign_off:

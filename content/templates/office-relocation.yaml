@@ -63,6 +63,7 @@ body:
       id: Ajak ia mampir menemui kalian saat berada di daerah itu.
     accepted:
       - When you are in the area, come and see us!
+      - Come see us when you are in the area!
     distractors:
       - watch
 sign_off:

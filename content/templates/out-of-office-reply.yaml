@@ -39,6 +39,7 @@ body:
       id: Katakan Anda tidak di kantor sampai tanggal masuk kembali.
     accepted:
       - Until {return_date}, I am out of the office.
+      - I am out of office until {return_date}.
     distractors:
       - by
   - text: For urgent questions, call {colleague} at {phone}.

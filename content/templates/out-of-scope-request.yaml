@@ -63,6 +63,8 @@ body:
     accepted:
       - It would also push back the launch by {duration}.
       - It also would push the launch back by {duration}.
+      - Also, it would push the launch back by {duration}.
+      - It would also push the launch back {duration}.
     distractors:
       - pushing
   - text: Would you rather add it now or later?

@@ -62,6 +62,7 @@ body:
       id: Katakan kalian telah memasang sistem cadangan untuk mencegahnya terulang.
     accepted:
       - To prevent it from recurring, we have installed backup systems.
+      - We have installed backup systems to prevent it recurring.
     distractors:
       - recur
   - text: A credit of {amount} will appear on your next bill.

@@ -26,6 +26,7 @@ body:
       id: Sebutkan berapa jam tambahan tim Anda bekerja pada bulan itu.
     accepted:
       - In {month}, my team worked {number} extra hours.
+      - My team worked {number} hours extra in {month}.
     distractors:
       - hour
   - text: We had a big order from {client_company}.

@@ -26,6 +26,7 @@ body:
       id: Ucapkan terima kasih atas pembayaran sejumlah itu.
     accepted:
       - Thanks for your payment of {amount}.
+      - Thank you for your {amount} payment.
     distractors:
       - paid
   - text: It reached our bank on {date}.

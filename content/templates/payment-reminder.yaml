@@ -38,6 +38,7 @@ body:
       id: Sebutkan kapan pembayaran sejumlah itu jatuh tempo.
     accepted:
       - On {date}, the payment of {amount} was due.
+      - The {amount} payment was due on {date}.
     distractors:
       - were
   - text: Could you tell us when we can expect it?

@@ -39,6 +39,7 @@ body:
     accepted:
       - However, I have been advised to gradually increase my hours.
       - I have been advised, however, to increase my hours gradually.
+      - I have been advised to increase my hours gradually, however.
     distractors:
       - gradual
   - text: Would it be possible to work mornings for {duration}?

@@ -27,6 +27,7 @@ body:
     accepted:
       - Today at {time}, I received a suspicious email.
       - I received a suspicious email today at {time}.
+      - At {time} today, I received a suspicious email.
     distractors:
       - suspect
   - text: The sender was pretending to be {manager}.
@@ -77,7 +78,7 @@ body:
     accepted:
       - You might want to warn other employees.
     distractors:
-      - others
+      - warning
 sign_off:
   text: Thank you,
   cue: close-thank-you

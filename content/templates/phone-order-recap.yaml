@@ -26,6 +26,7 @@ body:
       id: Katakan senang berbicara dengannya di telepon.
     accepted:
       - It was nice speaking with you on the phone.
+      - It was nice to speak on the phone with you.
     distractors:
       - in
   - text: We ordered {number} units of {product}.

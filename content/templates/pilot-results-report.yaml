@@ -63,6 +63,7 @@ body:
       id: Katakan satu kelemahannya adalah mesin tidak menerima uang tunai.
     accepted:
       - One disadvantage is that the machines do not accept cash.
+      - One drawback is the machines do not accept cash.
     distractors:
       - except
   - text: The evidence supports extending the trial to more locations.

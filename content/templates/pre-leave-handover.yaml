@@ -26,6 +26,7 @@ body:
       id: Katakan inilah semua yang ia perlukan selama Anda cuti.
     accepted:
       - Here is all you need while I'm on leave.
+      - While I'm on leave, here is everything you need.
     distractors:
       - are
   - text: The files for {project} are in the shared folder.

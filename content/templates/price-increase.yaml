@@ -40,6 +40,7 @@ body:
     accepted:
       - As a result, on {start_date} our prices will increase by {percent}.
       - Our prices will increase by {percent} on {start_date} as a result.
+      - As a result, our prices will increase on {start_date} by {percent}.
     distractors:
       - raise
   - text: We did not make this decision lightly.

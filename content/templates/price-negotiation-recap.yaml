@@ -39,6 +39,7 @@ body:
       id: Katakan kita menyepakati harga itu per unit.
     accepted:
       - We agreed on a price of {amount} per unit.
+      - We settled on {amount} per unit.
     distractors:
       - units
   - text: In return, you committed to ordering at least {number} units.
@@ -76,6 +77,7 @@ body:
       id: Mintalah ia mengonfirmasi bahwa ini mencerminkan pemahamannya.
     accepted:
       - Can you confirm that this matches your understanding?
+      - Could you confirm this reflects your understanding?
     distractors:
       - reflect
 sign_off:

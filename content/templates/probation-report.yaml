@@ -50,6 +50,7 @@ body:
       id: Katakan manajemen waktunya awalnya lemah, tetapi sudah membaik.
     accepted:
       - At first, time management was weak but has improved.
+      - Time management was at first weak but has improved.
     distractors:
       - firstly
   - text: I have no hesitation in recommending a permanent contract.

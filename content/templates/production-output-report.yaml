@@ -63,6 +63,7 @@ body:
       id: Sampaikan agar memperkirakan angka lebih rendah pada tanggal itu, saat lini dibersihkan.
     accepted:
       - On {date}, when we clean the line, expect lower numbers.
+      - When we clean the line on {date}, expect lower numbers.
     distractors:
       - Wait
 sign_off:

@@ -39,6 +39,7 @@ body:
       id: Katakan semua tujuan awal telah tercapai.
     accepted:
       - All the original objectives have been met.
+      - All the original objectives have been achieved.
     distractors:
       - has
   - text: The final cost came to {amount}, slightly under budget.
@@ -76,6 +77,7 @@ body:
       id: Katakan dukungan lanjutan telah diserahkan kepada tim itu.
     accepted:
       - We have handed ongoing support over to the {team} team.
+      - Ongoing support has been handed to the {team} team.
     distractors:
       - handing
 sign_off:

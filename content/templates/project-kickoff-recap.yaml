@@ -26,6 +26,7 @@ body:
       id: Ucapkan terima kasih kepada semua karena mengikuti rapat awal proyek.
     accepted:
       - Thank you all for attending the kickoff for {project}.
+      - Thank you all for joining the {project} kickoff.
     distractors:
       - join
   - text: Our goal is to launch by {deadline}.

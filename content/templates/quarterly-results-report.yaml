@@ -39,6 +39,7 @@ body:
       id: Sebutkan berapa persen pendapatan naik dan jumlah yang dicapai.
     accepted:
       - Revenue increased by {percent}, reaching {amount}.
+      - Revenue rose {percent}, reaching {amount}.
     distractors:
       - raised
   - text: Growth was driven mainly by demand for {product}.
@@ -64,6 +65,7 @@ body:
     accepted:
       - However, profit remained flat owing to higher wages.
       - Owing to higher wages, however, profit remained flat.
+      - Profit remained flat, however, owing to higher wages.
     distractors:
       - owning
   - text: Controlling costs will therefore be our focus this quarter.
@@ -78,6 +80,7 @@ body:
     accepted:
       - Therefore, controlling costs will be our focus this quarter.
       - Our focus this quarter will therefore be controlling costs.
+      - This quarter, controlling costs will therefore be our focus.
     distractors:
       - Control
 sign_off:

@@ -62,7 +62,7 @@ body:
       th: บอกว่าหวังว่าจะได้ให้บริการอีกในเร็ว ๆ นี้
       id: Katakan kalian berharap dapat segera melayaninya lagi.
     accepted:
-      - We hope to serve you soon again.
+      - We hope to be able to serve you again soon.
     distractors:
       - serving
 sign_off:

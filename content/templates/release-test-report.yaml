@@ -26,6 +26,7 @@ body:
       id: Laporkan bahwa kalian telah selesai menguji rilis berikutnya dari produk.
     accepted:
       - We finished testing the next release of {product}.
+      - We have finished testing the next {product} release.
     distractors:
       - test
   - text: All the main features work as expected.
@@ -63,6 +64,7 @@ body:
       id: Katakan menurut pendapat Anda, aman untuk merilis pada tanggal itu.
     accepted:
       - It is safe to release on {date}, in my opinion.
+      - It is, in my opinion, safe to release on {date}.
     distractors:
       - safely
 sign_off:

@@ -62,6 +62,7 @@ body:
       id: Katakan Anda bersedia bekerja pada hari libur lain sebagai gantinya.
     accepted:
       - Instead, I am happy to work on another holiday.
+      - I am happy to work another holiday instead.
     distractors:
       - other
 sign_off:

@@ -26,6 +26,7 @@ body:
       id: Sebutkan kapan langganan produknya berakhir.
     accepted:
       - On {end_date}, your subscription to {product} ends.
+      - Your {product} subscription ends on {end_date}.
     distractors:
       - end
   - text: You can renew for another year for {amount}.

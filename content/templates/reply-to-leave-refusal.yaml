@@ -64,6 +64,7 @@ body:
       id: Katakan Anda juga bisa menyerahkan tugas itu lebih cepat dari jadwal.
     accepted:
       - I also could deliver {task} ahead of schedule.
+      - Also, I could deliver {task} ahead of schedule.
     distractors:
       - delivery
 sign_off:

@@ -26,6 +26,7 @@ body:
       id: Sampaikan bahwa draf pertama siap ia tinjau.
     accepted:
       - The first draft is ready for you to review.
+      - The first draft is ready for review.
     distractors:
       - you're
   - text: We used the colors that you chose.
@@ -52,6 +53,8 @@ body:
     accepted:
       - Can you check that all the names are spelled correctly?
       - Could you check that the names are all spelled correctly?
+      - Could you check all the names are spelled correctly?
+      - Could you check that all the names are correctly spelled?
     distractors:
       - spelling
   - text: With your approval, we will print it on {date}.

@@ -26,6 +26,7 @@ body:
       id: Katakan sayangnya Anda perlu menjadwal ulang rapat pada tanggal itu.
     accepted:
       - I need to reschedule our meeting on {date}, I'm afraid.
+      - I'm afraid I need to reschedule our {date} meeting.
     distractors:
       - rescheduling
   - text: An urgent matter has come up at our office.

@@ -26,6 +26,7 @@ body:
       id: Katakan kontrak proyek terlampir pada email ini.
     accepted:
       - Attached to this email is the contract for {project}.
+      - The {project} contract is attached to this email.
     distractors:
       - attach
   - text: It includes all the changes you requested.
@@ -51,6 +52,7 @@ body:
       id: Mintalah ia membacanya dengan teliti dan menandatangani halaman terakhir.
     accepted:
       - Read it carefully and sign the last page, please.
+      - Please carefully read it and sign the last page.
     distractors:
       - careful
   - text: Once we receive it, we can begin work.

@@ -26,6 +26,7 @@ body:
       id: Katakan Anda mengirimkan faktur untuk bulan itu.
     accepted:
       - I am sending our invoice for {month} to you.
+      - I am sending you our {month} invoice.
     distractors:
       - sent
   - text: The total amount is {amount}.
@@ -38,6 +39,7 @@ body:
       id: Sebutkan jumlah totalnya.
     accepted:
       - '{amount} is the total amount.'
+      - The total is {amount}.
     distractors:
       - totally
   - text: Payment is due on {deadline}.

@@ -26,6 +26,7 @@ body:
       id: Katakan Anda dengan senang hati mengajukan proposal untuk proyek itu.
     accepted:
       - I am happy to submit our proposal for {project}.
+      - I am pleased to submit our {project} proposal.
     distractors:
       - pleasure
   - text: It outlines our approach, timeline and fees.

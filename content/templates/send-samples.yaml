@@ -26,6 +26,7 @@ body:
       id: Sampaikan bahwa hari ini Anda mengeposkan beberapa sampel produk untuknya.
     accepted:
       - Today I mailed you some samples of {product}.
+      - I mailed you some {product} samples today.
     distractors:
       - sample
   - text: The box has one of each color.

@@ -27,7 +27,7 @@ body:
     accepted:
       - It was a quiet night without any accidents.
     distractors:
-      - quite
+      - not
   - text: We got {number} orders ready for pickup.
     cue:
       vi: Cho biết ca bạn đã chuẩn bị sẵn bao nhiêu đơn để lấy hàng.
@@ -63,6 +63,7 @@ body:
     accepted:
       - At {time}, a truck from {supplier} is coming.
       - A truck is coming from {supplier} at {time}.
+      - A truck is coming at {time} from {supplier}.
     distractors:
       - come
   - text: I put the keys in the top drawer.

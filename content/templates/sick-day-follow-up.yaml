@@ -40,7 +40,7 @@ body:
       - I have a fever, so I have to stay home.
     distractors:
       - staying
-      - am
+      - needs
   - text: '{colleague} will answer my urgent emails.'
     new_paragraph: true
     cue:

@@ -38,6 +38,7 @@ body:
       id: Katakan unggahan terbaik kita adalah foto tim.
     accepted:
       - A photo of the team was our best post.
+      - Our best post was a team photo.
     distractors:
       - goodest
   - text: People often ask about prices in the comments.

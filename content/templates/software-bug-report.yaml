@@ -26,6 +26,7 @@ body:
       id: Laporkan bahwa Anda menemukan bug di versi terbaru produk.
     accepted:
       - In the latest version of {product}, I found a bug.
+      - I found a bug in the latest {product} version.
     distractors:
       - founded
   - text: The app crashes whenever I upload a large photo.

@@ -26,6 +26,7 @@ body:
       id: Sebutkan hingga berapa persen pergantian karyawan naik selama setahun terakhir.
     accepted:
       - Over the past year, staff turnover has climbed to {percent}.
+      - Staff turnover over the past year has climbed to {percent}.
     distractors:
       - passed
   - text: The {team} team has been hit particularly hard.

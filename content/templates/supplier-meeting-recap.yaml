@@ -26,6 +26,9 @@ body:
       id: Katakan kemarin Anda bertemu manajer penjualan dari pemasok.
     accepted:
       - Yesterday, I met with the sales manager from {supplier}.
+      - I met the sales manager from {supplier} yesterday.
+      - I met yesterday with the sales manager from {supplier}.
+      - Yesterday, I met the sales manager from {supplier}.
     distractors:
       - meet
   - text: They want to raise their prices by {percent}.
@@ -76,7 +79,7 @@ body:
     accepted:
       - Should I also get quotes from other suppliers?
     distractors:
-      - others
+      - getting
 sign_off:
   text: Best regards,
   cue: close-neutral

@@ -50,6 +50,7 @@ body:
       id: Katakan sebaliknya, komunikasi mereka masih jauh dari harapan.
     accepted:
       - By contrast, their communication leaves much to be desired.
+      - Their communication leaves much to be desired, by contrast.
     distractors:
       - desiring
   - text: It often takes them {duration} to answer a simple question.

@@ -7,7 +7,7 @@ title:
   pt: Avisar que o problema foi resolvido
   th: แจ้งว่าแก้ปัญหาแล้ว
   id: Mengabarkan masalah sudah diperbaiki
-subject: Case {reference} is solved
+subject: Case {reference} has been resolved
 greeting:
   text: Hello {client},
   cue: greet-client

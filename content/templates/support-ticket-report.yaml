@@ -38,6 +38,7 @@ body:
       id: Katakan kalian menyelesaikan sebagian besarnya pada hari yang sama.
     accepted:
       - We fixed most of them on the same day.
+      - We solved most of them the same day.
     distractors:
       - almost
   - text: The average waiting time was {hours}.

@@ -63,6 +63,7 @@ body:
       id: Katakan layanan dipulihkan pada jam itu dan tidak ada data yang hilang.
     accepted:
       - No data was lost, and service was restored at {time}.
+      - At {time}, service was restored, and no data was lost.
     distractors:
       - lose
   - text: Certificates will now be renewed automatically.
@@ -77,6 +78,7 @@ body:
     accepted:
       - Certificates will now be automatically renewed.
       - Now certificates will be renewed automatically.
+      - Certificates will be renewed automatically now.
     distractors:
       - automatic
 sign_off:

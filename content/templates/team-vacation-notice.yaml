@@ -28,7 +28,7 @@ body:
       - Just a reminder that my vacation starts on {start_date}.
       - This is a reminder that on {start_date} my vacation starts.
     distractors:
-      - remember
+      - remind
   - text: I won't check email or chat during my trip.
     cue:
       vi: Nói bạn sẽ không xem email hay tin nhắn trong chuyến đi.

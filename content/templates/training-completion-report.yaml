@@ -26,6 +26,7 @@ body:
       id: Katakan semua karyawan wajib mengikuti kursus tentang topik itu.
     accepted:
       - Every employee must take the course on {topic}.
+      - All employees must take the {topic} course.
     distractors:
       - to
   - text: As of today, {number} people have passed the test.

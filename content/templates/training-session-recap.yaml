@@ -26,6 +26,7 @@ body:
       id: Ucapkan terima kasih karena datang ke pelatihan tentang topik itu.
     accepted:
       - Thanks for attending the training on {topic}.
+      - Thank you for coming to the {topic} training.
     distractors:
       - come
   - text: We learned the basic rules and practiced in pairs.

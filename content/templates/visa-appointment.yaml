@@ -64,6 +64,7 @@ body:
       id: Mintalah atasan juga menandatangani surat keterangan kerja Anda.
     accepted:
       - Can you also sign a letter that confirms my employment?
+      - Also, could you sign a letter confirming my employment?
     distractors:
       - confirm
 sign_off:

@@ -26,6 +26,7 @@ body:
       id: Sebutkan berapa persen kunjungan ke situs kita naik pada bulan itu.
     accepted:
       - In {month}, visits to our website increased by {percent}.
+      - Visits to our website increased {percent} in {month}.
     distractors:
       - increasing
   - text: Traffic peaked after we published an article on {topic}.

@@ -39,6 +39,7 @@ body:
       id: Katakan kita membicarakan sasaran untuk bulan itu.
     accepted:
       - We discussed our goals for {month}.
+      - We talked about our {month} goals.
     distractors:
       - said
   - text: '{colleague} will update {task} by {deadline}.'

@@ -27,6 +27,8 @@ body:
     accepted:
       - At {time} on {date}, an accident occurred in the kitchen.
       - An accident occurred in the kitchen on {date} at {time}.
+      - On {date} at {time}, an accident occurred in the kitchen.
+      - An accident occurred at {time} on {date} in the kitchen.
     distractors:
       - was
   - text: '{colleague} slipped on the wet floor while carrying a tray.'
