@@ -1,6 +1,14 @@
 import type { InitOptions } from 'i18next';
 
+import type { InterfaceLanguage } from '@/lib/languages';
+
 import { en } from './en';
+import { es } from './es';
+import { id } from './id';
+import { ja } from './ja';
+import { pt } from './pt';
+import { th } from './th';
+import { vi } from './vi';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -8,7 +16,14 @@ declare module 'i18next' {
   }
 }
 
-export const TRANSLATIONS = { en };
+/** Every English key except `_one` forms, which vi, ja, th and id don't have. */
+type Translation<Source> = {
+  [Key in keyof Source as Exclude<Key, `${string}_one`>]: Source[Key] extends string
+    ? string
+    : Translation<Source[Key]>;
+};
+
+export const TRANSLATIONS: Record<InterfaceLanguage, Translation<typeof en>> = { en, vi, ja, es, pt, th, id };
 
 export const I18N_OPTIONS: InitOptions = {
   fallbackLng: 'en',
