@@ -31,6 +31,7 @@ export function QuestionVideo({ step, unitId, onAsked, ref }: QuestionVideoProps
   const { audioPlayer } = useServices();
   const { play: playAudio } = usePlayback();
   const player = useVideoPlayer(null);
+  const [hasSource, setHasSource] = useState(false);
   const [isReady, setIsReady] = useState(false);
   const window = useWindowDimensions();
   const height = Math.min((window.width - 2 * GUTTER) * 0.75, window.height * 0.32);
@@ -46,7 +47,7 @@ export function QuestionVideo({ step, unitId, onAsked, ref }: QuestionVideoProps
     async function loadVideo(): Promise<void> {
       const uri = await downloads.resolveMediaUri(step.videoUrl);
       if (isMounted) await player.replaceAsync({ uri });
-      if (isMounted) player.play();
+      if (isMounted) setHasSource(true);
     }
     const subscriptions = [
       player.addListener('playToEnd', () => finishQuestion()),
@@ -61,6 +62,11 @@ export function QuestionVideo({ step, unitId, onAsked, ref }: QuestionVideoProps
       subscriptions.forEach((subscription) => subscription.remove());
     };
   }, [downloads, player, playAudio, step.audioUrl, step.videoUrl]);
+
+  // The view reloads, paused, when it first renders the new source, so playback starts after that render.
+  useEffect(() => {
+    if (hasSource) player.play();
+  }, [hasSource, player]);
 
   function replay(): void {
     if (!isReady) return void playAudio({ url: step.audioUrl });
