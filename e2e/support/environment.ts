@@ -13,3 +13,9 @@ export function getRunSetting(name: 'E2E_APP_URL' | 'E2E_API_URL' | 'E2E_EMAIL_U
   if (!value) throw new Error(`${name} is not set. Run the tests with "npm run test:e2e".`);
   return value;
 }
+
+export function getDatabaseUrl(): string {
+  const url = new URL(process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/deskspeak');
+  url.pathname += `_${RUN_NAME}`;
+  return url.href;
+}

@@ -5,17 +5,11 @@ import { promisify } from 'node:util';
 
 import sirv from 'sirv';
 
-import { ROOT_DIRECTORY, RUN_DIRECTORY, RUN_NAME } from './environment';
+import { getDatabaseUrl, ROOT_DIRECTORY, RUN_DIRECTORY, RUN_NAME } from './environment';
 import { startMailServer } from './mailbox';
 import { findFreePort, listenOnFreePort } from './ports';
 
 const APP_DIRECTORY = path.join(RUN_DIRECTORY, 'app');
-
-function getDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/deskspeak');
-  url.pathname += `_${RUN_NAME}`;
-  return url.href;
-}
 
 async function exportDevApp(): Promise<void> {
   await promisify(execFile)(
