@@ -28,7 +28,7 @@ AH:
 AO:
   example_word: call
   tip:
-    vi: Hạ hàm, hơi tròn môi và ngân như "o" trong "to". Đừng khép thành "ô" hay "âu".
+    vi: Hạ hàm, hơi tròn môi và ngân như "o" trong "cho". Đừng khép thành "ô" hay "âu".
     ja: あごを下げ、唇を軽く丸めて「オー」と言います。口が狭いと call が coal に聞こえます。
     es: Diga una "o" larga con la mandíbula baja. No lea "au" ni "aw" como dos vocales.
     pt: Faça o "ó" de "avó", um pouco mais longo. Não feche em "ô", ou "call" vira "coal".
@@ -101,7 +101,7 @@ ER:
   example_word: work
   tip:
     vi: Nói "ơ" và cong lưỡi về sau, không chạm vòm miệng. Đừng chỉ nói "ơ" hoặc đọc "work" với âm "o".
-    ja: 口をあまり開けず、舌を奥に引いてうなるように言います。「アー」と開くと work が walk に近づきます。
+    ja: 口をあまり開けず、舌を奥に引いてうなるように言います。「アー」と開くと hurt が heart に聞こえます。
     es: Retraiga la lengua sin tocar el paladar y sostenga un solo sonido. No diga una vocal seguida de "r" vibrante.
     pt: Recue a língua sem tocar o céu da boca, como no "r" caipira. Não ponha "ó" ou "i" antes dele.
     th: ออกเสียง "เออ" พร้อมงอลิ้นไปด้านหลังโดยไม่แตะเพดาน ถ้าลิ้นแบน เสียง r จะหายไป
@@ -165,7 +165,7 @@ JH:
   tip:
     vi: Chu môi, chặn hơi bằng lưỡi rồi bật ra với giọng rung. Đừng thay bằng "d", "gi" hay "ch".
     ja: 舌を歯ぐきに付けてから「ヂ」と破裂させます。page の最後に「イ」を残さないようにしましょう。
-    es: Diga "ch" haciendo vibrar la garganta. Sin voz, "joke" suena a "choke"; sin cierre, a "yolk".
+    es: Diga "ch" haciendo vibrar la garganta. Sin voz, "joke" suena a "choke"; si la lengua no toca el paladar, a "yolk".
     pt: Faça o "dj" de "adjetivo", encostando a língua. Não use o "j" de "já".
     th: ทำปากเหมือน "จ" แต่ยื่นปากและให้คอสั่น ท้ายคำอย่าง page อย่าเปลี่ยนเป็นแม่กด
     id: Ucapkan "j" dengan bibir agak maju. Di akhir "page", jangan ganti dengan "c" atau "s".
@@ -256,7 +256,7 @@ S:
     vi: Để lưỡi gần lợi trên và xì hơi như "x". Đừng bỏ âm ở cuối "price" hay uốn lưỡi thành "sh".
     ja: 舌先を歯ぐきに近づけ、細く息を出します。「シ」にすると seat が sheet に聞こえます。
     es: Deje salir un silbido continuo, sin voz. En "staff" o "speak", no ponga una "e" delante.
-    pt: Solte um chiado fino, como em "sapo". Não ponha "i" antes de "staff" nem faça "z" em "basic".
+    pt: Solte um sopro fino e contínuo, como o "s" de "sapo". Não ponha "i" antes de "staff" nem faça "z" em "basic".
     th: ปล่อยลมผ่านปลายลิ้นเหมือน "ส" ท้ายคำอย่าเปลี่ยนเป็นแม่กด และอย่าแทรก "อะ" ใน staff
     id: Desiskan seperti pada "saya". Jangan hilangkan di akhir "tasks" atau sisipkan "e" pada "staff".
 SH:
@@ -294,7 +294,7 @@ UH:
     es: Relaje los labios y diga una vocal breve entre "u" y "o". Con la "u" española, "full" suena a "fool".
     pt: Relaxe os lábios num som curto entre "u" e "ô". Com o nosso "u", "full" vira "fool".
     th: ห่อปากหลวม ๆ แล้วออกเสียงสั้นคล้าย "อุ" อย่าเกร็งหรือลากจน full กลายเป็น fool
-    id: Lemaskan bibir, seperti "u" pada "duduk" yang mendekati "o". Jika tegang, "full" menjadi "fool".
+    id: Lemaskan bibir, seperti "u" kedua pada "duduk" yang mendekati "o". Jika tegang, "full" menjadi "fool".
 UW:
   example_word: room
   tip:
@@ -327,7 +327,7 @@ Y:
   tip:
     vi: Bắt đầu từ "i" rồi lướt nhanh sang nguyên âm sau. Đừng tạo tiếng xát như "d" miền Bắc.
     ja: 舌を上あごに近づけ、ヤ行の出だしの音を作ります。「イ」の前でも落とさず、year と ear を区別しましょう。
-    es: Deslice desde una "i", como en "pie". Si la lengua toca el paladar, "yet" suena a "jet".
+    es: Deslice desde una "i", como en "bien". Si la lengua toca el paladar, "yet" suena a "jet".
     pt: Deslize a partir de um "i" bem rápido. Não o perca antes de outro "i", ou "year" vira "ear".
     th: ยกกลางลิ้นแล้วเลื่อนเสียงเหมือน "ย" ในคำอย่าง few ต้องได้ยิน "ยู" ไม่ใช่ "อิว"
     id: Ucapkan "y" seperti pada "yakin". Bunyi ini juga ada di awal "use" dan "unit", jadi jangan baca "u" saja.

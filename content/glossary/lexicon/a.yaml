@@ -107,7 +107,7 @@ annoying.adjective: gây khó chịu | わずらわしい | molesto | irritante 
 annual.adjective: hằng năm | 年間の | anual | anual | ประจำปี | tahunan
 answer.noun: câu trả lời, lời giải | 答え | respuesta | resposta | คำตอบ | jawaban
 answer.verb: trả lời | 答える | responder | responder | ตอบ | menjawab
-anxious.adjective: lo lắng | 気にして | preocupado | preocupado | กังวล | cemas
+anxious.adjective: lo lắng | 不安な、気にして | preocupado | preocupado | กังวล | cemas
 anybody.pronoun: bất cứ ai | 誰でも、誰も | cualquiera, nadie | qualquer um, ninguém | ใครก็ตาม | siapa pun
 anymore.adverb: nữa | もはや | ya (no) | (não) mais | อีกต่อไป | lagi
 anyway.adverb: dù sao | いずれにせよ | de todos modos | de qualquer forma | อยู่ดี | bagaimanapun
@@ -144,7 +144,7 @@ assume.verb: cho rằng | 思い込む、想定する | suponer | supor | ทึ
 assumption.noun: giả định | 前提 | suposición | suposição | ข้อสันนิษฐาน | anggapan
 assure.verb: cam đoan | 請け合う | asegurar | garantir | รับรอง | meyakinkan
 astonished.adjective: sửng sốt | びっくりした | asombrado | espantado | ตกตะลึง | tercengang
-astonishing.adjective: đáng kinh ngạc | 驚くべき | asombroso | espantoso | น่าตกใจ | mencengangkan
+astonishing.adjective: đáng kinh ngạc | 驚くべき | asombroso | espantoso | น่าประหลาดใจมาก | mencengangkan
 attach.verb: đính kèm, gắn | 添付する、取り付ける | adjuntar, fijar | anexar, fixar | แนบ, ติด | melampirkan, memasang
 attachment.noun: tệp đính kèm | 添付ファイル | archivo adjunto | anexo | ไฟล์แนบ | lampiran
 attack.noun: cuộc tấn công | 攻撃 | ataque | ataque | การโจมตี | serangan
@@ -161,7 +161,7 @@ author.noun: tác giả | 著者 | autor | autor | ผู้เขียน | pe
 authority.noun: quyền hạn | 権限 | autoridad | autoridade | อำนาจ | wewenang
 automatic.adjective: tự động | 自動の | automático | automático | อัตโนมัติ | otomatis
 automatically.adverb: một cách tự động | 自動的に | automáticamente | automaticamente | โดยอัตโนมัติ | secara otomatis
-available.adjective: có sẵn | 利用できる | disponible | disponível | มีให้ใช้ | tersedia
+available.adjective: có sẵn, còn trống | 利用できる、空いている | disponible | disponível | มีให้ใช้, ว่าง | tersedia
 average.adjective: trung bình | 平均的な | promedio | médio | โดยเฉลี่ย | rata-rata
 average.noun: mức trung bình | 平均 | promedio | média | ค่าเฉลี่ย | rata-rata
 avoid.verb: tránh | 避ける | evitar | evitar | หลีกเลี่ยง | menghindari

@@ -59,7 +59,7 @@ chair.noun: ghế | 椅子 | silla | cadeira | เก้าอี้ | kursi
 chairman.noun: chủ tịch | 会長 | presidente | presidente | ประธาน | ketua
 challenge.noun: thử thách | 挑戦 | desafío | desafio | ความท้าทาย | tantangan
 challenge.verb: thách thức | 挑む | desafiar | desafiar | ท้าทาย | menantang
-chance.noun: cơ hội, khả năng | 機会、見込み | oportunidad, posibilidad | chance | โอกาส | kesempatan
+chance.noun: cơ hội, khả năng | 機会、見込み | oportunidad, posibilidad | chance | โอกาส | kesempatan, kemungkinan
 change.noun: sự thay đổi | 変化、変更 | cambio | mudança | การเปลี่ยนแปลง | perubahan
 change.verb: thay đổi | 変える、変わる | cambiar | mudar, trocar | เปลี่ยน | mengubah, berubah
 chaos.noun: sự hỗn loạn | 混乱 | caos | caos | ความโกลาหล | kekacauan

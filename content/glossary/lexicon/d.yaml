@@ -26,7 +26,7 @@ defense.noun: lời biện hộ | 弁明 | defensa | defesa | คำแก้ต
 define.verb: định nghĩa | 定義する | definir | definir | นิยาม | mendefinisikan
 degree.noun: bằng cấp | 学位 | título | diploma | ปริญญา | gelar
 delay.noun: sự chậm trễ | 遅れ | retraso | atraso | ความล่าช้า | penundaan
-delay.verb: trì hoãn | 遅らせる | retrasar | adiar | ทำให้ล่าช้า | menunda
+delay.verb: trì hoãn | 遅らせる | retrasar | atrasar, adiar | ทำให้ล่าช้า | menunda
 delete.verb: xóa | 削除する | borrar | apagar | ลบ | menghapus
 deliberate.adjective: có chủ ý | 意図的な | deliberado | proposital | จงใจ | disengaja
 deliberately.adverb: một cách có chủ ý | 意図的に | a propósito | de propósito | โดยตั้งใจ | dengan sengaja
@@ -84,7 +84,7 @@ disappoint.verb: làm thất vọng | 失望させる | decepcionar | decepciona
 disappointed.adjective: thất vọng | がっかりした | decepcionado | decepcionado | ผิดหวัง | kecewa
 disappointing.adjective: đáng thất vọng | 期待外れの | decepcionante | decepcionante | น่าผิดหวัง | mengecewakan
 disappointment.noun: sự thất vọng | 失望 | decepción | decepção | ความผิดหวัง | kekecewaan
-disaster.noun: thảm họa | 大失敗 | desastre | desastre | หายนะ | bencana
+disaster.noun: thảm họa | 大惨事、大失敗 | desastre | desastre | หายนะ | bencana
 discipline.noun: kỷ luật | 規律 | disciplina | disciplina | วินัย | disiplin
 discomfort.noun: sự khó chịu | 不快感 | incomodidad | desconforto | ความไม่สบาย | ketidaknyamanan
 disconnect.verb: ngắt kết nối | 接続を切る | desconectar | desconectar | ตัดการเชื่อมต่อ | memutus sambungan
@@ -95,7 +95,7 @@ discovery.noun: phát hiện | 発見 | descubrimiento | descoberta | การ�
 discuss.verb: thảo luận | 話し合う | hablar de, tratar | discutir | หารือ | membahas
 discussion.noun: cuộc thảo luận | 話し合い | discusión | discussão | การหารือ | diskusi
 dish.noun: món ăn; bát đĩa | 料理、皿 | plato | prato | อาหาร, จาน | hidangan, piring
-disk.noun: ổ đĩa | ディスク | disco | disco | ดิสก์ | diska
+disk.noun: ổ đĩa | ディスク | disco | disco | ดิสก์ | cakram, disk
 dislike.verb: không thích | 嫌う | no gustar | não gostar de | ไม่ชอบ | tidak suka
 dismiss.verb: gạt bỏ | 退ける | descartar | descartar | ปัดตก | menepis
 display.verb: trưng bày | 陳列する | exhibir | expor | จัดวางโชว์ | memajang

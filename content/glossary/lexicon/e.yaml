@@ -1,4 +1,4 @@
-eager.adjective: háo hức | しきりに〜したがる | deseoso | ansioso | กระตือรือร้น | bersemangat
+eager.adjective: háo hức | しきりに〜したがる | deseoso | ávido, com muita vontade | กระตือรือร้น | bersemangat
 ear.noun: tai | 耳 | oído | ouvido | หู | telinga
 earlier.adjective: trước đó | 以前の | anterior | anterior | ก่อนหน้า | sebelumnya
 earlier.adverb: trước đó, sớm hơn | 以前に、より早く | antes | antes | ก่อนหน้านั้น, เร็วกว่า | sebelumnya, lebih awal
@@ -39,9 +39,9 @@ empire.noun: đế chế | 帝国 | imperio | império | จักรวรร�
 employee.noun: nhân viên | 従業員 | empleado | funcionário | พนักงาน | karyawan
 employer.noun: nhà tuyển dụng | 雇用主 | empleador | empregador | นายจ้าง | pemberi kerja
 empty.adjective: trống rỗng | 空の、中身のない | vacío | vazio | ว่างเปล่า | kosong
-empty.verb: trút hết | ぶちまける | vaciar | despejar | เทออก | menumpahkan
+empty.verb: trút hết | 空にする、中身をあける | vaciar | despejar | เทออก | mengosongkan, menuang habis
 encourage.verb: khuyến khích | 促す | animar | incentivar | ส่งเสริม | mendorong
-encouragement.noun: sự khích lệ | 励まし | aliento | incentivo | การกระตุ้น | dorongan
+encouragement.noun: sự khích lệ | 励まし | aliento | incentivo | การให้กำลังใจ, การส่งเสริม | dorongan
 end.noun: phần cuối, sự kết thúc | 終わり、端 | fin, final | fim | ตอนจบ, ปลาย | akhir, ujung
 end.verb: kết thúc | 終わる、終える | terminar | terminar | จบ | berakhir, mengakhiri
 ending.noun: phần kết | 結び | final | final | ตอนจบ | penutup
@@ -102,7 +102,7 @@ excuse.verb: bào chữa cho | 正当化する | disculpar | desculpar | เป�
 exhausted.adjective: kiệt sức | 疲れ果てた | agotado | exausto | หมดแรง | kelelahan
 exist.verb: tồn tại | 存在する | existir | existir | มีอยู่ | ada
 existing.adjective: hiện có | 既存の | existente | existente | ที่มีอยู่ | yang sudah ada
-expand.verb: mở rộng | 拡大する | expandirse | expandir-se | ขยาย | berekspansi
+expand.verb: mở rộng | 拡大する | expandir(se) | expandir(-se) | ขยาย | memperluas, berekspansi
 expansion.noun: sự mở rộng | 拡大 | expansión | expansão | การขยายตัว | ekspansi
 expect.verb: mong đợi, dự kiến | 予想する、期待する | esperar | esperar | คาดหวัง, คาดว่า | mengharapkan, menduga
 expectation.noun: sự mong đợi | 期待 | expectativa | expectativa | ความคาดหวัง | harapan

@@ -4,7 +4,7 @@ fact.noun: sự thật | 事実 | hecho | fato | ข้อเท็จจริ�
 factor.noun: yếu tố | 要因 | factor | fator | ปัจจัย | faktor
 factory.noun: nhà máy | 工場 | fábrica | fábrica | โรงงาน | pabrik
 fade.verb: phai, giảm dần | 薄れる | desvanecerse | desbotar, diminuir | จางลง | memudar
-fail.verb: thất bại, hỏng | 失敗する | fracasar, fallar | fracassar, falhar | ล้มเหลว | gagal
+fail.verb: thất bại, hỏng | 失敗する、故障する | fracasar, fallar | fracassar, falhar | ล้มเหลว, ขัดข้อง | gagal, rusak
 failed.adjective: thất bại | 失敗した | fallido | fracassado | ที่ล้มเหลว | yang gagal
 failure.noun: sự thất bại | 失敗 | fracaso, falla | fracasso, falha | ความล้มเหลว | kegagalan
 fair.adjective: công bằng | 公平な | justo | justo | ยุติธรรม | adil
@@ -28,7 +28,7 @@ fast.adjective: nhanh | 速い | rápido | rápido | เร็ว | cepat
 fast.adverb: nhanh | 速く | rápido | rápido | อย่างรวดเร็ว | dengan cepat
 fasten.verb: cài, thắt | 締める | abrochar | afivelar | คาด, รัด | mengencangkan
 father.noun: cha | 父 | padre | pai | พ่อ | ayah
-fault.noun: lỗi | 責任、欠点 | culpa, defecto | culpa, defeito | ความผิด, ข้อบกพร่อง | kesalahan, cacat
+fault.noun: lỗi, khuyết điểm | 責任、欠点 | culpa, defecto | culpa, defeito | ความผิด, ข้อบกพร่อง | kesalahan, cacat
 faulty.adjective: bị lỗi | 欠陥のある | defectuoso | com defeito | ชำรุด | rusak
 favor.noun: sự giúp đỡ, phần lợi | 頼み事、有利 | favor | favor | ความช่วยเหลือ, ประโยชน์ | bantuan, keuntungan
 favorite.adjective: yêu thích | お気に入りの | favorito | favorito | ที่ชื่นชอบ | favorit
@@ -44,7 +44,7 @@ feeling.noun: cảm giác | 気持ち | sensación, sentimiento | sensação, se
 fewer.adjective: ít hơn | より少ない | menos | menos | น้อยกว่า | lebih sedikit
 field.noun: lĩnh vực | 分野 | campo, sector | área | สายงาน | bidang
 fifth.noun: một phần năm; thứ năm | 5分の1、5番目 | quinto | quinto | หนึ่งในห้า, ที่ห้า | seperlima, kelima
-fiftieth.adjective: thứ năm mươi | 50番目の | quincuagésimo | quincuagésimo | ที่ห้าสิบ | kelima puluh
+fiftieth.adjective: thứ năm mươi | 50番目の | quincuagésimo | quinquagésimo | ที่ห้าสิบ | kelima puluh
 fight.noun: cuộc cãi vã | けんか | pelea | briga | การทะเลาะ | pertengkaran
 fight.verb: tranh đấu | 争う | pelear | brigar, lutar | ต่อสู้ | bertikai, melawan
 figure.noun: con số | 数字 | cifra | número | ตัวเลข | angka
@@ -65,7 +65,7 @@ fine.adjective: ổn, tốt | 問題ない、結構な | bien, bueno | bem, bom 
 fine.verb: phạt tiền | 罰金を科す | multar | multar | ปรับเงิน | mendenda
 finger.noun: ngón tay | 指 | dedo | dedo | นิ้ว | jari
 finish.noun: lúc kết thúc | 終わり | final | fim | ตอนจบ | akhir
-finish.verb: làm xong | 終える | terminar | terminar | ทำเสร็จ | menyelesaikan
+finish.verb: làm xong | 終える、終わる | terminar | terminar | ทำเสร็จ | menyelesaikan, selesai
 finished.adjective: đã hoàn thành | 完成した | terminado | pronto | เสร็จแล้ว | selesai, jadi
 firm.adjective: dứt khoát | 断固とした | firme | firme | หนักแน่น | tegas
 firm.noun: công ty | 会社 | firma, empresa | firma, empresa | บริษัท | perusahaan

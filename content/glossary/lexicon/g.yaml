@@ -1,4 +1,4 @@
-gain.verb: có được | 得る | ganar, obtener | ganhar | ได้รับ | memperoleh
+gain.verb: có được | 得る | ganar, obtener | ganhar, obter | ได้รับ | memperoleh
 gallon.noun: ga-lông (khoảng 3,8 lít) | ガロン | galón | galão | แกลลอน | galon
 game.noun: trò chơi | ゲーム | juego | jogo | เกม | permainan
 gap.noun: khoảng trống | すき間、間 | hueco, pausa | lacuna, pausa | ช่องว่าง | celah, jeda

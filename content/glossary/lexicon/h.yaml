@@ -43,7 +43,7 @@ hers.pronoun: của cô ấy | 彼女のもの | suyo, de ella | dela | ขอ�
 hesitate.verb: do dự | ためらう | dudar | hesitar | ลังเล | ragu-ragu
 hesitation.noun: sự do dự | ためらい | vacilación | hesitação | ความลังเล | keraguan
 hi.interjection: chào | やあ、こんにちは | hola | oi | สวัสดี | hai
-hide.verb: giấu, ẩn | 隠す、隠れる | ocultar, esconder | esconder | ซ่อน | menyembunyikan
+hide.verb: giấu, ẩn | 隠す、隠れる | ocultar, esconder | esconder | ซ่อน | menyembunyikan, bersembunyi
 high.adjective: cao | 高い | alto | alto | สูง | tinggi
 high-speed.adjective: cao tốc | 高速の | de alta velocidad | de alta velocidade | ความเร็วสูง | berkecepatan tinggi
 highland.noun: cao nguyên | 高原 | tierras altas | planalto | ที่ราบสูง | dataran tinggi

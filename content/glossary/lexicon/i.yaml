@@ -22,7 +22,7 @@ impossible.adjective: không thể | 不可能な | imposible | impossível | �
 impress.verb: gây ấn tượng | 感心させる | impresionar | impressionar | ทำให้ประทับใจ | mengesankan
 impression.noun: ấn tượng | 印象 | impresión | impressão | ความรู้สึกที่ได้รับ | kesan
 impressive.adjective: ấn tượng | 見事な | impresionante | impressionante | น่าประทับใจ | mengesankan
-improve.verb: cải thiện | 改善する | mejorar | melhorar | ปรับปรุง, ดีขึ้น | memperbaiki, membaik
+improve.verb: cải thiện | 改善する、良くなる | mejorar | melhorar | ปรับปรุง, ดีขึ้น | memperbaiki, membaik
 improvement.noun: sự cải thiện | 改善 | mejora | melhoria | การปรับปรุง | perbaikan
 inbox.noun: hộp thư đến | 受信箱 | bandeja de entrada | caixa de entrada | กล่องจดหมายเข้า | kotak masuk
 incident.noun: sự cố | 出来事、トラブル | incidente | incidente | เหตุการณ์ | insiden
@@ -33,7 +33,7 @@ inconvenience.noun: sự bất tiện | 不便 | molestia | transtorno | คว�
 incorrect.adjective: sai | 誤った | incorrecto | incorreto | ผิด | keliru
 incorrectly.adverb: sai | 誤って | incorrectamente | incorretamente | อย่างไม่ถูกต้อง | secara keliru
 increase.noun: sự tăng | 増加 | aumento | aumento | การเพิ่มขึ้น | kenaikan
-increase.verb: tăng | 増やす | aumentar | aumentar | เพิ่ม | meningkatkan
+increase.verb: tăng | 増やす、増える | aumentar | aumentar | เพิ่ม | meningkatkan, meningkat
 increasingly.adverb: ngày càng | ますます | cada vez más | cada vez mais | มากขึ้นเรื่อย ๆ | semakin
 indicate.verb: chỉ ra | 示す | indicar | indicar | ระบุ | menunjukkan
 individual.adjective: riêng lẻ | 個々の | individual | individual | แต่ละ | masing-masing
@@ -74,7 +74,7 @@ internationally.adverb: trên trường quốc tế | 国際的に | a nivel int
 internet.noun: mạng internet | インターネット | internet | internet | อินเทอร์เน็ต | internet
 interrupt.verb: ngắt lời, làm gián đoạn | さえぎる | interrumpir | interromper | ขัดจังหวะ | menyela
 interruption.noun: sự ngắt lời, gián đoạn | 割り込み | interrupción | interrupção | การขัดจังหวะ | interupsi
-interview.noun: buổi phỏng vấn | 面接 | entrevista | entrevista | การสัมภาษณ์ | wawancara
+interview.noun: buổi phỏng vấn | 面接、インタビュー | entrevista | entrevista | การสัมภาษณ์ | wawancara
 interviewer.noun: người phỏng vấn | 面接官 | entrevistador | entrevistador | ผู้สัมภาษณ์ | pewawancara
 introduce.verb: giới thiệu, đưa vào | 紹介する、導入する | presentar, introducir | apresentar, introduzir | แนะนำ, เริ่มใช้ | memperkenalkan
 introduction.noun: lời giới thiệu | 紹介 | presentación | apresentação | การแนะนำ | perkenalan

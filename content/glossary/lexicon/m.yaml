@@ -15,7 +15,7 @@ make.verb.perform: thực hiện, đưa ra, mắc (lỗi) | （決定・誤り�
 make.verb.think: nghĩ sao (về) | 〜をどう思う | opinar (de) | achar (de) | คิดอย่างไร (กับ) | berpendapat (tentang)
 maker.noun: nhà sản xuất | メーカー、作り手 | fabricante, creador | fabricante, criador | ผู้ผลิต | pembuat
 man.noun: người đàn ông | 男性 | hombre | homem | ผู้ชาย | pria
-manage.verb: quản lý, xoay xở | 管理する、何とかやる | gestionar, lograr | gerenciar, conseguir | บริหาร, จัดการ | mengelola
+manage.verb: quản lý, xoay xở | 管理する、何とかやる | gestionar, lograr | gerenciar, conseguir | บริหาร, ทำได้สำเร็จ | mengelola, berhasil
 management.noun: việc quản lý | 管理職、経営 | gerencia | gestão | งานบริหาร | manajemen
 manager.noun: người quản lý | 上司、管理職 | gerente | gerente | ผู้จัดการ | manajer
 manners.noun: phép lịch sự | 礼儀 | modales | boas maneiras | มารยาท | sopan santun
@@ -47,12 +47,12 @@ mechanically.adverb: máy móc | 機械的に | mecánicamente | mecanicamente |
 medical.adjective: y tế | 医療の | médico | médico | ทางการแพทย์ | medis
 medicine.noun: thuốc | 薬 | medicamento | remédio | ยา | obat
 meet.verb: gặp | 会う | reunirse, conocer | encontrar, conhecer | พบ | bertemu
-meet.verb.gather: họp | 集まる | reunirse | reunir-se | ประชุม | berapat
+meet.verb.gather: họp | 集まる | reunirse | reunir-se | ประชุม | mengadakan rapat
 meet.verb.satisfy: đáp ứng | （期限などを）守る | cumplir | cumprir | ทำได้ตาม | memenuhi
 meeting.noun: cuộc họp | 会議 | reunión | reunião | การประชุม | rapat
 member.noun: thành viên | メンバー | miembro | membro | สมาชิก | anggota
 memorable.adjective: dễ nhớ | 記憶に残る | memorable | memorável | น่าจดจำ | mudah diingat
-memory.noun: trí nhớ, ký ức; bộ nhớ | 記憶、メモリー | memoria, recuerdo | memória, lembrança | ความจำ | ingatan, memori
+memory.noun: trí nhớ, ký ức | 記憶、思い出 | memoria, recuerdo | memória, lembrança | ความจำ, ความทรงจำ | ingatan, kenangan
 memory.noun.computer: bộ nhớ máy tính | メモリー | memoria (de computadora) | memória (de computador) | หน่วยความจำ | memori komputer
 mention.verb: nhắc đến | 言及する | mencionar | mencionar | เอ่ยถึง | menyebut
 menu.noun: thực đơn | メニュー | menú | cardápio | เมนู | menu

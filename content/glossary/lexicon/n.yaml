@@ -16,7 +16,7 @@ necessary.adjective: cần thiết | 必要な | necesario | necessário | จ�
 need.noun: nhu cầu, sự cần thiết | 必要 | necesidad | necessidade | ความจำเป็น | kebutuhan
 need.verb: cần | 必要とする | necesitar | precisar | ต้องการ, จำเป็นต้อง | perlu, membutuhkan
 needn't.contraction: không cần (need not) | 〜する必要はない（need not） | no hace falta (need not) | não precisa (need not) | ไม่จำเป็นต้อง (need not) | tidak perlu (need not)
-negotiate.verb: thương lượng | 交渉する | negociar | negociar | ต่อรอง | menawar
+negotiate.verb: thương lượng | 交渉する | negociar | negociar | ต่อรอง | bernegosiasi, menawar
 negotiation.noun: cuộc thương lượng | 交渉 | negociación | negociação | การเจรจา | negosiasi
 neighbor.noun: hàng xóm, người bên cạnh | 隣の人 | vecino | vizinho | เพื่อนบ้าน, คนข้าง ๆ | tetangga, orang di sebelah
 neighborhood.noun: khu dân cư | 近所 | barrio | bairro | ละแวกบ้าน | lingkungan sekitar

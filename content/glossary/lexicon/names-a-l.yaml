@@ -35,7 +35,7 @@ Brazil.name: nước Brazil | ブラジル | Brasil | Brasil | บราซิ�
 Brazilian.adjective: của Brazil | ブラジルの | brasileño | brasileiro | ของบราซิล | dari Brasil
 Britain.name: nước Anh | イギリス | Gran Bretaña | Grã-Bretanha | บริเตน | Britania
 Bubble Wrap.name: màng xốp hơi gói hàng | 気泡緩衝材 | plástico de burbujas | plástico-bolha | พลาสติกกันกระแทก | plastik gelembung
-Buddhist.adjective: thuộc Phật giáo | 仏教の | budista | budista | ในพุทธศาสนา | Buddha
+Buddhist.adjective: thuộc Phật giáo | 仏教の | budista | budista | ในพุทธศาสนา | Buddhis
 Budi.name: tên nam | 男性の名前 | nombre de hombre | nome de homem | ชื่อผู้ชาย | nama laki-laki
 Buenos Aires.name: thủ đô Argentina | アルゼンチンの首都 | capital de Argentina | capital da Argentina | เมืองหลวงของอาร์เจนตินา | ibu kota Argentina
 Burbn.name: ứng dụng tiền thân của Instagram | インスタグラムの前身のアプリ | aplicación que precedió a Instagram | aplicativo que antecedeu o Instagram | แอปก่อนจะเป็นอินสตาแกรม | aplikasi pendahulu Instagram
@@ -66,7 +66,7 @@ Delete.name: phím Xóa | 削除キー | tecla Suprimir | tecla Excluir | ปุ
 Denmark.name: Đan Mạch | デンマーク | Dinamarca | Dinamarca | เดนมาร์ก | Denmark
 Denso.name: hãng phụ tùng ô tô Nhật Bản | 日本の自動車部品メーカー | fabricante japonés de autopartes | fabricante japonesa de autopeças | ผู้ผลิตชิ้นส่วนรถยนต์ญี่ปุ่น | produsen suku cadang mobil Jepang
 Dietrich Mateschitz.name: đồng sáng lập Red Bull | レッドブルの共同創業者 | cofundador de Red Bull | cofundador da Red Bull | ผู้ร่วมก่อตั้งเรดบูล | salah satu pendiri Red Bull
-Dollar Shave Club.name: công ty Mỹ bán dao cạo theo tháng | 米国のかみそり定期便の会社 | empresa de rastrillos por suscripción | empresa de barbeadores por assinatura | บริษัทส่งมีดโกนรายเดือน | perusahaan pisau cukur berlangganan
+Dollar Shave Club.name: công ty Mỹ bán dao cạo theo tháng | 米国のかみそり定期便の会社 | empresa de máquinas de afeitar por suscripción | empresa de barbeadores por assinatura | บริษัทส่งมีดโกนรายเดือน | perusahaan pisau cukur berlangganan
 Domino's.name: chuỗi pizza Mỹ | 米国のピザチェーン | cadena estadounidense de pizzerías | rede americana de pizzarias | เครือร้านพิซซ่าอเมริกัน | jaringan piza AS
 Domino's Pizza.name: chuỗi pizza Mỹ | 米国のピザチェーン | cadena estadounidense de pizzerías | rede americana de pizzarias | เครือร้านพิซซ่าอเมริกัน | jaringan piza AS
 Dropbox.name: dịch vụ lưu trữ tệp trực tuyến | オンラインのファイル保存サービス | servicio de almacenamiento en línea | serviço de armazenamento on-line | บริการเก็บไฟล์ออนไลน์ | layanan penyimpanan daring
@@ -93,7 +93,7 @@ Franklin.name: một quản lý của Southwest Airlines | サウスウエスト
 Fremont.name: một thành phố ở Mỹ | 米国の都市 | ciudad de EE. UU. | cidade dos EUA | เมืองหนึ่งในสหรัฐฯ | kota di AS
 Friday.noun: thứ Sáu | 金曜日 | viernes | sexta-feira | วันศุกร์ | Jumat
 Fry.name: nhà khoa học 3M nghĩ ra Post-it | ポストイットを考案した研究者 | inventor de las notas Post-it | inventor do Post-it | ผู้คิดค้นโพสต์อิท | penemu Post-it
-Fujifilm.name: hãng phim ảnh Nhật Bản | 富士フイルム | empresa japonesa de fotografía | empresa japonesa de fotografia | บริษัทฟิล์มถ่ายภาพญี่ปุ่น | perusahaan film foto Jepang
+Fujifilm.name: hãng phim chụp ảnh Nhật Bản | 富士フイルム | empresa japonesa de fotografía | empresa japonesa de fotografia | บริษัทฟิล์มถ่ายภาพญี่ปุ่น | perusahaan film foto Jepang
 Galperin.name: nhà sáng lập Mercado Libre | メルカドリブレの創業者 | fundador de Mercado Libre | fundador do Mercado Livre | ผู้ก่อตั้งเมร์กาโดลิเบร | pendiri Mercado Libre
 Game Boy.name: máy chơi game cầm tay của Nintendo | ゲームボーイ | consola portátil de Nintendo | console portátil da Nintendo | เครื่องเกมพกพาของนินเทนโด | konsol genggam Nintendo
 General Motors.name: hãng ô tô Mỹ | 米国の自動車メーカー | automotriz estadounidense | montadora americana | ผู้ผลิตรถยนต์อเมริกัน | produsen mobil AS
@@ -148,11 +148,11 @@ KFC.name: chuỗi nhà hàng gà rán | フライドチキンのチェーン | c
 KitKat.name: nhãn bánh sô-cô-la | チョコレート菓子のブランド | marca de chocolate | marca de chocolate | แบรนด์ช็อกโกแลต | merek cokelat
 Knight.name: công ty giao dịch chứng khoán Mỹ | 米国の証券取引会社 | firma bursátil estadounidense | corretora americana | บริษัทซื้อขายหุ้นอเมริกัน | perusahaan perdagangan saham AS
 Knight Capital.name: công ty giao dịch chứng khoán Mỹ | 米国の証券取引会社 | firma bursátil estadounidense | corretora americana | บริษัทซื้อขายหุ้นอเมริกัน | perusahaan perdagangan saham AS
-Kodak.name: hãng phim ảnh Mỹ | 米国の写真フィルム会社 | empresa estadounidense de fotografía | empresa americana de fotografia | บริษัทฟิล์มถ่ายภาพอเมริกัน | perusahaan film foto AS
+Kodak.name: hãng phim chụp ảnh Mỹ | 米国の写真フィルム会社 | empresa estadounidense de fotografía | empresa americana de fotografia | บริษัทฟิล์มถ่ายภาพอเมริกัน | perusahaan film foto AS
 Latin America.name: Mỹ Latinh | 中南米 | América Latina | América Latina | ลาตินอเมริกา | Amerika Latin
 Lego.name: hãng đồ chơi Đan Mạch | デンマークの玩具会社 | empresa danesa de juguetes | empresa dinamarquesa de brinquedos | บริษัทของเล่นเดนมาร์ก | perusahaan mainan Denmark
 Lima.name: thủ đô Peru | ペルーの首都 | capital de Perú | capital do Peru | เมืองหลวงของเปรู | ibu kota Peru
 Lindley.name: gia đình tạo ra Inca Kola | インカ・コーラを作った一家 | familia creadora de Inca Kola | família criadora da Inca Kola | ตระกูลผู้สร้างอินคาโคลา | keluarga pencipta Inca Kola
 Linh.name: tên nữ | 女性の名前 | nombre de mujer | nome de mulher | ชื่อผู้หญิง | nama perempuan
 London.name: thủ đô nước Anh | ロンドン | Londres | Londres | ลอนดอน | ibu kota Inggris
-Lunar New Year.name: Tết Nguyên đán | 旧正月 | Año Nuevo Lunar | Ano-Novo Lunar | ตรุษจันทรคติ | Tahun Baru Imlek
+Lunar New Year.name: Tết Nguyên đán | 旧正月 | Año Nuevo Lunar | Ano-Novo Lunar | ปีใหม่ตามจันทรคติ (ตรุษจีน) | Tahun Baru Imlek

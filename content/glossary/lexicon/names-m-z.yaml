@@ -48,14 +48,14 @@ Nissin.name: hãng mì ăn liền Nhật Bản | 日清食品 | empresa japonesa
 November.noun: tháng Mười Một | 11月 | noviembre | novembro | พฤศจิกายน | November
 Nubank.name: ngân hàng số Brazil | ブラジルのネット銀行 | banco digital brasileño | banco digital brasileiro | ธนาคารดิจิทัลบราซิล | bank digital Brasil
 NUMMI.name: liên doanh của General Motors và Toyota | GMとトヨタの合弁会社 | empresa conjunta de General Motors y Toyota | empresa conjunta da General Motors e da Toyota | บริษัทร่วมทุนของจีเอ็มกับโตโยต้า | usaha patungan General Motors dan Toyota
-O'Neill.name: cựu tổng giám đốc Alcoa | アルコアの元CEO | exdirector de Alcoa | ex-presidente da Alcoa | อดีตซีอีโอของอัลโค | mantan CEO Alcoa
+O'Neill.name: cựu tổng giám đốc Alcoa | アルコアの元CEO | exdirector de Alcoa | ex-presidente da Alcoa | อดีตซีอีโอของอัลโคอา | mantan CEO Alcoa
 October.noun: tháng Mười | 10月 | octubre | outubro | ตุลาคม | Oktober
 Ogura.name: cựu chủ tịch Yamato | 小倉昌男、ヤマト運輸の元社長 | expresidente de Yamato | ex-presidente da Yamato | อดีตประธานยามาโตะ | mantan pemimpin Yamato
 OK.adjective: ổn, được | 大丈夫な | bien | tudo bem | โอเค, ได้ | oke, boleh
 Omar.name: tên nam | 男性の名前 | nombre de hombre | nome de homem | ชื่อผู้ชาย | nama laki-laki
 OXO.name: hãng dụng cụ bếp Mỹ | 米国の台所用品ブランド | marca estadounidense de utensilios de cocina | marca americana de utensílios de cozinha | แบรนด์เครื่องครัวอเมริกัน | merek alat dapur AS
 Patagonia.name: hãng đồ dã ngoại Mỹ | 米国のアウトドア衣料会社 | marca estadounidense de ropa de montaña | marca americana de roupas de aventura | แบรนด์เสื้อผ้ากลางแจ้งอเมริกัน | merek pakaian luar ruang AS
-Paul O'Neill.name: cựu tổng giám đốc Alcoa | アルコアの元CEO | exdirector de Alcoa | ex-presidente da Alcoa | อดีตซีอีโอของอัลโค | mantan CEO Alcoa
+Paul O'Neill.name: cựu tổng giám đốc Alcoa | アルコアの元CEO | exdirector de Alcoa | ex-presidente da Alcoa | อดีตซีอีโอของอัลโคอา | mantan CEO Alcoa
 PayPal.name: công ty thanh toán trực tuyến | オンライン決済会社 | empresa de pagos en línea | empresa de pagamentos on-line | บริษัทชำระเงินออนไลน์ | perusahaan pembayaran daring
 Pepsi.name: hãng nước ngọt Mỹ | 米国の清涼飲料ブランド | marca estadounidense de refrescos | marca americana de refrigerantes | แบรนด์น้ำอัดลมอเมริกัน | merek minuman ringan AS
 Perkins.name: đồng sáng lập Canva | Canvaの共同創業者 | cofundadora de Canva | cofundadora do Canva | ผู้ร่วมก่อตั้งแคนวา | salah satu pendiri Canva

@@ -130,7 +130,7 @@ position.noun: vị trí | 職、位置 | puesto, posición | cargo, posição |
 positioning.noun: định vị thương hiệu | ポジショニング | posicionamiento | posicionamento | การวางตำแหน่งสินค้า | pemosisian
 possibility.noun: khả năng | 可能性 | posibilidad | possibilidade | ความเป็นไปได้ | kemungkinan
 possible.adjective: có thể | 可能な | posible | possível | เป็นไปได้ | mungkin
-possibly.adverb: (không) thể nào | とても（〜ない） | de ningún modo | de jeito nenhum | (ไม่) มีทาง | (tidak) mungkin
+possibly.adverb: (không) thể nào | とても（〜ない） | (no) de ningún modo | (não) de jeito nenhum | (ไม่) มีทาง | (tidak) mungkin
 post.verb: đăng | 投稿する | publicar | postar | โพสต์ | mengunggah
 postal.adjective: bưu chính | 郵便の | postal | postal | ไปรษณีย์ | pos
 pot.noun: nồi | 鍋 | olla | panela | หม้อ | panci
@@ -142,7 +142,7 @@ power.noun.electricity: điện | 電力 | electricidad | energia elétrica | �
 powerful.adjective: mạnh mẽ | 強力な | poderoso | poderoso | ทรงพลัง | kuat
 practical.adjective: thiết thực | 実用的な | práctico | prático | ใช้ได้จริง | praktis
 practically.adverb: gần như | ほとんど | prácticamente | praticamente | แทบจะ | hampir
-practice.noun: sự luyện tập | 練習 | práctica | prática | การฝึก | latihan
+practice.noun: sự luyện tập, thực hành | 練習、実践 | práctica | prática | การฝึก, การปฏิบัติ | latihan, praktik
 practice.verb: luyện tập | 練習する | practicar | praticar | ฝึก | berlatih
 praise.noun: lời khen | 称賛 | elogio | elogio | คำชม | pujian
 praise.verb: khen | 褒める | elogiar | elogiar | ชมเชย | memuji

@@ -144,7 +144,7 @@ find out.verb: tìm ra, biết được | 調べる、知る | averiguar, entera
 finishing line.noun: vạch đích | ゴール | línea de meta | linha de chegada | เส้นชัย | garis finis
 first name.noun: tên riêng | （姓でなく）名 | nombre de pila | primeiro nome | ชื่อต้น | nama depan
 follow up.verb: theo dõi tiếp | 後で確認する | dar seguimiento | dar seguimento | ติดตามผล | menindaklanjuti
-for a while.phrase: một thời gian | しばらく | por un tiempo | por um tempo | สักพัก | untuk sementara
+for a while.phrase: một thời gian | しばらく | por un tiempo | por um tempo | สักพัก | beberapa waktu
 for example.phrase: ví dụ | 例えば | por ejemplo | por exemplo | ตัวอย่างเช่น | contohnya
 for free.phrase: miễn phí | 無料で | gratis | de graça | ฟรี | secara gratis
 for instance.phrase: chẳng hạn | 例えば | por ejemplo | por exemplo | เช่น | misalnya

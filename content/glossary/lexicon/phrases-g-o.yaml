@@ -136,7 +136,7 @@ on average.phrase: trung bình | 平均して | en promedio | em média | โด
 on board.phrase: lên tàu | 船上に | a bordo | a bordo | ขึ้นเรือ | ke atas kapal
 on earth.phrase: rốt cuộc (nhấn mạnh) | いったい | diablos (para dar énfasis) | afinal (para dar ênfase) | กันแน่ (ใช้เน้น) | sih (penegas)
 on hand.phrase: có mặt sẵn | 待機して | a mano, disponible | à disposição | พร้อมช่วย | siap sedia
-on offer.phrase: đang được chào | 提供されている | en oferta | disponível | ที่มีให้เลือก | yang ditawarkan
+on offer.phrase: đang có để chọn | 提供されている | disponible | disponível | ที่มีให้เลือก | yang ditawarkan
 on our own.phrase: mỗi người tự làm | 各自で | cada uno por su cuenta | cada um por si | ต่างคนต่างทำ | sendiri-sendiri
 on sale.phrase: được bày bán | 販売中で | a la venta | à venda | วางขาย | dijual
 on the other hand.phrase: mặt khác | 一方で | por otro lado | por outro lado | ในทางกลับกัน | di sisi lain

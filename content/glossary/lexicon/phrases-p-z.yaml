@@ -54,7 +54,7 @@ shopping cart.noun: xe đẩy mua hàng | ショッピングカート | carrito 
 show off.verb: khoe khoang | 見せびらかす | presumir | exibir-se | อวด | pamer
 shower curtain.noun: rèm phòng tắm | シャワーカーテン | cortina de ducha | cortina de chuveiro | ม่านห้องน้ำ | tirai kamar mandi
 side by side.phrase: cạnh nhau | 並べて | lado a lado | lado a lado | เคียงกัน | berdampingan
-sign off.verb: nghỉ làm, đăng xuất | 仕事を切り上げる | desconectarse | encerrar o expediente | เลิกงาน | pamit selesai kerja
+sign off.verb: kết thúc ngày làm việc, đăng xuất | 仕事を切り上げる | desconectarse | encerrar o expediente | เลิกงาน | pamit selesai kerja
 sign up.verb: đăng ký | 登録する | inscribir(se) | cadastrar(-se) | สมัคร | mendaftar
 sink in.verb: thấm, ngấm | 十分に理解される | calar | ser assimilado | ซึมเข้าใจ | meresap
 sit down.verb: ngồi xuống | 座る | sentarse | sentar-se | นั่งลง | duduk
@@ -111,7 +111,7 @@ time clock.noun: máy chấm công | タイムレコーダー | reloj checador |
 time zone.noun: múi giờ | タイムゾーン | zona horaria | fuso horário | เขตเวลา | zona waktu
 tired of.adjective: chán | 〜にうんざりして | harto de | cansado de | เบื่อ | bosan dengan
 to its credit.phrase: đáng khen là | 立派なことに | hay que reconocerle que | é preciso reconhecer que | น่าชื่นชมที่ | patut dipuji
-tour guide.noun: hướng dẫn viên du lịch | ツアーガイド | guía turístico | guía turístico | มัคคุเทศก์ | pemandu wisata
+tour guide.noun: hướng dẫn viên du lịch | ツアーガイド | guía turístico | guia turístico | มัคคุเทศก์ | pemandu wisata
 truck stop.noun: trạm dừng xe tải | トラックの休憩所 | parada de camiones | parada de caminhões | จุดพักรถบรรทุก | tempat istirahat truk
 turn around.verb: xoay lại, xoay chuyển | 向きを変える、立て直す | dar la vuelta | virar, dar a volta | หมุนกลับ, พลิกฟื้น | memutar balik
 turn back.verb: quay lại | 引き返す | volver atrás | voltar atrás | ย้อนกลับ | berbalik
@@ -124,7 +124,7 @@ turn to.verb: chuyển sang; tìm đến | 〜に移る、頼る | pasar a; acud
 turn up.verb: xuất hiện | 現れる | aparecer | aparecer | โผล่มา | muncul
 turning point.noun: bước ngoặt | 転機 | punto de inflexión | ponto de virada | จุดเปลี่ยน | titik balik
 up and down.preposition: qua lại | 行ったり来たり | de un lado a otro de | de um lado para outro de | ไปมา | mondar-mandir di
-up to.preposition: tối đa, lên đến | 最大〜まで | hasta | até | มากถึง | hingga
+up to.preposition: tối đa, cho đến | 最大〜、〜まで | hasta | até | มากถึง, จนถึง | hingga
 up to date.adjective: cập nhật | 最新の | al día | em dia | เป็นปัจจุบัน | mutakhir
 used to.adjective.accustomed: quen với | 〜に慣れている | acostumbrado a | acostumado a | ชินกับ | terbiasa dengan
 used to.verb: từng, trước đây thường | 以前は〜していた | solía | costumava | เคย | dulu biasa

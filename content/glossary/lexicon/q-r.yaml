@@ -27,7 +27,7 @@ rarely.adverb: hiếm khi | めったに〜ない | rara vez | raramente | ไ�
 rate.noun: mức, tỷ lệ | 相場、率 | tarifa, tasa | valor, taxa | อัตรา | tarif, tingkat
 rather.adverb: khá | かなり | bastante | bastante | ค่อนข้าง | agak
 rather.adverb.preference: thà, muốn hơn (would rather) | むしろ〜したい（would rather） | preferir (would rather) | preferir (would rather) | อยากจะ…มากกว่า (would rather) | lebih suka (would rather)
-razor.noun: dao cạo | かみそり | rastrillo de afeitar | barbeador | มีดโกน | pisau cukur
+razor.noun: dao cạo | かみそり | máquina de afeitar, rastrillo | barbeador | มีดโกน | pisau cukur
 reach.noun: tầm với | 手の届く範囲 | alcance | alcance | ระยะเอื้อม | jangkauan
 reach.verb: đến được, đạt tới | 届く、達する | llegar a, alcanzar | chegar a, alcançar | ไปถึง | mencapai
 react.verb: phản ứng | 反応する | reaccionar | reagir | ตอบสนอง | bereaksi
@@ -49,7 +49,7 @@ reasoning.noun: lập luận | 考え方 | razonamiento | raciocínio | กา�
 rebuild.verb: xây dựng lại | 作り直す | reconstruir | reconstruir | สร้างใหม่ | membangun ulang
 recall.verb: nhớ lại, gợi nhớ | 思い出す、思い起こさせる | recordar | lembrar | นึกถึง | mengingat, mengingatkan
 receive.verb: nhận | 受け取る | recibir | receber | ได้รับ | menerima
-recent.adjective: gần đây | 最近の | reciente | recente | เมื่อไม่นานนี้ | terbaru
+recent.adjective: gần đây | 最近の | reciente | recente | เมื่อไม่นานนี้ | baru-baru ini
 recipe.noun: công thức | レシピ | receta | receita | สูตร | resep
 recognize.verb: nhận ra, ghi nhận | 認識する、認める | reconocer | reconhecer | จำได้, ยอมรับ | mengenali, mengakui
 recommend.verb: khuyên, giới thiệu | 勧める | recomendar | recomendar | แนะนำ | merekomendasikan
@@ -119,9 +119,9 @@ reply.verb: trả lời | 返事する | responder | responder | ตอบ | mem
 report.noun: bản báo cáo | 報告書 | informe | relatório | รายงาน | laporan
 report.verb: báo cáo | 報告する | informar | relatar | รายงาน | melaporkan
 reporter.noun: phóng viên | 記者 | reportero | repórter | ผู้สื่อข่าว | wartawan
-represent.verb: tương đương với | 〜に相当する | representar | representar | เท่ากับ | mewakili
+represent.verb: tương đương với | 〜に相当する | representar | representar | เท่ากับ | setara dengan
 representative.noun: người đại diện | 担当者 | representante | representante | ตัวแทน | perwakilan
-reproduce.verb: tái tạo | 再現する | reproducir | reproduzir | จำลอง, ทำซ้ำ | meniru ulang
+reproduce.verb: tái tạo | 再現する | reproducir | reproduzir | จำลอง, ทำซ้ำ | mereproduksi, meniru
 reputation.noun: danh tiếng | 評判 | reputación | reputação | ชื่อเสียง | reputasi
 request.noun: lời yêu cầu | 依頼 | solicitud | pedido | คำขอ | permintaan
 request.verb: yêu cầu | 依頼する | solicitar | solicitar | ขอ | meminta
@@ -138,7 +138,7 @@ resign.verb: xin nghỉ việc | 辞職する | renunciar | pedir demissão | �
 resignation.noun: việc nghỉ việc | 退職 | renuncia | pedido de demissão | การลาออก | pengunduran diri
 resist.verb: cưỡng lại | こらえる | resistir | resistir | อดใจ | menahan diri
 resolve.verb: quyết tâm | 決意する | decidirse a | resolver | ตั้งใจแน่วแน่ | bertekad
-resort.noun: khu nghỉ dưỡng | リゾート | centro turístico | estação turística | รีสอร์ต | resor
+resort.noun: khu nghỉ dưỡng | リゾート | centro turístico | resort | รีสอร์ต | resor
 respect.noun: sự tôn trọng | 敬意 | respeto | respeito | ความเคารพ | rasa hormat
 respect.verb: tôn trọng | 尊重する | respetar | respeitar | เคารพ | menghormati
 respectful.adjective: tôn trọng, lễ phép | 礼儀正しい | respetuoso | respeitoso | ให้เกียรติ | santun

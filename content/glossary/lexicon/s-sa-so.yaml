@@ -44,7 +44,7 @@ secretly.adverb: lén lút | こっそり | en secreto | em segredo | อย่�
 section.noun: phần, mục | 部分、節 | sección | seção | ส่วน | bagian
 secure.adjective: yên tâm, ổn định | 安心な、安定した | seguro | seguro | มั่นคง | aman, terjamin
 security.noun: an ninh, sự bảo đảm | セキュリティー、保障 | seguridad | segurança | ความปลอดภัย, ความมั่นคง | keamanan, jaminan
-see.verb: thấy, hiểu | 見る、分かる | ver | ver | เห็น | melihat
+see.verb: thấy, hiểu | 見る、分かる | ver, entender | ver, entender | เห็น, เข้าใจ | melihat, mengerti
 seem.verb: có vẻ | 〜のようだ | parecer | parecer | ดูเหมือน | tampaknya
 seldom.adverb: hiếm khi | めったに〜ない | rara vez | raramente | แทบไม่ | jarang
 select.verb: chọn | 選ぶ | seleccionar | selecionar | เลือก | memilih
@@ -76,7 +76,7 @@ settle.verb: giải quyết | 決着をつける | resolver | resolver | ยุ�
 setup.noun: cách thiết lập | 仕組み、設定 | configuración | configuração | การตั้งค่า | pengaturan
 severe.adjective: nghiêm trọng | 深刻な | grave | grave | รุนแรง | parah
 shake.noun: sự run | 震え | temblor | tremor | การสั่น | getaran
-shake.verb: run | 震える | temblar | tremer | สั่น | gemetar
+shake.verb: run, lắc | 震える、振る | temblar, sacudir | tremer, balançar | สั่น, ส่าย | gemetar, menggelengkan
 shape.noun: hình dạng | 形 | forma | forma | รูปร่าง | bentuk
 shape.verb: định hình | 左右する | moldear | moldar | กำหนด | membentuk
 share.noun: cổ phiếu | 株 | acción (de bolsa) | ação (da bolsa) | หุ้น | saham
@@ -98,7 +98,7 @@ shocked.adjective: sốc | ショックを受けた | impactado | chocado | ต�
 shoe.noun: giày dép | 靴 | zapato | sapato | รองเท้า | sepatu
 shop.noun: cửa hàng | 店 | tienda | loja | ร้าน | toko
 shop.verb: mua sắm | 買い物する | hacer compras | fazer compras | ซื้อของ | berbelanja
-shopper.noun: người mua sắm | 買い物客 | comprador | comprador | คนซื้อของ | pembelanja
+shopper.noun: người mua sắm | 買い物客 | comprador | comprador | คนซื้อของ | orang yang berbelanja
 shopping.noun: việc mua sắm | 買い物 | compras | compras | การซื้อของ | belanja
 short.adjective: ngắn | 短い | corto, breve | curto, breve | สั้น | pendek, singkat
 shortage.noun: sự thiếu hụt | 不足 | escasez | escassez | การขาดแคลน | kekurangan
@@ -117,7 +117,7 @@ side.noun: phía, bên | 側 | lado | lado | ด้าน, ฝ่าย | sisi, 
 side.noun.minor: phụ, bên lề | わきの | secundario, lateral | paralelo, lateral | ย่อย, นอกวง | sampingan, kecil
 sigh.noun: tiếng thở dài | ため息 | suspiro | suspiro | การถอนหายใจ | helaan napas
 sight.noun: thị lực, tầm nhìn | 視力、視界 | vista | visão | สายตา | penglihatan
-sign.noun: dấu hiệu; biển báo | 兆し、表示 | señal; letrero | sinal; placa | สัญญาณ; ป้าย | tanda
+sign.noun: dấu hiệu; biển báo | 兆し、表示 | señal; letrero | sinal; placa | สัญญาณ; ป้าย | tanda; papan petunjuk
 sign.verb: ký | 署名する | firmar | assinar | ลงชื่อ | menandatangani
 signal.noun: tín hiệu | 合図 | señal | sinal | สัญญาณ | isyarat, sinyal
 signal.verb: ra hiệu | 合図する | indicar | sinalizar | ส่งสัญญาณ | memberi isyarat

@@ -2,7 +2,7 @@ space.noun: chỗ, không gian | スペース | espacio | espaço | พื้น
 spare.adjective: dự phòng | 予備の | de reserva | de reserva | สำรอง | cadangan
 spare.verb: dành ra | （時間を）割く | dedicar | dispor de | สละ (เวลา) | meluangkan
 speak.verb: nói | 話す | hablar | falar | พูด | berbicara
-speaker.noun: người nói | 話し手 | hablante, orador | falante, palestrante | ผู้พูด | pembicara
+speaker.noun: người nói | 話し手 | hablante, orador | falante, palestrante | ผู้พูด | pembicara, penutur
 special.adjective: đặc biệt | 特別な | especial | especial | พิเศษ | khusus
 specialist.noun: chuyên viên | 専門家 | especialista | especialista | ผู้เชี่ยวชาญ | spesialis
 specific.adjective: cụ thể | 具体的な | específico | específico | เฉพาะเจาะจง | spesifik
@@ -31,8 +31,8 @@ standard.noun: tiêu chuẩn | 基準 | estándar | padrão | มาตรฐา
 star.noun: ngôi sao | 星、主役 | estrella | estrela | ดาว | bintang
 stare.verb: nhìn chằm chằm | 見つめる | mirar fijamente | olhar fixamente | จ้อง | menatap
 start.noun: sự khởi đầu | 始まり | inicio | início | จุดเริ่มต้น | awal
-start.verb: bắt đầu, lập ra | 始める | empezar, fundar | começar, fundar | เริ่ม | memulai
-state.noun: nhà nước | 国営 | Estado | Estado | รัฐ | negara
+start.verb: bắt đầu, lập ra | 始める、始まる | empezar, fundar | começar, fundar | เริ่ม, ก่อตั้ง | mulai, mendirikan
+state.noun: nhà nước | 国、国営 | Estado | Estado | รัฐ | negara
 state.verb: nêu rõ | 明記する | indicar | declarar | ระบุ | menyatakan
 statement.noun: lời tuyên bố | 声明 | declaración | declaração | คำแถลง | pernyataan
 station.noun: ga, trạm | 駅、基地局 | estación | estação | สถานี | stasiun
@@ -50,7 +50,7 @@ still.adverb.comparative: còn hơn nữa | さらに | aún (más) | ainda (mai
 stock.noun: hàng tồn kho | 在庫 | existencias | estoque | สต็อกสินค้า | stok
 stomach.noun: bụng | 腹 | abdomen | barriga | ท้อง | perut
 stop.noun: lần dừng, điểm dừng | 停止、停車 | parada | parada | การหยุด, จุดจอด | perhentian
-stop.verb: dừng, ngăn | やめる、止める | parar, dejar de | parar | หยุด | berhenti, menghentikan
+stop.verb: dừng, ngăn | やめる、止まる、止める | parar, dejar de | parar | หยุด | berhenti, menghentikan
 storage.noun: sự lưu trữ | 保管、保存 | almacenamiento | armazenamento | การจัดเก็บ | penyimpanan
 store.noun: cửa hàng | 店 | tienda | loja | ร้าน | toko
 store.verb: lưu trữ | 保管する | almacenar | armazenar | เก็บ | menyimpan

@@ -82,7 +82,7 @@ timing.noun: thời điểm | タイミング | momento elegido | momento escolh
 tiny.adjective: rất nhỏ | ごく小さい | diminuto | minúsculo | เล็กจิ๋ว | mungil
 tire.noun: lốp xe | タイヤ | neumático | pneu | ยางรถ | ban
 tire.verb: làm mệt | 疲れさせる | cansar | cansar | ทำให้เหนื่อย | melelahkan
-tired.adjective: mệt, chán | 疲れた | cansado | cansado | เหนื่อย | lelah
+tired.adjective: mệt | 疲れた | cansado | cansado | เหนื่อย | lelah
 tiredness.noun: sự mệt mỏi | 疲れ | cansancio | cansaço | ความเหนื่อย | kelelahan
 tiring.adjective: gây mệt mỏi | 疲れさせる | agotador | cansativo | น่าเหนื่อย | melelahkan
 title.noun: tiêu đề; chức danh | 題名、肩書き | título; cargo | título; cargo | ชื่อเรื่อง; ชื่อตำแหน่ง | judul; jabatan
@@ -120,11 +120,11 @@ transport.verb: vận chuyển | 輸送する | transportar | transportar | ข�
 transportation.noun: ngành vận tải | 運輸 | transporte | transporte | การขนส่ง | transportasi
 trap.noun: cái bẫy | わな | trampa | armadilha | กับดัก | jebakan
 trap.verb: giữ lại bên trong | 閉じ込める | atrapar | prender | กักไว้ | memerangkap
-trash.noun: thùng rác | ごみ | basura | lixo | ขยะ | sampah
+trash.noun: rác, thùng rác | ごみ | basura | lixo | ขยะ | sampah
 travel.noun: việc đi lại | 旅行、出張 | viajes | viagens | การเดินทาง | perjalanan
 travel.verb: đi, lan truyền | 旅する、伝わる | viajar | viajar | เดินทาง, ส่งผ่าน | bepergian, menyebar
 traveler.noun: khách du lịch | 旅行者 | viajero | viajante | นักเดินทาง | pelancong
-treat.verb: coi, đối xử | 扱う | tratar | tratar | ปฏิบัติต่อ, ถือว่า | memperlakukan
+treat.verb: coi, đối xử | 扱う、みなす | tratar | tratar | ปฏิบัติต่อ, ถือว่า | memperlakukan, menganggap
 treatment.noun: sự xử lý, điều trị | 処理、治療 | tratamiento | tratamento | การบำบัด | pengolahan, pengobatan
 trial.noun: đợt thử | 試行 | prueba | teste | การทดลอง | uji coba
 trick.noun: mẹo | コツ | truco | truque | เคล็ดลับ | kiat

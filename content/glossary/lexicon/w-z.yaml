@@ -99,5 +99,5 @@ yesterday.adverb: hôm qua | 昨日 | ayer | ontem | เมื่อวาน | 
 yet.adverb: chưa, vẫn còn | まだ | todavía | ainda | ยัง | belum
 yet.conjunction: thế nhưng | それでも | sin embargo, pero | mas, contudo | แต่กระนั้น | namun
 young.adjective: trẻ | 若い | joven | jovem | อายุน้อย | muda
-yours.pronoun: của bạn | あなたのもの | tuyo, suyo | seu | ของคุณ | milik Anda
+yours.pronoun: của bạn | あなたのもの | suyo, de usted | seu | ของคุณ | milik Anda
 zoo.noun: sở thú | 動物園 | zoológico | zoológico | สวนสัตว์ | kebun binatang
