@@ -5,7 +5,7 @@ title: The weak glue that made 3M famous
 sources:
   - https://www.logosindex.com/P/Post-it-logo/
   - https://bookrags.com/research/post-it-note-woi
-  - https://elllo.org./english/Step/T007PostIts.html
+  - https://elllo.org/english/Step/T007PostIts.html
 business_words:
   - glue
   - sticky

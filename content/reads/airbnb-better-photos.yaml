@@ -3,8 +3,7 @@ topic: customers
 icon: add-a-photo
 title: Airbnb knocks on its customers' doors
 sources:
-  - https://nathanwailes.atlassian.net/wiki/pages/diffpages.action?originalId=40370362&pageId=40370367
-  - https://trinitynews.ie/2018/01/the-rise-of-airbnb/
+  - http://firstround.com/article/How-design-thinking-transformed-Airbnb-from-failing-startup-to-billion-dollar-business
 business_words:
   - founder
   - double
@@ -17,7 +16,7 @@ levels:
 
     You cannot understand every problem from your desk. Go and visit one or two customers. See what they see. Help them by hand, even if it is slow.
   B1: |
-    In its first year, Airbnb was not growing. The website, which lets people rent out their homes to travelers, earned about $200 a week. Its three founders believed that every problem should be solved with software, so they stayed at their desks and wrote more of it.
+    In 2009, Airbnb was not growing at all. The website, which lets people rent out their homes to travelers, earned about $200 a week. Its three founders believed that every problem should be solved with software, so they stayed at their desks and wrote more of it.
 
     One afternoon, they went through the 40 homes listed in New York with an adviser. They noticed that all the photos were poor. Nobody wants to pay for a room that they cannot see properly.
 

@@ -26,7 +26,7 @@ levels:
 
     A good strategy tells you what not to do. If your team tries to be the fastest, the cheapest and the most personal, every decision becomes an argument. Agree on the one thing that matters most, and small choices will get much easier.
   B2: |
-    Most supermarkets compete by offering more: more brands, more flavors and more services. Aldi, which began in Germany, has grown by offering less. A traditional American supermarket carries around 40,000 items, whereas an Aldi store in the same country has about 1,700, arranged in roughly five aisles. Only the most popular varieties earn a place, and most of them are the company's own brands.
+    Most supermarkets compete by offering more: more brands, more flavors and more services. Aldi, which began in Germany, has grown by offering less. A traditional American supermarket carries around 40,000 items, whereas an Aldi store in the same country has about 1,700, arranged in roughly five aisles. The company stocks only what sells well, and most of these products are its own brands.
 
     The limited choice is just the beginning. Products are displayed in the boxes in which they were delivered, so employees do not have to put them on the shelves one by one. Digital price signs remove the need to print and change labels. There is no background music, since playing it would mean paying a fee. Customers even leave a coin to take a shopping cart, which encourages them to bring it back themselves.
 

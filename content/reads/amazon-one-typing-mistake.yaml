@@ -3,10 +3,11 @@ topic: operations
 icon: keyboard
 title: One typing mistake at Amazon
 sources:
-  - https://www.credara.info/2025/11/19/how-one-mistyped-command-stalled-a-chunk-of-the-internet
+  - http://venturebeat.com/2017/03/02/aws-apologizes-for-february-28-outage-takes-steps-to-prevent-similar-events/
+  - http://in.reuters.com/article/brief-amazoncoms-aws-says-will-make-chan-idINFWN1GF0Y0
+  - http://uplogix.com/2017/03/network-outage-at-aws/
   - http://boston.cbslocal.com/2017/03/03/amazon-internet-cloud-outage-typo/
   - https://loopinsight.com/2017/03/02/amazon-s3-disruption-was-caused-by-human-error
-  - https://websitedown.com/blog/the-aws-s3-outage-that-broke-the-internet
 business_words:
   - server
   - command
@@ -28,9 +29,9 @@ levels:
 
     When something goes wrong in your team, "be more careful" is a weak solution. It works for a week or two, and then people forget. Ask instead why the mistake was so easy to make. A limit on payments, a locked cell in a table or a second pair of eyes will protect you for much longer.
   B2: |
-    On February 28, 2017, a surprising amount of the internet stopped working. News sites lost their pictures, office tools would not load, and some companies discovered for the first time that they depended on Amazon, which stores data for other businesses on its servers. Even the page that was supposed to report such problems was affected. The cause turned out to be a single typing mistake.
+    On February 28, 2017, a surprising amount of the internet stopped working. News sites, office tools and many other services had problems at the same time, because they all depended on Amazon, which stores data for other businesses on its servers. Even the page that was supposed to report such problems was affected. The cause turned out to be a single typing mistake.
 
-    A member of Amazon's staff had been investigating why a billing system was running slowly. Following established instructions, the employee entered a command to remove a small number of servers. One part of it was typed incorrectly, and a much larger group was removed instead. Important systems then had to be started again, which took hours because the service had grown so much since this was last done.
+    A member of Amazon's staff had been investigating why a billing system was running slowly. Following established instructions, the employee entered a command to remove a small number of servers. One part of it was typed incorrectly, and a much larger group was removed instead. Important systems then had to be started again, something that had not been done for many years, and the trouble lasted about four hours.
 
     It would have been easy to treat this as the story of one careless person. But the employee had permission, was using the approved method and made the kind of slip that everyone makes daily. The real question was why such a slip was able to do so much damage. Amazon explained the incident publicly and said that it was changing its system so that an incorrect command could not have the same effect again.
 

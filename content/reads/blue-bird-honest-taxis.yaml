@@ -3,6 +3,7 @@ topic: customers
 icon: local-taxi
 title: Blue Bird sells an honest ride
 sources:
+  - https://www.cnbcindonesia.com/entrepreneur/20220330080714-25-327102/raja-taksi-ri-tak-disangka-blue-bird-berawal-hadiah-2-mobil
   - https://www.idxchannel.com/inspirator/sosok-di-balik-blue-bird-bird-berani-mulai-dengan-2-mobil/2
   - http://sariminsorno-sarimin.blogspot.com/2012/12/my-jakarta-blue-bird-taxi.html
   - https://jawawa.id/newsitem/honesty-and-responsibility-1447893297

@@ -3,8 +3,9 @@ topic: innovation
 icon: palette
 title: Canva starts small and hears "no" 100 times
 sources:
-  - https://www.tactyqal.com/blog/melanie-perkins-success-story-rejections-to-billions/
-  - https://myideastudio.com/melanie-perkins-rejected-100-times-before-building-canva
+  - https://guykawasaki.com/melanie-perkins-canva-ceo/
+  - https://messmag.com/interview-with-melanie-perkins-ceo-of-canva-websummit-2019/
+  - https://billiondollarmoves.com/ceo-series-melanie-perkins-canva/
   - https://www.digitalshadowcove.tech/from-100-rejections-to-a-dollar42-billion-design-empire
   - https://www.keep-thinking.com/founder-stories/melanie-perkins
 business_words:

@@ -3,11 +3,12 @@ topic: customers
 icon: foundation
 title: Cemex admits what it does not know
 sources:
+  - https://www.basisconsulting.mx/patrimonio-hoy
   - https://vdocuments.mx/latin-america-the-caribbean-mexico-united-states-gro-america-the-caribbean.html
   - https://ssir.org/articles/entry/block_by_block
   - http://mirror.unhabitat.org/content.asp?cid=9123&catid=292&typeid=2
   - http://www.4-traders.com/CEMEX-SAB-DE-CV-6492888/news/Cemex-SAB-de-CV--Patrimonio-Hoy-A-Home-for-Everyone-21162849/
-  - https://slideplayer.com./slide/8507779
+  - https://slideplayer.com/slide/8507779
 business_words:
   - cement
   - architect

@@ -3,6 +3,8 @@ topic: marketing
 icon: storefront
 title: Chupa Chups thinks like a child
 sources:
+  - https://www.printmag.com/daily-heller/dali-pops/
+  - https://www.finetime.org/2005/08/11/how-chupa-chups-innovates-to-make-suckers-of-us-all.html
   - http://thepixeljunkie.blogspot.com/2010/06/chupa-chups-by-salvador-dali.html
   - https://artrepublic.com/blogs/news/221-who-knew-that-salvador-dalis-real-masterpiece-was-the-logo-for-chupa-chups-html
   - https://euro-excellence.ca/marques/chupa-chups/?lang=en
@@ -23,7 +25,7 @@ levels:
 
     Then he looked at stores from a child's height. Sweets were normally kept behind the counter, out of reach. Bernat asked store owners to put his product next to the place where people paid, so that children could see it and take one.
 
-    Even the logo was placed with care. It was drawn in 1969 by the artist Salvador Dali, who insisted that it should go on top of the candy. On the side, the paper would be folded and the name would be hard to read.
+    Even the logo was placed with care. It was drawn in 1969 by the artist Salvador Dali, who insisted that it should go on top of the candy. If it stayed on the side, the name would be much harder for people to read.
 
     None of these decisions changed the taste. They were all about how the customer meets the product. Think about your own work in the same way. A useful number on page twelve is like candy on a high shelf. Move it to the first line, where a busy person can see it and use it.
   B2: |

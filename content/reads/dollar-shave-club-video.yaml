@@ -3,6 +3,7 @@ topic: marketing
 icon: videocam
 title: The short video that built Dollar Shave Club
 sources:
+  - https://www.bostonglobe.com/business/2020/01/26/dollar-shave-gillette-lesson-for-new-era/NcdmiJjywe5UGc2MGj1gpL/story.html
   - https://www.cnbc.com/2019/03/23/dollar-shaves-dubin-admits-a-business-built-on-simplicity-can-get-complicated.html
   - https://www.bloombergquint.com/business/why-unilever-really-bought-dollar-shave-club
   - https://bus217.org/case-study-dollar-shave-club
@@ -32,6 +33,6 @@ levels:
 
     His offer was a cheap monthly subscription, delivered by mail. To explain it, he drew on his training in comedy and made a 90-second video, with himself as the star. While traditional advertisements talked about advanced features, Dubin joked that customers were paying for things that they did not need. He sounded less like a company than like a friend who had found a good deal.
 
-    The video went online in March 2012, and so many people responded that the website crashed. Within two days, there were 12,000 orders, and Dubin had to ask friends to help send them out. The company kept the same playful voice as it grew, even including a little magazine with each delivery. In 2016, Unilever bought the business for $1 billion.
+    The video went online in March 2012, and so many people responded that the website crashed. Within two days, there were 12,000 orders, and Dubin had to ask friends to help send them out. Only three years later, the company had almost half of the online market for razors. In 2016, Unilever bought the business for $1 billion.
 
     It would be a mistake to conclude that every presentation needs jokes. The humor attracted viewers, but they ordered because they understood the problem, the solution and the price after watching once. Many of us hide a good idea behind formal language because we want to appear serious, especially in a foreign language. Try saying it first as you would to a friend over lunch. That version is often the one to keep.

@@ -3,6 +3,7 @@ topic: marketing
 icon: group-add
 title: Dropbox asks its users for help
 sources:
+  - https://growthhackers.com/articles/how-dropbox-grew-3900-with-a-simple-referral-program
   - https://www.referralcandy.com/blog/dropbox-referral-program
   - https://www.theflyy.com/blog/dropbox-referral-program-a-case-study-of-3900-percent-growth-in-15-months
   - https://queueform.com/blog/how-dropbox-unlocked-3-900-growth-in-just-15-months-with-word-of-mouth-marketing

@@ -3,6 +3,7 @@ topic: innovation
 icon: science
 title: James Dyson tries 5,127 times
 sources:
+  - https://www.star2.com/people/2015/12/02/sir-james-dyson-celebrated-inventor-of-the-modern-age/
   - https://www.livemint.com/mint-lounge/business-of-life/sir-james-dyson-pencilvac-launch-interview/amp-11750157619638.html
   - http://usedvacuumcleaners.info/DysonHistory
   - http://vestroia-dysonfan.blogspot.com/2011/12/up-and-down.html

@@ -3,6 +3,7 @@ topic: strategy
 icon: camera-roll
 title: How Fujifilm went from film to skin care
 sources:
+  - https://www.faz.net/aktuell/stil/leib-seele/technologiekonzern-fujifilm-produziert-kosmetikartikel-15301528.html
   - http://monocle.com/magazine/issues/60/renewal-process
   - https://petapixel.com/2016/04/08/film-makeup-fuji-made-ultimate-pivot-business-dried/
 business_words:
@@ -23,7 +24,7 @@ levels:
   B1: |
     What does a company do when people stop buying its most famous product? Fujifilm had to answer that question. World demand for camera film was at its highest in 2000. Over the next ten years, as digital cameras spread, it fell by 90 percent.
 
-    The Japanese company found one answer in its own laboratories. About half of the material in film is collagen, which is also an important part of human skin. Its scientists had also spent years learning how to stop photos from fading in sunlight. The same light makes skin look older.
+    The Japanese company found one answer in its own laboratories. One of the main materials in film is collagen, which is also an important part of human skin. Its scientists had also spent years learning how to stop photos from fading in sunlight. The same light makes skin look older.
 
     In 2007, Fujifilm used this knowledge to launch a skin care brand called Astalift. It seemed a strange product for a film company, but customers liked it. Within a few years, it was one of the leading brands of its kind in Japan.
 
@@ -31,7 +32,7 @@ levels:
   B2: |
     Few markets have disappeared as quickly as the market for camera film. World demand reached its highest point in 2000 and then fell by 90 percent in ten years, as digital cameras took over. For Fujifilm, one of the biggest names in the industry, making better film was clearly not going to be enough. Its main rival, Kodak, faced exactly the same threat.
 
-    One of the Japanese company's answers came from its own laboratories. About half of the material in film is collagen, which also happens to be a major part of human skin. In addition, its scientists had spent years studying how to stop photos from fading in sunlight, and the same light makes skin age. Without planning to, they had built up much of the knowledge that a beauty company needs.
+    One of the Japanese company's answers came from its own laboratories. One of the main materials in film is collagen, which also happens to be a major part of human skin. In addition, its scientists had spent years studying how to stop photos from fading in sunlight, and the same light makes skin age. Without planning to, they had built up much of the knowledge that a beauty company needs.
 
     In 2007, Fujifilm launched a skin care brand called Astalift. Face cream was hardly an obvious product for a film company, but the business had money, marketing experience and a name that customers already knew. By 2010, sales of the new brand had passed 10 billion yen a year. What looked like a wild jump from the outside was really a short step for the scientists.
 

@@ -3,6 +3,8 @@ topic: innovation
 icon: two-wheeler
 title: Gojek starts with a phone and 20 drivers
 sources:
+  - https://blog.gojek.io/10-years-of-gojek-in-pictures-tracing-the-hustle-2/
+  - https://www.nsi.vc/2015/08/29/this-guy-turned-go-jek-from-a-zombie-into-indonesias-hottest-startup/
   - https://sjecho.com.my/featured/gojek-not-just-riding-pillion/
   - https://outperformdaily.com/gojek-co-founder-resigns-ceo-post-to-join-new-indonesian-cabinet
   - https://www.inews.id/news/nasional/sosok-nadiem-makarim-pendiri-gojek-menuju-istana/2

@@ -3,6 +3,7 @@ topic: leadership
 icon: groups
 title: Google looks for the perfect team
 sources:
+  - https://www.cnbc.com/2019/02/28/what-google-learned-in-its-quest-to-build-the-perfect-team.html
   - https://www.leadingsapiens.com/project-aristotle/
   - https://company.cura.healthcare/en/what-google-learned-about-building-the-perfect-team-and-why-it-starts-with-safety
   - https://www.simployer.com/blog/the-secret-to-team-efficiency-project-aristotle?hs_amp=true

@@ -3,9 +3,9 @@ topic: operations
 icon: table-restaurant
 title: The table that did not fit in the car
 sources:
+  - https://www.curbed.com/2013/7/18/10218526/ikea-to-bring-back-table-that-began-flatpack-revolution
   - https://www.gizmodo.com.au/2013/07/ikea-resurrects-the-little-table-that-inspired-ikea-as-you-know-it/
   - https://www.uberkreative.com/blog/ikea-relaunches-table-began-%E2%80%98flatpack-revolution%E2%80%99
-  - https://bodminmagazine.com/home-decor-ideas-trends-and-inspirations/ikea-flat-packed-furniture/
 business_words:
   - flat
   - designer
@@ -18,9 +18,9 @@ levels:
 
     You probably have some small tricks that make your job easier. Do not keep them secret. Other people may have the same problem every day. Tell your team what you do. One small idea can save everyone a lot of time.
   B1: |
-    For its first ten years or so, IKEA was a fairly ordinary Swedish company. According to its own story, that changed in 1956. A young designer named Gillis Lundgren was taking a small table to be photographed, and it would not fit in his car. He took off the legs and attached them again when he arrived.
+    IKEA did not always sell its furniture in flat boxes. According to the Swedish company's own story, that began in 1956. A young designer named Gillis Lundgren was taking a small table to be photographed, and it would not fit in his car. He took off the legs and attached them again when he arrived.
 
-    That could have been the end of it. However, the company's founder saw something bigger in the idea and hired three more designers to develop it. If one table was difficult to move, so were all the others.
+    That could have been the end of it. However, the company's founder saw something bigger in the idea and brought in three new designers to work on it. If one table was difficult to move, so were all the others.
 
     A finished table is mostly empty space, and a company pays to store and transport that space. In a flat box, the same table takes up much less room. Customers can carry it home themselves. They have to do some work, but they get a lower price.
 
@@ -28,7 +28,7 @@ levels:
   B2: |
     Anyone who has spent an evening building a bookcase can blame a small table with three legs. As IKEA tells the story, a young designer named Gillis Lundgren was taking it to be photographed in 1956 when he found that it would not fit in his car. He removed the legs, loaded the pieces and put them back together when he arrived.
 
-    People solve problems like this every day and think no more about it. What made the difference was that the company's founder recognized a general principle and hired three more designers to develop it. Until then, IKEA had been a fairly ordinary seller of cheap furniture. From that point on, more and more of its products were designed from the start to be packed flat.
+    People solve problems like this every day and think no more about it. What made the difference was that the company's founder recognized a general principle and brought in three new designers to work on it. Until then, IKEA had been a fairly ordinary seller of cheap furniture. From that point on, more and more of its products were designed from the start to be packed flat.
 
     The advantages go well beyond fitting into a car. A finished table consists mostly of air, and somebody has to pay for that air in every truck and warehouse along the way. Flat boxes can be piled up, so storing and transporting them costs less. The last step of manufacturing moves to the customer's living room, and in return the customer pays a lower price and can take the product straight home.
 

@@ -3,10 +3,10 @@ topic: marketing
 icon: ramen-dining
 title: How Indomie taught Nigeria to love noodles
 sources:
+  - https://managingnigeria.com/2024/07/08/the-economic-revolution-of-nigeria-through-indomie-noodles/
+  - https://awpnetwork.com/2015/12/22/nigeria-how-one-company-defied-the-odds-and-is-grossing-almost-1-billion-in-revenue/
   - https://newsheadline247.com/how-indomie-became-nigerias-most-dominant-noodle-brand
   - https://www.awarenessng.com/news/details/2308/how-the-humble-noodle-is-taming-mighty-nigeria
-  - https://dekookguide.com/where-is-indomie-noodles-from/
-  - https://www.scribd.com/document/357391573/Nigeria-Noodle-Industry
   - https://thepeopleofasia.com/blog/how-indomie-became-wildly-popular-in-nigeria
 business_words:
   - noodle

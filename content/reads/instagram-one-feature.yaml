@@ -3,6 +3,7 @@ topic: strategy
 icon: photo-camera
 title: Instagram keeps only one idea
 sources:
+  - https://www.rantapallo.fi/666places/from-burbn-to-instagram-lets-take-a-look-to-instagrams-history/
   - https://slashgear.com/884818/the-one-failure-that-changed-instagram-forever
   - https://www.factsjunction.com/instagram-origins/
   - http://mateotech.blogspot.com/2013/06/how-burbn-became-instagram.html

@@ -25,7 +25,7 @@ levels:
 
     The facts had not changed; only the point of view had. A new person has no old decisions to defend. Try the same question on a project that has been going badly for months. If you were starting this job today, would you begin that project? If not, it may be time to talk about ending it.
   B2: |
-    Sometimes the hardest decisions are those in which the answer is already obvious. Intel had created the memory chip industry, but by 1985 fast Japanese competitors were taking the market away from it. Profits fell from $198 million to less than $2 million in a single year. The company did have a promising second product, the processor, although it was more complicated and much less established.
+    Sometimes the hardest decisions are those in which the answer is already obvious. Memory chips were the product that had made Intel successful, but by 1985 Japanese competitors were taking the market away from it. Profits fell from $198 million to less than $2 million in a single year. The company did have a promising second product, the processor, although it was more complicated and much less established.
 
     Andy Grove and Gordon Moore, who ran the company, debated the matter for a long time without reaching a conclusion. They were not short of information or intelligence. The trouble was that memory chips were the foundation of everything they had built, and giving them up felt like giving up the company's identity.
 

@@ -3,6 +3,8 @@ topic: leadership
 icon: flight
 title: Japan Airlines learns to count its costs
 sources:
+  - http://www.cityam.com/article/new-japan-airlines-chief-lead-rescue
+  - https://today.thefinancialexpress.com.bd/print/japan-airlines-emerges-from-bankruptcy
   - https://www.japantimes.co.jp/news/2020/01/19/business/corporate-business/10-years-japan-airlines-bankruptcy-bailout/
   - https://www.capitalfm.co.ke/business/2010/01/buddhist-to-revive-japan-airlines/
   - https://www.taylorfrancis.com/chapters/mono/10.4324/9781315200019-12/story-comeback-bankruptcy-takashi-shimizu?context=ubx&refId=0212ed8e-c36a-4a80-8e4a-1b5e975e1e7a

@@ -3,9 +3,11 @@ topic: leadership
 icon: medication
 title: Johnson & Johnson takes back 31 million bottles
 sources:
+  - https://retroreport.org/uncategorized/how-an-unsolved-mystery-changed-the-way-we-take-pills/
+  - https://www.washingtonpost.com/archive/business/1982/10/11/tylenols-maker-shows-how-to-respond-to-crisis/bc8df898-3fcf-443f-bc2f-e6fbd639a5a3/
+  - https://beamprogram.com/blog/2018/4/5/our-credo-johnson-johnson
   - https://larc.cardozo.yu.edu/clr/vol15/iss4/4/
   - https://businessethics.community.uaf.edu/2019/06/29/m6-maglaya/
-  - https://th4.ilovetranslation.com/77F8UtEIXcL=d
 business_words:
   - poison
   - package
@@ -26,9 +28,9 @@ levels:
 
     Most lists of values say that everything is important, so they do not help with a real choice. A useful list puts things in order. Ask your team now what should win when quality and the deadline are in conflict. It is much harder to have that discussion in the middle of a crisis.
   B2: |
-    In the fall of 1982, seven people in the Chicago area died after taking Tylenol, the most popular pain medicine in the United States. It soon became clear that someone had added poison to the bottles after they had left the factory. The manufacturer, Johnson & Johnson, was itself a victim of the crime, and no poisoned bottles had been found elsewhere in the country.
+    In the fall of 1982, seven people in the Chicago area died after taking Tylenol, the most popular pain medicine in the United States. It soon became clear that someone had added poison to the bottles after they had left the factory. The manufacturer, Johnson & Johnson, was itself a victim of the crime, and nothing had gone wrong in its factories.
 
-    There were strong arguments for a limited response. Tylenol accounted for nearly a fifth of the company's profits, and withdrawing it everywhere might suggest that the product itself was unsafe. Nevertheless, the chairman, James Burke, ordered 31 million bottles to be removed from stores nationwide. Their value was over $100 million, and the company's share price fell.
+    There were strong arguments for a limited response. Tylenol accounted for nearly a fifth of the company's profits, and withdrawing it everywhere might suggest that the product itself was unsafe. Nevertheless, the chairman, James Burke, ordered 31 million bottles to be removed from stores nationwide. In the stores, they would have been worth over $100 million.
 
     In explaining the decision, its leaders pointed to the company's own written statement of values. Unlike most such documents, it ranked the company's responsibilities: customers came first, then employees and communities, and only then the shareholders. The medicine was later brought back in packaging designed to show whether anyone had opened it. Public confidence returned, and Tylenol regained its place as the leading brand.
 

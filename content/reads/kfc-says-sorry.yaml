@@ -3,10 +3,11 @@ topic: customers
 icon: fastfood
 title: The week KFC had no chicken
 sources:
-  - http://shanaplandebate.com/2018/02/23/kfc-apologizes-for-running-out-of-chicken-its-not-ideal.html
+  - http://www.arabnews.com/node/1250526/offbeat
+  - https://marketingmagazine.com.my/kfcs-fowl-mouthed-apology-after-chicken-shortage/
+  - https://uk.news.yahoo.com/apos-fck-apos-kfc-issues-130235088.html
   - https://entertainment.ie/amp/trending/pic-kfcs-spot-on-apology-for-their-chicken-shortage-this-week-will-make-you-laugh-327957
   - https://www.telegraaf.nl/nieuws/1715277/fck-kfc-biedt-op-ludieke-manier-excuses-aan-voor-kiptekort
-  - http://leisuretravelaid.com/2018/02/kfc-issues-tongue-in-cheek-apology-after-united-kingdom/
 business_words:
   - delivery
   - ad

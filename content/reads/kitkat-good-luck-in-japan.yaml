@@ -3,6 +3,8 @@ topic: marketing
 icon: school
 title: How KitKat became a lucky gift in Japan
 sources:
+  - https://morikami.org/kitkat/
+  - https://juken.oricon.co.jp/61213/
   - https://marcommnews.com/jwt-japan-kit-mail-hologram-offer-cheer-to-hard-working-students
   - https://justjapanstuff.com/2016/01/28/lucky-exam-kit-kats-in-japan/
   - http://usacream.com/17798/18955/kit-kat-mail

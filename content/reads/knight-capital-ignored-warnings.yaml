@@ -3,8 +3,8 @@ topic: operations
 icon: warning
 title: Knight Capital and the emails nobody read
 sources:
+  - http://in.reuters.com/article/kcg-sec-settlement-idINL1N0I612L20131016
   - https://www.tradersmagazine.com/departments/brokerage/knight-capital-agrees-to-12-million-settlement-for-2012-errors/
-  - https://ipl.org/essay/Knight-Capital-America-Essay-BFAF2C063BA3A08D
   - http://edsdefence.com/knight-capital/knight-capital-error-details.php
 business_words:
   - share

@@ -3,7 +3,6 @@ topic: strategy
 icon: toys
 title: How Lego grew by doing less
 sources:
-  - https://www.swiftnlift.com/magazines/remarkable-turnaround-of-lego/
   - https://nzherald.co.nz/lifestyle/rebuilding-lego-brick-by-brick/5VMMEU5YOXYABNJOBFUULA2PBQ
   - https://www.themorningbusiness.com/p/15-2025-brick-by-brick-how-lego-built
   - https://alexdenne.com/companies/lego
@@ -31,6 +30,6 @@ levels:
 
     Even the basic product had become too complicated. Lego was producing about 13,000 different pieces, each of which had to be designed, made and stored. No single new piece seemed expensive, but together they pushed costs up and made it difficult to keep the right sets in stock.
 
-    In 2004, the top job went for the first time to someone outside the family that owned the business. His plan was to focus on the brick again. He sold the parks, dropped products that were performing badly and cut the number of different pieces by about half. For things like video games, Lego worked with partners instead of doing everything itself. Ten years of growth followed, during which sales rose to four times their earlier level.
+    In 2004, the top job went for the first time to someone outside the family that owned the business. His plan was to focus on the brick again. He sold the parks, got rid of the weakest products and cut the number of different pieces by about half. For things like video games, Lego worked with partners instead of doing everything itself. Ten years of growth followed, during which sales rose to four times their earlier level.
 
     Teams collect activities in much the same way that Lego collected pieces. A weekly report is added here and an extra meeting there, and nobody is responsible for taking anything away. It is worth listing all your regular tasks once or twice a year and asking who actually uses the results. Stopping something can feel like admitting failure, but it is often the only way to find time for the work that you do better than anyone else.

@@ -3,8 +3,9 @@ topic: operations
 icon: lunch-dining
 title: The McDonald brothers close to start again
 sources:
+  - https://www.kcet.org/food-living/the-real-mcdonalds-the-san-bernardino-origins-of-a-fast-food-empire
+  - http://50pluslifepa.com/lifestyle/433-kickstarting-the-fast-food-nation
   - http://www.highwayhost.org/Mcdonalds/mcdonalds1.html
-  - https://asnotedin.com/?action=travel&id=L0118178
 business_words:
   - service
   - sales
@@ -16,7 +17,7 @@ levels:
 
     When we are busy, we have no time to improve our work. Sometimes you need to stop for a short while. Look at every step of a task. Which steps does your customer really need?
   B1: |
-    Would you close a successful business in order to improve it? Richard and Maurice McDonald did. Their restaurant in California had a long menu, and waiters carried meals out to customers' cars. It sold more than $200,000 of food a year, which was a lot in the 1940s.
+    Would you close a successful business in order to improve it? Richard and Maurice McDonald did. Their restaurant in California had a long menu, and waiters carried meals out to customers' cars. In the 1940s, it was so popular with young people that its parking lot was often full.
 
     In October 1948, the brothers shut the doors. They cut the menu and arranged the kitchen for speed. They also got rid of the waiters, plates and glasses, so there were no dishes to wash. The aim was to sell a few things quickly and cheaply to a large number of people.
 
@@ -24,10 +25,10 @@ levels:
 
     Busy teams often say that they have no time to fix the way they work. But that time will never appear by itself. Choose one afternoon, and write down every step of a regular task. Before you try to make a step faster, ask whether you need it at all.
   B2: |
-    The first McDonald's was not a fast food restaurant. Opened in California in 1940, it followed the usual pattern of the time, with a long menu and a team of waiters who carried meals out to parked cars. It did well, with annual sales of over $200,000. Nevertheless, as conditions changed toward the end of the decade, Richard and Maurice McDonald began to question the whole way it worked.
+    The first McDonald's was not a fast food restaurant. Opened in California in 1940, it looked much like its competitors, with a long menu and a team of waiters who carried meals out to parked cars. It did well, and its parking lot was often full. Nevertheless, as conditions changed toward the end of the decade, Richard and Maurice McDonald began to question the whole way it worked.
 
-    They could have made small adjustments while staying open. Instead, in October 1948, they closed completely. They simplified the menu and reorganized the kitchen around speed. The waiters lost their jobs, and the plates and glasses disappeared too, which meant that nobody had to collect or wash them. Each change supported the others, because a short menu made quick service possible and quick service made low prices profitable.
+    They could have made small adjustments while staying open. Instead, in October 1948, they closed completely. Most of the menu was dropped, and the kitchen was arranged for speed. The waiters lost their jobs, and the plates and glasses disappeared too, which meant that nobody had to collect or wash them. Each change supported the others, because a short menu made quick service possible and quick service made low prices profitable.
 
-    When the restaurant opened again that December, customers had to get used to serving themselves. Once they understood the system, it became an enormous success and attracted attention from across the industry. One visitor, a salesman named Ray Kroc, opened his own branch in 1955 and later bought the business. What he went on to spread around the world was less a recipe than a process.
+    When the restaurant opened again that December, customers had to get used to serving themselves. Once they understood the system, business grew so fast that other restaurant owners wanted to know the secret. One visitor, a salesman named Ray Kroc, opened his own branch in 1955 and later bought the business. What he went on to spread around the world was less a recipe than a process.
 
     Teams rarely redesign their work, because they are too busy doing it. At best, they speed up individual steps without asking why those steps exist. You probably cannot close for two months, but you may be able to protect one afternoon. Use it to map a regular task from start to finish, and ask what you would keep if you were setting it up for the first time today.

@@ -3,6 +3,8 @@ topic: customers
 icon: local-grocery-store
 title: At Mercadona, the customer is "the boss"
 sources:
+  - https://www.laprovincia.es/economia/2021/12/05/mercadona-mejora-calidad-traves-jefes-60342833.html
+  - https://fyh.es/mercadona-abrira-centro-co-innovacion-en-portugal-para-conocer-gustos-del-consumidor
   - https://www.directoalpaladar.com/n/como-sabe-mercadona-que-te-gusta-asi-hace
   - https://www.levante-emv.com/economia/2019/06/20/82--innovaciones-mercadona-aguanta/1891592.html
   - https://www.lavozdigital.es/espana/comunidad-valenciana/abci-laboratorio-mercadona-prueba-clientes-productos-hacendado-201903121833_noticia.html

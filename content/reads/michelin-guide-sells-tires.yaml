@@ -3,6 +3,7 @@ topic: marketing
 icon: restaurant
 title: Why a tire company gives stars to restaurants
 sources:
+  - https://www.slashgear.com/1864937/michelin-tire-company-star-restaurant-rating-system-how-connected-explained/
   - https://www.michelin.com/eng/innovation/fields-of-innovation/mobility-solutions/1900-First-Michelin-Guide2
   - https://nzherald.co.nz/whanganui-chronicle/news/museum-notebook-the-origin-of-michelin-stars/Y6IRYMM46ZBR5OFZ2METZDINQ4
   - https://argia.eus/en/argia-astekaria/2439/gurpilak-saltzeko-ideia-biribila-jatetxe-gida-ezagunenaren-jatorri

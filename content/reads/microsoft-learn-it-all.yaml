@@ -3,10 +3,10 @@ topic: leadership
 icon: psychology
 title: Microsoft stops trying to know everything
 sources:
+  - https://goldsea.com/public/index.php/article_details/how-sons-cerebral-palsy-led-satya-nadella-to-key-to-supercharging-microsofts-growth
+  - https://abdulquasimkhan.wordpress.com/2019/12/11/the-learn-it-all-does-better-than-the-know-it-all/
   - https://scroll.in/article/852214/secret-sauce-microsoft-ceo-satya-nadella-asked-employees-not-for-profits-but-for-individual-growth
   - https://marcelschwantes.substack.com/p/microsoft-ceo-satya-nadella-says
-  - https://weirdreads.com/2024/05/20/satya-nadella-transformed-microsofts-culture-during-his-decade-as-ceo-by-turning-everyone-into-learn-it-alls-instead-of-know-it-alls
-  - https://www.rajeevelt.com/satya-nadella-growth-mindset-leadership-at-microsoft-learning-lessons/rajeev-ranjan/
 business_words:
   - employee
 levels:

@@ -5,7 +5,6 @@ title: Same workers, better cars at NUMMI
 sources:
   - https://www.baltimoresun.com/news/bs-xpm-1993-09-05-1993248189-story.html
   - https://dailycaller.com/2010/04/06/the-gift-from-toyota-that-gm-threw-away/
-  - https://docsbay.net/The-End-of-the-Line-for-GM-Toyota-Joint-Venture
 business_words:
   - employee
   - suggestion
@@ -25,10 +24,10 @@ levels:
 
     If one person keeps failing, the problem may be that person. If almost everyone is failing, it is probably the system. Before you call a team lazy or careless, look at its training, its tools and what happens when someone speaks up. You may already have the right people.
   B2: |
-    Business rarely offers a clean experiment, but one took place in Fremont, California. In the 1970s, the General Motors factory there was said to have the worst workers in the American car industry. They missed an average of one day a week and produced famously bad cars. Managers, for their part, treated suggestions as rudeness and kept the line moving no matter what. The plant closed in 1982.
+    Business rarely offers a clean experiment, but one took place in Fremont, California. In the 1970s, the General Motors factory there was known for the terrible relationship between its managers and staff. Workers missed an average of one day a week and produced famously bad cars. Managers, for their part, treated suggestions as rudeness and kept the line moving no matter what. The plant closed in 1982.
 
     Two years later, it opened again as NUMMI, a company owned jointly by General Motors and Toyota. Toyota could have insisted on new people, but it hired much of the old staff and flew groups of them to Japan for training. The building was the same, and so were most of the workers. What changed was the way in which they were managed.
 
-    Employees now had job security, worked in teams and helped to design their own work areas. They were allowed to stop the line when something was wrong. By 1993, they were sending in thousands of suggestions a year, about 80 percent of which were put into practice, and their cars were among the most reliable on the market. Strangely, General Motors took about fifteen years to apply these lessons seriously in its other factories.
+    Employees now had job security, worked in teams and helped to design their own work areas. They were allowed to stop the line when something was wrong. By 1993, they were sending in thousands of suggestions a year, about 80 percent of which were put into practice, and their cars were among the most reliable on the market. That year, the American government praised the factory as a model for other workplaces.
 
     When we see poor work, we naturally assume that it reveals someone's character. Yet people who appear lazy in one system can be excellent in another. If a whole team has stopped caring, ask what it has learned from experience. What happened the last time someone reported a fault or proposed an improvement? Replacing the people will achieve little if the newcomers are going to be taught the same thing.

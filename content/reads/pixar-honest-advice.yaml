@@ -3,7 +3,8 @@ topic: leadership
 icon: movie-creation
 title: How Pixar makes bad movies good
 sources:
-  - http://terewphilly.blogg.se/2022/february/how-to-make-source-filmmaker-run-faster.html
+  - http://blog.fastcompany.com/tagged/Pixar
+  - https://alearningaday.blog/2020/09/09/braintrust-meetings/
   - https://ecorner.stanford.edu/clips/inside-the-braintrust/
   - https://johndrake.typepad.com/advertising/2015/11/on-team-ownership.html
   - https://ludtoussaint.substack.com/p/all-pixar-movies-are-bad-but-thats
@@ -26,7 +27,7 @@ levels:
 
     In many offices, comments from a manager are really orders, so people hide their work until the last moment. When you give feedback, say clearly whether it is a suggestion or a decision. And try describing the problem first. "I got lost on page two" is often more helpful than writing the page again yourself.
   B2: |
-    People who admire Pixar's movies might imagine that they begin with a brilliant script. Ed Catmull, who led the studio for many years, insists that the early versions are all bad, and he says that he is not being modest. In his view, anyone who takes on a complicated creative project gets lost in it at some point. The studio's real skill lies in helping people find the way out.
+    People who admire Pixar's movies might imagine that they begin with a brilliant script. Ed Catmull, who led the studio for many years, insists that the early versions are all bad. This is less surprising than it sounds, since anyone who spends years on a complicated creative project can get lost in it. The studio's real skill lies in helping people find the way out.
 
     Roughly every three months, a group of experienced directors and writers watches the current version of each film. They then tell its director frankly what is working and what is not. The members are people who have struggled with the same difficulties themselves, so their opinions are respected, and the discussion is about the film and never about the person who made it.
 

@@ -3,7 +3,6 @@ topic: innovation
 icon: send-to-mobile
 title: M-Pesa follows its first users
 sources:
-  - https://th4.ilovetranslation.com/o1xpE3ane8W=d
   - https://owaahh.com/the-age-of-mpesa/
   - https://docslib.org/doc/298559/m-pesa-mobile-money-for-the-unbanked-turning-cellphones-into-24-hour-tellers-in-kenya
   - https://afcacia.com/2022/03/16/inside-m-pesas-15-year-journey-of-impacting-lives/
@@ -13,7 +12,7 @@ business_words:
   - user
 levels:
   A2: |
-    In 2005, the phone company Safaricom tested a new service in Kenya. People could use their phones to pay back small loans. A few hundred people joined the test.
+    In 2005, the phone company Safaricom tested a new service in Kenya. People could use their phones to pay back small loans. A small group of people joined the test.
 
     Then the team saw something strange. People were using the service in other ways. One man lost all his money on the way home. His wife sent him the bus fare by phone. This was not in the plan, but it was very useful. So the team changed the plan. In 2007, M-Pesa started as a simple way to send money. Today, millions of people use it.
 
@@ -27,10 +26,10 @@ levels:
 
     When you run a trial, it is easy to look only at the numbers that you planned to measure. Leave some time for the results that do not fit. Talk to the people behind them, and be ready to change your goal.
   B2: |
-    Some of the most useful results of a test are the ones that look like errors. In 2005, the Kenyan phone company Safaricom and its partners began a trial with a few hundred customers of a lending organization. The aim was limited: to let people pay back small loans by phone, instead of bringing cash to a weekly meeting and then carrying it to a branch.
+    Some of the most useful results of a test are the ones that look like errors. In 2005, the Kenyan phone company Safaricom and its partners began a trial with a group of customers of a lending organization. The aim was limited: to let people pay back small loans by phone, instead of bringing cash to a weekly meeting and then carrying it to a branch.
 
     The system did what it was designed to do, but the records contained some payments that the researchers could not explain. One of them involved a man who had been robbed on his way home and was left without his bus fare. He called his wife, who was taking part in the trial, and she sent him the money by phone. Users had discovered a purpose of their own.
 
-    In a country where many people had no bank account, moving money safely over a distance was a far bigger problem than paying back loans. The team changed direction accordingly. When M-Pesa was launched in March 2007, it was presented as a simple way to send money to another person. Over 20,000 customers registered in the first month, well ahead of the business plan, and fifteen years later there were more than 50 million.
+    In a country where many people had no bank account, moving money safely over a distance was a far bigger problem than paying back loans. The team changed direction accordingly. When M-Pesa was launched in March 2007, it was presented as a simple way to send money to another person. Over 20,000 customers joined in the first month, which was more than the company had expected, and fifteen years later there were more than 50 million.
 
     Many trials at work are really performances, designed to prove that a decision already made was correct. Anything unexpected is treated as noise and left out of the report. To get more from yours, ask in advance who will look at the odd cases and talk to the people involved. It also helps to tell your manager at the start that the goal itself might change.

@@ -3,6 +3,8 @@ topic: operations
 icon: directions-boat
 title: The truck driver who changed shipping
 sources:
+  - https://portfolio.panynj.gov/2016/04/27/port-newarkmalcom-mcleans-box-changes-the-world/
+  - https://zocalo-on.kcrw.com/2017/06/the-north-carolina-trucker-who-brought-the-world-to-america-in-a-box/
   - https://transportgeography.org/contents/chapter1/the-setting-of-global-transportation-systems/idealx-first-containeriship-1956/
   - http://www.containersalesuk.com/news/happy-60th-birthday-container/
 business_words:

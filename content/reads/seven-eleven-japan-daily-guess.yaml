@@ -13,7 +13,7 @@ levels:
   A2: |
     7-Eleven has thousands of stores in Japan. They sell a lot of fresh food. If a store orders too much, it must throw food away. If it orders too little, customers go somewhere else.
 
-    The company became famous for its answer to this problem. It let the store workers decide, even the newest ones. First, a worker looks at the weather and at events in the area. Then the worker makes a guess and orders the food. Later, he or she checks the sales. Was the guess right? The next order can be a little better.
+    The company became famous for its answer to this problem. It let the store workers decide, even the part-time ones. First, a worker looks at the weather and at events in the area. Then the worker makes a guess and orders the food. Later, he or she checks the sales. Was the guess right? The next order can be a little better.
 
     Try this in your own job. Before you do something, write down what you think will happen. Then check the result. If you were wrong, ask why. You will learn a little more every day.
   B1: |

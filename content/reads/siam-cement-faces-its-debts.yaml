@@ -3,9 +3,9 @@ topic: leadership
 icon: account-balance
 title: Siam Cement tells its banks the truth
 sources:
+  - http://www.businessweek.com/stories/1999-11-28/online-original-the-problems-have-to-be-solved-one-at-a-time-intl-edition
   - https://www.bloomberg.com/news/articles/2001-05-27/thailand-half-way-there
   - http://www.cnn.com/ASIANOW/asiaweek/97/1024/biz3.html
-  - http://ekhmer.blogspot.com/2008/12/scg-cuts-non-core-activities-thai.html
   - https://www.nationthailand.com/business/30319488
 business_words:
   - debt
@@ -23,14 +23,14 @@ levels:
 
     Many Thai business leaders were in the same position. A common response was to avoid their banks and blame foreigners. Chumpol NaLamlieng, the president of Siam Cement, did the opposite. He met his lenders and showed them the full size of the problem.
 
-    He also proved that he was ready to make painful changes. The group sold dozens of companies and concentrated on its main businesses. The banks were convinced, and by 2001 it was earning a profit again. It later expanded across Southeast Asia.
+    He also proved that he was ready to make painful changes. The group set out to sell smaller companies and concentrated on its main businesses. The banks were convinced, and by 2001 it was earning a profit again. It later expanded across Southeast Asia.
 
     If you are going to miss a deadline or a payment, the other side will find out anyway. The only question is whether they hear it from you. Contact them early, give them the real numbers and explain what you will do. Bad news with a plan can actually increase their trust.
   B2: |
-    In 1996, Siam Cement looked unstoppable. Thailand's largest industrial group contained about 130 companies, making everything from paper and steel to tires, and it had paid for its expansion by borrowing over $4 billion in foreign currency. Then, in July 1997, the Thai baht began to collapse. Without the group borrowing another cent, its debt roughly doubled in local terms, and it lost $1.3 billion that year.
+    In 1996, Siam Cement looked unstoppable. Thailand's largest industrial group contained about 130 companies, making everything from paper and steel to tires, and it had paid for its expansion by borrowing over $4 billion in foreign currency. Then, in July 1997, the Thai baht began to collapse. Without the group borrowing another cent, its debt became far heavier in local terms, and it lost $1.3 billion that year.
 
-    Dozens of other Thai businesses were in the same position, and many of their leaders responded by avoiding their lenders and blaming foreigners. The president of Siam Cement, Chumpol NaLamlieng, took the opposite approach. He went to his bankers and revealed the full extent of the damage. It was a risk, since they might have panicked, but it meant that they no longer had to guess.
+    Dozens of other Thai businesses were in the same position, and many of their leaders responded by avoiding their lenders and blaming foreigners. The president of Siam Cement, Chumpol NaLamlieng, took the opposite approach. He asked to see his bankers and told them exactly how bad things were. It was a risk, since they might have panicked, but it meant that they no longer had to guess.
 
-    Honesty was followed by action. The group decided which businesses were central to its future and sold more than 50 of the others, which between them carried over half of its foreign debt. Convinced that he was serious, the lenders worked with him, and by 2001 the company had returned to profit. It went on to expand across Southeast Asia in building materials, chemicals and paper.
+    Honesty was followed by action. The group decided which businesses were central to its future and set out to sell the others, while giving strict profit targets to those that remained. Convinced that he was serious, the lenders worked with him, and by 2001 the company had returned to profit. It went on to expand across Southeast Asia in building materials, chemicals and paper.
 
     The instinct to hide is just as strong when the debt is only a late report. We stop answering messages and hope to fix everything before anyone notices. But the other person usually senses that something is wrong, and silence damages their trust more than the delay itself. Make the call before they do, give the complete picture in one go, and say what you are prepared to give up in order to put things right.

@@ -3,11 +3,11 @@ topic: marketing
 icon: favorite
 title: The Thai ads that make people cry
 sources:
+  - https://www.fastcompany.com/3066694/thai-life-insurance-serves-up-yet-another-harrowing-ad-masterpiece
   - https://www.shenmantra.com/2016/07/07/unsung-hero-video/
   - https://www.brandchannel.com/2014/09/09/marketing-is-such-sweet-sorrow-5-questions-with-thai-lifes-heartbreaker/
   - http://www.mumbrella.asia/2015/01/thai-life-insurance-ads-consistently-tear-jerkingly-brilliant
   - https://digitalsynopsis.com/advertising/thai-life-insurance-unsung-hero/
-  - https://anatomization4.rssing.com/chan-3524447/article2926.html
 business_words:
   - insurance
   - ad

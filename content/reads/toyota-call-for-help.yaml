@@ -25,7 +25,7 @@ levels:
   B2: |
     One of the most widely copied ideas in manufacturing is a piece of cord. In Toyota's factories, it has traditionally hung above the production line, and any worker who notices a problem is expected to pull it. Some plants have since replaced it with a yellow button, but the principle remains the same: a fault should be dealt with where it appears, not passed along.
 
-    The popular version of the story says that one worker can stop the entire factory. The reality is more interesting. Pulling the cord sounds an alarm and turns on a yellow light, while the car continues toward a fixed point. The team leader has perhaps 5 to 30 seconds to arrive and help. Most problems are solved in that time, and the line stops only when they are not.
+    The popular version of the story says that one worker can stop the entire factory. The reality is more interesting. A pull on the cord only gives a signal, with a sound and a yellow light, while the car continues toward a fixed point. The team leader has perhaps 5 to 30 seconds to arrive and help. Most problems are solved in that time, and the line stops only when they are not.
 
     In other words, the cord is mainly a call for help, and it works because somebody always answers. Stopping is expensive, but Toyota considers the alternative worse. A loose part that would take seconds to fix now will soon be buried under other parts. If nobody speaks up, the same error may be repeated on car after car until a customer discovers it.
 

@@ -3,9 +3,10 @@ topic: operations
 icon: turn-right
 title: Why UPS trucks avoid turning left
 sources:
+  - https://www.goodnewsnetwork.org/usp-reduces-left-turns/
+  - https://jalopnik.com/333603/ups-to-infuriate-nascar-eliminate-left-turns
+  - https://www.techeblog.com/why-youll-never-see-a-ups-truck-turn-left-while-delivering-packages/
   - http://www.landlinemag.com/story.aspx?storyid=49481
-  - https://citizenafrica.wordpress.com/2007/12/12/ups-saved-3-million-gallons-of-gas-by-not-turning-left/
-  - http://www.wisebread.com/taxonomy/term/8309/all/feed
 business_words:
   - truck
   - fuel
@@ -32,7 +33,7 @@ levels:
   B2: |
     Waiting to turn left is such a normal part of driving in the United States that few people think of it as a cost. The delivery company UPS does. Because traffic keeps to the right, a truck turning left has to sit with its engine running until there is a gap or the light changes. A right turn is usually quicker and is often allowed even when the light is red.
 
-    For a family car, the difference is hardly worth measuring. However, as a company representative explained in 2006, UPS was making nearly 15 million deliveries a day. At that scale, a few seconds and a few drops of fuel become serious money. The company therefore built a preference for right turns into the software that plans its routes.
+    For a family car, the difference is hardly worth measuring. However, UPS had more than 95,000 trucks on the road, and they were making turns all day. At that scale, a few seconds and a few drops of fuel become serious money. The company therefore built a preference for right turns into the software that plans its routes.
 
     By 2007, better route planning was reported to have cut more than 28 million miles from its trips in a year, saving around three million gallons of fuel. Two details are worth noticing. Left turns were reduced, not banned, since sometimes they really are the best choice. And drivers were not simply told to try harder; the improvement was built into the route that they were given each morning.
 

@@ -3,6 +3,7 @@ topic: customers
 icon: local-shipping
 title: Yamato's first day had only 11 packages
 sources:
+  - https://bunshun.jp/bungeishunju/articles/h8965
   - http://soba.txt-nifty.com/tensei/2005/07/package_deliver.html
   - https://j-cast.com/kaisha/2020/12/20401165.html?p=2
   - https://ameblo.jp/tetuya43/entry-10778588083.html

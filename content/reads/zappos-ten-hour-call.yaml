@@ -3,6 +3,7 @@ topic: customers
 icon: support-agent
 title: The ten-hour phone call at Zappos
 sources:
+  - https://www.businessinsider.in/a-zappos-employee-broke-the-record-for-the-longest-customer-service-call-ever-at-10-hours-and-43-minutes/articleshow/53403857.cms
   - https://www.refinery29.com/en-us/2016/07/118020/zappos-customer-service-call
   - https://footwearnews.com/2019/business/retail/zappos-customer-service-stories-calls-1202778070/
   - https://footwearnews.com/2009/business/news/zappos-milestone-customer-service-90539/

@@ -3,9 +3,8 @@ topic: operations
 icon: checkroom
 title: Zara makes a little and learns a lot
 sources:
-  - https://www.slideshare.net/cpuri/group-12a-zara-scm
-  - https://www.scribd.com/presentation/178944369/The-Zara-Model-pptx
-  - https://www.ipl.org/essay/Advantages-And-Disadvantages-Of-Zara-F3LHHLNFJ4D6
+  - https://www.retail-week.com/fashion/inside-inditex/5008188.article
+  - https://www.refinery29.com/en-us/2016/02/102423/zara-facts
 business_words:
   - designer
   - sales
