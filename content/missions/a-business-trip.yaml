@@ -77,9 +77,7 @@ lessons:
             - No, I'm on a <business trip> with Laura.
         reviews:
           - prompt: Robert is back from a client visit in Chicago. Ask about it.
-            order: How / was / your / business / trip?
-            accepted:
-              - How was your trip?
+            order: How / was / your / business trip?
             distractors:
               - were
           - gap: Daniel goes on two <business trips> a month.
@@ -370,7 +368,7 @@ lessons:
           translation:
             vi: Tôi chỉ có một kiện hành lý xách tay.
             ja: 機内持ち込みの荷物が1つだけです。
-            es: Solo tengo un equipaje de mano.
+            es: Solo tengo una maleta de mano.
             pt: Só tenho uma bagagem de mão.
             th: ผมมีกระเป๋าถือขึ้นเครื่องแค่ใบเดียวครับ
             id: Saya hanya membawa satu bagasi kabin.
@@ -680,7 +678,7 @@ lessons:
           distractors:
             - include
           translation:
-            vi: Phí đỗ xe không được bao gồm.
+            vi: Phí đỗ xe chưa bao gồm trong giá.
             ja: 駐車料金は含まれていません。
             es: El estacionamiento no está incluido.
             pt: O estacionamento não está incluído.
@@ -953,13 +951,11 @@ lessons:
               - Ben paid back me yesterday.
               - Ben pays me back yesterday.
           - prompt: Ask Sofia if you can get your taxi money.
-            order: Can you / pay / me / back / for the taxi?
+            order: Can / you / pay me back / for the taxi?
             accepted:
               - Can you pay me back?
-              - Can you pay me for the taxi?
-              - Can you pay for the taxi?
             distractors:
-              - to
+              - pay back me
       - id: must-verb
         kind: grammar
         text: must + verb

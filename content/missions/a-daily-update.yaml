@@ -197,12 +197,9 @@ lessons:
             - <So far>, only ten are ready.
         reviews:
           - prompt: Ask a new colleague about her first days in the job.
-            order: How is / the job / so / far?
-            accepted:
-              - So far, how is the job?
-              - How is the job?
+            order: How / is / the / job so far?
             distractors:
-              - long
+              - job so long
           - gap: I'm still checking, but <so far> the numbers are correct.
             distractors:
               - as far
@@ -239,10 +236,9 @@ lessons:
             th: ฉันส่งแบบฟอร์มให้โซเฟียเรียบร้อยแล้วค่ะ
             id: Saya sudah mengirim formulirnya kepada Sofia.
         use:
-          order: Tom / has / already / packed / the lamps.
+          order: Tom has / already / packed / the lamps.
           accepted:
             - Tom has packed the lamps already.
-            - Tom already has packed the lamps.
           distractors:
             - pack
           translation:
@@ -262,7 +258,7 @@ lessons:
         react:
           question: Could you call Falcon Shipping today?
           replies:
-            - <I've already called> them, Daniel.
+            - <I've already called> them twice.
             - Actually, <I've already spoken> to them.
         reviews:
           - gap: Don't worry, I have already <written> the email.
@@ -518,11 +514,9 @@ lessons:
               - Laura plan to visit the warehouse.
               - Laura plans for visit the warehouse.
           - prompt: Ask Ben what day he wants to finish.
-            order: When / do you / plan / to / finish?
-            accepted:
-              - When do you finish?
+            order: When / do you plan / to / finish?
             distractors:
-              - are you
+              - are you plan
   - id: say-what-blocks-you
     title:
       en: Say what you are waiting for
@@ -582,11 +576,11 @@ lessons:
             - We have to <wait for> Helen's answer.
         reviews:
           - prompt: Sofia is late. Suggest that the meeting starts when she comes.
-            order: Let's / wait / for / Sofia.
+            order: Let's / wait for / Sofia / to arrive.
             accepted:
-              - Let's wait.
+              - Let's wait for Sofia.
             distractors:
-              - to
+              - wait to
           - gap: I'm running late, so please don't <wait for> me.
             distractors:
               - wait
@@ -714,6 +708,7 @@ lessons:
               - Let us know your decision, please.
               - Let us know your decision.
               - Please let us know.
+              - Let us know.
             distractors:
               - to
       - id: not-yet
@@ -767,12 +762,9 @@ lessons:
             - No, Mark <hasn't> called back <yet>.
         reviews:
           - prompt: Say that you are still waiting for Helen's reply.
-            order: Helen / hasn't / replied / yet.
-            accepted:
-              - Helen hasn't yet replied.
-              - Helen hasn't replied.
+            order: Helen / has / not / replied yet.
             distractors:
-              - reply
+              - reply yet
           - gap: Please wait a minute. The room isn't ready <yet>.
             distractors:
               - already

@@ -76,16 +76,13 @@ lessons:
             - Nina can <show him around>.
         reviews:
           - prompt: You are new. Ask Emma for a tour.
-            order: Please / show / me / around / the office.
+            order: Please / show / me around / the office.
             accepted:
               - Show me around the office, please.
               - Please show me around.
+              - Show me around the office.
               - Show me around, please.
               - Show me around.
-              - Show me around the office.
-              - Please show me the office.
-              - Show me the office, please.
-              - Show me the office.
             distractors:
               - look
           - prompt: Two visitors want to see the factory. Offer a tour.
@@ -263,11 +260,11 @@ lessons:
             - <There are> two cafes on this street.
         reviews:
           - prompt: Tell Maya how many people sit on this floor.
-            order: There / are / thirty people / on this floor.
+            order: There are / thirty people / on / this floor.
             accepted:
               - On this floor there are thirty people.
             distractors:
-              - is
+              - There is
           - prompt: Tell Maya about the three free desks.
             choice: There are three free desks.
             distractors:
@@ -590,12 +587,9 @@ lessons:
               - badge ID
               - ID batch
           - prompt: You lost your company card. Tell Emma what you need.
-            order: I / need / a new / ID / badge.
-            accepted:
-              - I need a new ID.
-              - I need a new badge.
+            order: I / need / a new / ID badge.
             distractors:
-              - bag
+              - badge ID
       - id: break-room
         kind: noun
         text: break room

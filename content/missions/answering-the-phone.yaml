@@ -80,15 +80,13 @@ lessons:
               - speaks
               - telling
           - prompt: You are Kevin. Answer your phone and give your name.
-            order: Hello, / this / is / Kevin / speaking.
+            order: Hello, / this / is / Kevin speaking.
             accepted:
               - Hello, Kevin speaking.
-              - Kevin speaking.
               - This is Kevin speaking.
-              - Hello, this is Kevin.
-              - This is Kevin.
+              - Kevin speaking.
             distractors:
-              - speak
+              - Kevin speak
       - id: how-can-i-help-you
         kind: phrase
         text: How can I help you?
@@ -138,11 +136,11 @@ lessons:
             - Certainly. <How can I help you> today?
         reviews:
           - prompt: A customer calls. Offer your help.
-            order: How / can / I / help you / this morning?
+            order: How can / I / help you / this morning?
             accepted:
               - How can I help you?
             distractors:
-              - What
+              - What can
           - prompt: You greet a caller. Ask politely what he needs.
             choice: How can I help you, sir?
             distractors:
@@ -332,13 +330,15 @@ lessons:
             - I think so. Please <hold on>.
         reviews:
           - prompt: Ask a caller to wait.
-            order: Can you / hold / on / for a second?
+            order: Can you / hold on / for / a second?
             accepted:
               - Can you hold on?
-              - Can you hold for a second?
-              - Can you hold?
+              - Can you hold on a second?
+              - Hold on for a second.
+              - Hold on a second.
+              - Hold on.
             distractors:
-              - in
+              - hold in
           - prompt: You need time to look for a file. Keep the caller on the line.
             choice: Hold on, please.
             distractors:
@@ -491,7 +491,7 @@ lessons:
           translation:
             vi: Để tôi kiểm tra số của anh ấy giúp anh.
             ja: 彼の番号をお調べしますね。
-            es: Permítame buscar el número de él para usted.
+            es: Permítame buscarle el número de él.
             pt: Deixe-me verificar o número dele para você.
             th: เดี๋ยวฉันเช็กเบอร์ของเขาให้นะคะ
             id: Biar saya periksakan nomornya untuk Anda.

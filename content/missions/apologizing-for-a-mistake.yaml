@@ -370,7 +370,7 @@ lessons:
             ja: 間違った住所に気づきませんでした。
             es: No noté la dirección equivocada.
             pt: Não notei o endereço errado.
-            th: ฉันไม่ได้สังเกตเห็นที่อยู่ที่ผิด
+            th: ฉันไม่ทันสังเกตว่าที่อยู่ผิด
             id: Saya tidak menyadari alamat yang salah itu.
           hint:
             vi: Từ phủ định đã chỉ quá khứ, nên động từ giữ nguyên.
@@ -418,7 +418,7 @@ lessons:
             - Yesterday I was in a hurry.
             - I was in a rush yesterday.
           translation:
-            vi: Hôm qua tôi đã rất vội.
+            vi: Hôm qua tôi đang vội.
             ja: 昨日は急いでいました。
             es: Ayer tenía prisa.
             pt: Eu estava com pressa ontem.
@@ -690,14 +690,14 @@ lessons:
             - <From now on>, let's use one price list.
             - I'll write everything down <from now on>.
         reviews:
-          - prompt: Promise to take more care in the future.
-            order: I'll be / more careful / from / now / on.
+          - prompt: Promise to take more care, and say when this starts.
+            order: I'll be / more / careful / from now on.
             accepted:
-              - From now on I'll be more careful.
-              - I'll be more careful.
-              - I'll be more careful now.
+              - From now on, I'll be more careful.
+              - I'll be careful from now on.
+              - From now on, I'll be careful.
             distractors:
-              - since
+              - since now on
           - gap: <From now on>, please put the date in every file name.
             distractors:
               - Since now

@@ -240,11 +240,9 @@ lessons:
             th: ช่วยฉันเรื่องรายงานนี้ได้ไหมคะ
             id: Bisakah Anda membantu saya dengan laporan ini?
         use:
-          order: I can / help / you / with / the numbers.
-          accepted:
-            - I can help with the numbers.
+          order: I can / help you / with / the numbers.
           distractors:
-            - to
+            - help to you
           translation:
             vi: Tôi có thể giúp bạn phần số liệu.
             ja: 数字の部分を手伝えますよ。
@@ -425,7 +423,7 @@ lessons:
             - Let me have a look at it.
             - Let me take a look.
           translation:
-            vi: Để tôi xem qua nó.
+            vi: Để tôi xem qua.
             ja: ちょっと見せてください。
             es: Permítame echarle un vistazo.
             pt: Deixe-me dar uma olhada nisso.
@@ -516,13 +514,11 @@ lessons:
           - gap: Do you know <how to save> this file?
             distractors:
               - how save
-              - to save
+              - how to saving
           - prompt: Offer to teach Maya to make a chart.
-            order: I'll show you / how / to / make / a chart.
-            accepted:
-              - I'll show you how.
+            order: I'll show / you / how to / make a chart.
             distractors:
-              - making
+              - making a chart
   - id: thank-a-helper
     title:
       en: Try it and say thanks
@@ -696,7 +692,7 @@ lessons:
             es: Significa "en cualquier momento", no una frecuencia.
             pt: Significa "a qualquer hora", não uma frequência.
             th: ความหมายคือ "เมื่อไรก็ได้" ไม่ใช่ความถี่
-            id: Maksudnya "kapan pun", bukan kekerapan.
+            id: Maksudnya "kapan pun", bukan frekuensi.
         react:
           question: Thank you so much for your help.
           replies:

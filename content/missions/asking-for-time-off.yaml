@@ -81,9 +81,12 @@ lessons:
               - I need to off on Friday.
               - I need day offs on Friday.
           - prompt: Nina doesn't work tomorrow. Say something nice.
-            order: Enjoy / your / day / off!
+            order: Enjoy / your / day off, / Nina!
+            accepted:
+              - Enjoy your day off!
+              - Nina, enjoy your day off!
             distractors:
-              - of
+              - day of
       - id: personal
         kind: adjective
         text: personal
@@ -134,11 +137,9 @@ lessons:
             - No, I'm going for <personal> reasons.
         reviews:
           - prompt: You need to phone your family. Tell a colleague.
-            order: I have to / make / a / personal / call.
-            accepted:
-              - I have to make a call.
+            order: I have / to / make / a personal call.
             distractors:
-              - personality
+              - a call personal
           - gap: Sorry, it's a <personal> matter, not a work problem.
             distractors:
               - person
@@ -305,7 +306,7 @@ lessons:
             - I'm on vacation in July.
           translation:
             vi: Tôi sẽ nghỉ phép vào tháng Bảy.
-            ja: 7月は休暇中の予定です。
+            ja: 7月は休暇で不在の予定です。
             es: Estaré de vacaciones en julio.
             pt: Estarei de férias em julho.
             th: ฉันจะลาพักร้อนในเดือนกรกฎาคมค่ะ
@@ -370,13 +371,11 @@ lessons:
             th: วันจันทร์หน้าเป็นวันหยุดราชการครับ
             id: Senin depan adalah hari libur nasional.
         use:
-          order: The office / is closed / on / public / holidays.
+          order: The office / is / closed / on public holidays.
           accepted:
-            - On public holidays the office is closed.
-            - The office is closed on holidays.
-            - On holidays the office is closed.
+            - On public holidays, the office is closed.
           distractors:
-            - vacations
+            - on public vacations
           translation:
             vi: Văn phòng đóng cửa vào các ngày nghỉ lễ.
             ja: 祝日はオフィスが閉まっています。
@@ -460,10 +459,9 @@ lessons:
               - I have no left days.
               - I have many days left.
           - prompt: Ask Emma about your vacation days.
-            order: How many / days / do I / have / left?
+            order: How many / days / do I / have left?
             accepted:
-              - How many days left do I have?
-              - How many days do I have?
+              - How many do I have left?
             distractors:
               - How much
       - id: how-long-question
@@ -707,11 +705,9 @@ lessons:
             - At least ten days <in advance>.
         reviews:
           - prompt: Say that you always buy tickets early.
-            order: I always / buy / tickets / in / advance.
-            accepted:
-              - I always buy advance tickets.
+            order: I always / buy / tickets / in advance.
             distractors:
-              - advanced
+              - in advanced
           - gap: Summer is busy, so we plan our vacations <in advance>.
             distractors:
               - on advance
@@ -900,9 +896,7 @@ lessons:
             - I've already written an <automatic reply>.
         reviews:
           - prompt: Mark's email says that he is away. Tell Laura.
-            order: His / automatic / reply / says / he's away.
-            accepted:
-              - His reply says he's away.
+            order: His / automatic reply / says / he's away.
             distractors:
               - say
           - gap: Put your return date in your <automatic reply>.
@@ -1027,11 +1021,10 @@ lessons:
             distractors:
               - Helen called during you were out.
               - Helen called while you out.
-          - prompt: Offer to do Ben's work during his trip.
+          - prompt: Ben is going on a trip. Offer to do his work, and say when.
             order: I'll / cover for you / while / you're / away.
             accepted:
               - While you're away, I'll cover for you.
-              - I'll cover for you.
             distractors:
               - during
 roleplay:
@@ -1076,7 +1069,7 @@ roleplay:
       - days-left
     translation:
       vi: Cảm ơn chị đã xin trước. Chị còn đủ ngày phép không?
-      ja: 事前に相談してくれてありがとう。日数は十分に残っていますか。
+      ja: 事前に相談してくださってありがとうございます。日数は十分に残っていますか。
       es: Gracias por pedirlo con anticipación. ¿Le quedan suficientes días?
       pt: Obrigado por pedir com antecedência. Você ainda tem dias suficientes?
       th: ขอบคุณที่ขอล่วงหน้าครับ วันลาเหลือพอไหม

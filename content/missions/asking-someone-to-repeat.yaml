@@ -205,11 +205,11 @@ lessons:
               - more slower
               - slowly more
           - prompt: Ask Emma to say the number again at a lower speed.
-            order: Can you / say it / more / slowly?
+            order: Can you / say / it / more slowly?
             accepted:
-              - Can you say it slowly?
+              - Say it more slowly.
             distractors:
-              - most
+              - more slower
       - id: could-you-verb
         kind: grammar
         text: Could you + verb
@@ -261,6 +261,8 @@ lessons:
         reviews:
           - prompt: Politely ask Robert to point to the page.
             order: Could / you / show / me / the page?
+            accepted:
+              - Could you show the page?
             distractors:
               - showing
           - prompt: Politely ask a customer to give you a moment.
@@ -449,7 +451,7 @@ lessons:
             - Money words, <for example>, profit.
             - <For example>, the names of our products.
         reviews:
-          - prompt: Name one customer to show what you mean. Start with "Take".
+          - prompt: Name one customer to show what you mean. Start with "Take" and use "example".
             order: Take / Greenwood Hotels, / for / example.
             accepted:
               - Take, for example, Greenwood Hotels.
@@ -584,9 +586,9 @@ lessons:
           - gap: Sorry, <did you say> the third floor?
             distractors:
               - did you said
-              - did you tell
+              - did you speak
           - prompt: Check that you heard the right room.
-            order: Did / you / say / the Blue Room?
+            order: Did you / say / the Blue / Room?
             distractors:
               - said
       - id: write-down
@@ -638,12 +640,11 @@ lessons:
             - I always <write down> an example.
         reviews:
           - prompt: Ask Daniel to put the address on paper.
-            order: Could you / write / down / the address?
+            order: Could you / write down / the / address?
             accepted:
-              - Could you write the address down?
-              - Could you write the address?
+              - Write down the address.
             distractors:
-              - under
+              - write under
           - prompt: The codes are hard to remember. Say what you want to do.
             choice: I want to write them down.
             distractors:

@@ -143,9 +143,9 @@ lessons:
               - conferences room
               - rooms conference
           - prompt: Say where you forgot your laptop.
-            order: I left / my laptop / in the / conference / room.
+            order: I left / my laptop / in the / conference room.
             distractors:
-              - salon
+              - room conference
       - id: taken
         kind: adjective
         text: taken
@@ -198,6 +198,7 @@ lessons:
             order: All / the rooms / are / taken.
             accepted:
               - The rooms are all taken.
+              - The rooms are taken.
             distractors:
               - took
           - prompt: Someone already has the desk by the window. Tell Ben.
@@ -237,12 +238,11 @@ lessons:
             th: เราต้องใช้ตั้งแต่บ่ายสองถึงสี่โมงครับ
             id: Kami memerlukannya dari pukul dua sampai pukul empat.
         use:
-          order: The room / is free / from / nine / to eleven.
+          order: The room / is free / from nine / to eleven.
           accepted:
-            - From nine to eleven the room is free.
-            - The room is free nine to eleven.
+            - From nine to eleven, the room is free.
           distractors:
-            - since
+            - since nine
           translation:
             vi: Phòng trống từ chín giờ đến mười một giờ.
             ja: その部屋は9時から11時まで空いています。
@@ -486,7 +486,7 @@ lessons:
             - Are there enough chairs for everybody?
           translation:
             vi: Có đủ ghế cho mọi người không?
-            ja: 全員分の十分な椅子がありますか。
+            ja: 全員に十分な数の椅子がありますか。
             es: ¿Hay suficientes sillas para todos?
             pt: Há cadeiras suficientes para todos?
             th: มีเก้าอี้พอสำหรับทุกคนไหมครับ
@@ -615,7 +615,7 @@ lessons:
             - Could we swap rooms with you?
           translation:
             vi: Chúng tôi đổi phòng với chị được không?
-            ja: そちらと部屋を交換していただけますか。
+            ja: 私たちと部屋を交換していただけますか。
             es: ¿Podríamos intercambiar salas con ustedes?
             pt: Poderíamos trocar de sala com vocês?
             th: เราขอสลับห้องกับคุณได้ไหมครับ
@@ -706,14 +706,9 @@ lessons:
               - instead of
               - in place
           - prompt: Two o'clock is not possible. Suggest three.
-            order: Can we / meet / at three / instead?
-            accepted:
-              - Can we instead meet at three?
-              - Instead, can we meet at three?
-              - Can we meet instead at three?
-              - Can we meet at three?
+            order: Can we / meet / at / three instead?
             distractors:
-              - of
+              - three instead of
       - id: comparative-than
         kind: grammar
         text: comparative + than
@@ -764,11 +759,9 @@ lessons:
             - It's <more comfortable than> the other one.
         reviews:
           - prompt: Compare the floors. The fourth has less noise.
-            order: The fourth floor / is / quieter / than / the third.
-            accepted:
-              - The fourth floor is quieter.
+            order: The fourth floor / is / quieter than / the third.
             distractors:
-              - that
+              - quieter that
           - prompt: Compare the new chairs with the old ones.
             choice: They're better than the old ones.
             distractors:

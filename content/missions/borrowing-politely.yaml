@@ -198,12 +198,12 @@ lessons:
               - during a minute
               - for minute
           - prompt: Ask Emma to come to your desk for a short time.
-            order: Please come / here / for / a minute.
+            order: Please / come here / for a / minute.
             accepted:
-              - Please come for a minute.
-              - Please come here a minute.
+              - Come here for a minute.
+              - Come here for a minute, please.
             distractors:
-              - during
+              - during a
       - id: can-i-verb
         kind: grammar
         text: Can I + verb
@@ -388,7 +388,7 @@ lessons:
             distractors:
               - Here you have
               - Here go you
-          - prompt: Pass Daniel his coffee. Start with "Here".
+          - prompt: Pass Daniel his coffee. Use a three-word phrase that starts with "Here".
             order: Here / you / go, / Daniel.
             accepted:
               - Here you go.
@@ -762,13 +762,13 @@ lessons:
             distractors:
               - Who
               - Who's
-          - prompt: You see a laptop in the Blue Room. Ask about its owner.
-            order: Whose / laptop / is / that?
+          - prompt: You see a laptop on the table. Ask about its owner.
+            order: Whose laptop / is / that / on the table?
             accepted:
-              - Whose is that laptop?
-              - Whose is that?
+              - Whose laptop is that?
+              - Whose laptop is on the table?
             distractors:
-              - Who
+              - Who laptop
 roleplay:
   - speaker: maya
     text: Daniel, can I borrow your charger?
@@ -792,7 +792,7 @@ roleplay:
       ja: すみません、長い電話があるので自分のは必要なんです。
       es: Lo siento, necesito el mío para una llamada larga.
       pt: Desculpe, preciso do meu para uma ligação longa.
-      th: ขอโทษครับ ผมต้องใช้ของผมเพราะมีสายยาว
+      th: ขอโทษครับ ผมต้องใช้ของผมเพราะต้องคุยโทรศัพท์นาน
       id: Maaf, punya saya diperlukan untuk panggilan yang lama.
   - speaker: maya
     text: That's okay. Does anyone have a spare one?

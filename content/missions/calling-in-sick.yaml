@@ -158,7 +158,7 @@ lessons:
         explanation:
           vi: Nói "I have a sore throat". "Throat" là họng, bắt đầu bằng âm /θ/, không phải "th" tiếng Việt.
           ja: 「のどが痛い」は I have a sore throat です。首の外側の痛みなら neck を使います。
-          es: Se dice "I have a sore throat". No existe un "throatache" habitual como "headache".
+          es: Se dice "I have a sore throat". Aunque se dice "headache", no diga "throatache".
           pt: Diga "I have a sore throat". O "th" se faz com a língua entre os dentes, não com /t/ ou /f/.
           th: พูดว่า I have a sore throat คอด้านในคือ throat ส่วน neck คือลำคอด้านนอก
           id: Ucapkan "I have a sore throat". "Sakit" di sini adalah "sore", bukan "sick".
@@ -199,9 +199,7 @@ lessons:
               - throat sore
               - sick throat
           - prompt: Explain why Daniel can't talk much today.
-            order: He / has / a bad / sore / throat.
-            accepted:
-              - He has a bad throat.
+            order: He / has / a bad / sore throat.
             distractors:
               - is
       - id: feel-adjective
@@ -446,11 +444,7 @@ lessons:
             - Please stop working and <get some rest>.
         reviews:
           - prompt: Say what you will do at home today.
-            order: I'll / get / some / rest.
-            accepted:
-              - I'll rest.
-              - I'll get rest.
-              - I'll rest some.
+            order: I'm going / to / get / some rest.
             distractors:
               - make
           - prompt: Maya is sick. End the call kindly.
@@ -585,11 +579,9 @@ lessons:
               - covering to
               - cover for
           - prompt: Ask who is doing Sofia's work this week.
-            order: Who / is / covering / for / Sofia?
-            accepted:
-              - Who is covering Sofia?
+            order: Who / is / covering for / Sofia?
             distractors:
-              - to
+              - covering to
       - id: cancel
         kind: verb
         text: cancel
@@ -603,7 +595,7 @@ lessons:
         explanation:
           vi: Dùng khi bỏ hẳn cuộc họp hay đơn hàng, không phải dời ngày. Nhấn âm đầu.
           ja: 会議や注文を取りやめることです。動詞なので do cancel とは言わず、そのまま目的語を続けます。
-          es: Es anular una reunión o un pedido. Nunca significa pagar, como en algunos países.
+          es: Es anular una reunión o un pedido. En algunos países "cancelar" es pagar, pero "cancel" nunca lo es.
           pt: É desmarcar de vez uma reunião ou pedido. A sílaba forte é a primeira.
           th: ใช้เมื่อยกเลิกนัดหรือคำสั่งซื้อ ไม่ใช่เลื่อน ออกเสียง l ท้ายคำ ไม่ใช่ "แคนเซิ่น"
           id: Artinya membatalkan, bukan menunda. Tekanannya di suku kata pertama.
@@ -644,6 +636,7 @@ lessons:
               - Don't cancel the meeting, please.
               - Don't cancel the meeting.
               - Please don't cancel.
+              - Don't cancel.
             distractors:
               - canceled
           - prompt: The trainer is sick, so there is no class. Say what you must do.
@@ -1010,11 +1003,12 @@ lessons:
             - <Because> I have a doctor's appointment.
         reviews:
           - prompt: Explain why Ben is away.
-            order: Ben is away / because / he has / a cold.
+            order: Ben is / away / because he has / a cold.
             accepted:
               - Because he has a cold, Ben is away.
+              - Because he has a cold.
             distractors:
-              - why
+              - why he has
           - prompt: Write why you can't join the call.
             choice: I can't join because I'm sick.
             distractors:

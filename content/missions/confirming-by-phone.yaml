@@ -97,7 +97,7 @@ lessons:
           th: นัดหมาย
           id: janji temu
         explanation:
-          vi: Là cuộc hẹn công việc hoặc hẹn khám. "Date" là hẹn hò, đừng dùng với khách hàng.
+          vi: Là cuộc hẹn công việc hoặc hẹn khám. "Have a date" là có buổi hẹn hò, đừng dùng với khách hàng.
           ja: 人と会う約束のことで、「アポ」とは略しません。この意味で promise は使えません。
           es: Es una cita de trabajo o con el médico. Tener "a date" con alguien es una cita romántica.
           pt: É um horário marcado com alguém. "Compromise" não é compromisso, e sim um meio-termo.
@@ -173,12 +173,9 @@ lessons:
             th: ประชุมของเราพรุ่งนี้ยังเป็นไปตามนัดไหมครับ
             id: Apakah rapat kita besok tetap jadi?
         use:
-          order: Are we / still / on / for Friday?
-          accepted:
-            - Are we on for Friday?
-            - Are we on for Friday still?
+          order: Are / we / still on / for Friday?
           distractors:
-            - yet
+            - yet on
           translation:
             vi: Hẹn thứ Sáu của chúng ta vẫn giữ nguyên chứ?
             ja: 金曜日は予定どおりですか。
@@ -306,7 +303,7 @@ lessons:
             ja: 配達は金曜日の午前です。
             es: La entrega es el viernes por la mañana.
             pt: A entrega é na sexta de manhã.
-            th: การจัดส่งคือเช้าวันศุกร์ค่ะ
+            th: กำหนดจัดส่งคือเช้าวันศุกร์ค่ะ
             id: Pengirimannya pada Jumat pagi.
         use:
           gap: What's the <delivery> date for this order?
@@ -650,12 +647,12 @@ lessons:
             distractors:
               - nothing else
               - anything other
-          - prompt: Offer a caller more help.
-            order: Can I / help with / anything / else?
+          - prompt: You answered one question. Ask if the caller needs more.
+            order: Can I / help / with / anything else?
             accepted:
-              - Can I help with anything?
+              - Anything else?
             distractors:
-              - other
+              - anything other
       - id: in-writing
         kind: phrase
         text: in writing

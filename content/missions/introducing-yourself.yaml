@@ -322,9 +322,9 @@ lessons:
             - Well, it's my <first day> in this office.
         reviews:
           - prompt: Maya is new. Ask her about today.
-            order: How / is / your / first / day?
+            order: How / is / your / first day?
             distractors:
-              - one
+              - day first
           - prompt: Ben starts his new job tomorrow. Wish him luck.
             choice: Good luck on your first day!
             distractors:

@@ -461,14 +461,14 @@ lessons:
         meaning:
           vi: thử (làm gì) xem
           ja: 試しに〜してみる
-          es: probar a, intentar
+          es: probar (una solución)
           pt: experimentar (fazer algo)
           th: ลอง...ดู
           id: coba (lakukan)
         explanation:
           vi: Dùng để gợi ý một cách khắc phục, giống "thử ... xem". "Try to" thì nghiêng về "cố gắng".
           ja: 解決策として「試しに〜してみて」と勧める形です。try to は「〜しようと努力する」になります。
-          es: Sugiere una posible solución, como "pruebe a reiniciar". "Try to" indica esfuerzo.
+          es: Sugiere una posible solución, como "pruebe reiniciando". "Try to" indica esfuerzo.
           pt: Sugere uma possível solução, como "experimente reiniciar". "Try to" indica esforço.
           th: ใช้แนะนำวิธีแก้ปัญหาแบบ "ลองดู" ส่วน try to แปลว่า "พยายาม"
           id: Pakai untuk menyarankan solusi, seperti "coba nyalakan ulang". "Try to" berarti "berusaha".
@@ -481,7 +481,7 @@ lessons:
           translation:
             vi: Anh thử tắt video xem.
             ja: ビデオをオフにしてみてください。
-            es: Pruebe a apagar su video.
+            es: Pruebe apagando su video.
             pt: Experimente desligar seu vídeo.
             th: ลองปิดวิดีโอดูค่ะ
             id: Coba matikan video Anda.
@@ -505,9 +505,9 @@ lessons:
             - You could <try using> your phone.
         reviews:
           - prompt: Daniel's connection is bad. Suggest a different room.
-            order: Try / moving / to / another room.
+            order: You could / try / moving / to another room.
             accepted:
-              - Try another room.
+              - Try moving to another room.
             distractors:
               - moved
           - gap: If the link doesn't open, try <using> a different computer.
@@ -695,7 +695,7 @@ lessons:
             - The link is <in the chat>.
             - I've already put it <in the chat>.
         reviews:
-          - prompt: Tell Laura that somebody typed a question.
+          - prompt: Somebody typed a question. Tell Laura where it is.
             order: There's / a question / in / the chat.
             accepted:
               - In the chat there's a question.
@@ -777,7 +777,7 @@ roleplay:
       - can-hear-see
     translation:
       vi: Chào Maya. Cảm ơn chị đã gửi đường dẫn. Chị nghe được tôi không?
-      ja: こんにちは、マヤさん。リンクをありがとう。聞こえますか。
+      ja: こんにちは、マヤさん。リンクをありがとうございます。聞こえますか。
       es: Hola, Maya. Gracias por el enlace. ¿Me oye?
       pt: Oi, Maya. Obrigado pelo link. Você está me ouvindo?
       th: สวัสดีครับคุณมายา ขอบคุณสำหรับลิงก์ ได้ยินผมไหมครับ
@@ -812,7 +812,7 @@ roleplay:
     translation:
       vi: Anh thử tắt camera một lát xem.
       ja: 少しの間、カメラをオフにしてみてください。
-      es: Pruebe a apagar la cámara un momento.
+      es: Pruebe apagando la cámara un momento.
       pt: Experimente desligar a câmera por um minuto.
       th: ลองปิดกล้องสักครู่ดูค่ะ
       id: Coba matikan kamera Anda sebentar.

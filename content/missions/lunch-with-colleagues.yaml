@@ -111,7 +111,7 @@ lessons:
             ja: ありがとうございます、ぜひ行きたいです。
             es: Gracias, me encantaría ir.
             pt: Obrigada, eu adoraria ir.
-            th: ขอบคุณค่ะ ฉันยินดีไปมากเลย
+            th: ขอบคุณค่ะ ฉันอยากไปมากเลย
             id: Terima kasih, saya ikut dengan senang hati.
         use:
           order: I'd / love / to / join you.
@@ -122,7 +122,7 @@ lessons:
             ja: ぜひご一緒したいです。
             es: Me encantaría acompañarlos.
             pt: Eu adoraria ir com vocês.
-            th: ฉันยินดีไปกับพวกคุณมากเลย
+            th: ฉันอยากไปกับพวกคุณมากเลย
             id: Saya ikut kalian dengan senang hati.
           hint:
             vi: Sau cụm này là động từ nguyên mẫu có từ nối.
@@ -295,7 +295,7 @@ lessons:
           es: Sirve para pedir o dar una sugerencia. "¿Qué me recomienda?" se dice sin "me".
           pt: Serve para pedir ou dar uma sugestão. "O que você me recomenda?" se diz sem "me".
           th: ใช้แนะนำว่าอะไรดีหรืออร่อย ส่วน introduce ใช้แนะนำคนให้รู้จักกัน
-          id: Pakai untuk meminta atau memberi saran menu. Bentuk kata kerjanya tanpa "-ed" untuk saat ini.
+          id: Pakai untuk meminta atau memberi saran menu. Saat menyarankan, katakan "I recommend", bukan "I recommended".
         example:
           speaker: maya
           text: What do you <recommend> here?

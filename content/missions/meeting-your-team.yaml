@@ -173,7 +173,7 @@ lessons:
           translation:
             vi: Tôi muốn giới thiệu chị với Kevin.
             ja: あなたをケビンに紹介したいと思います。
-            es: Quiero presentarla a usted con Kevin.
+            es: Quiero presentarla con Kevin.
             pt: Quero apresentar você ao Kevin.
             th: ผมอยากแนะนำคุณให้เควินรู้จักครับ
             id: Saya ingin memperkenalkan Anda kepada Kevin.
@@ -370,7 +370,7 @@ lessons:
             es: Dependo de Robert, el director.
             pt: Eu respondo ao Robert, o diretor.
             th: ผมขึ้นตรงต่อโรเบิร์ตซึ่งเป็นผู้อำนวยการครับ
-            id: Saya bertanggung jawab kepada Robert, sang direktur.
+            id: Saya bertanggung jawab kepada Robert, direktur kita.
         use:
           prompt: Laura is your manager. Say it another way.
           choice: I report to Laura.

@@ -386,12 +386,9 @@ lessons:
               - phone cell
               - sell phone
           - prompt: Ask Paul for the number of the phone in his pocket.
-            order: Can I have / your / cell / phone / number?
-            accepted:
-              - Can I have your cell number?
-              - Can I have your phone number?
+            order: Can I / have / your / cell phone number?
             distractors:
-              - sell
+              - phone cell number
       - id: digit
         kind: noun
         text: digit
@@ -405,7 +402,7 @@ lessons:
         explanation:
           vi: Là từng chữ số từ 0 đến 9. Dùng khi cần kiểm tra một phần của dãy số.
           ja: 0から9の数字一つひとつのことです。「下4桁」は the last four digits と言います。
-          es: Es cada cifra del 0 al 9. Los teléfonos se leen dígito por dígito, no de dos en dos.
+          es: Es cada cifra del 0 al 9. En inglés, los teléfonos se leen dígito por dígito, no de dos en dos.
           pt: É cada algarismo de 0 a 9. A sílaba forte é a primeira, e não há "i" no fim.
           th: คือตัวเลขแต่ละตัวตั้งแต่ 0 ถึง 9 "สี่ตัวท้าย" คือ the last four digits
           id: Ini tiap angka dari 0 sampai 9. Huruf "g" dibaca seperti "j" pada "jari".
@@ -441,9 +438,11 @@ lessons:
             - Almost. One <digit> is wrong.
         reviews:
           - prompt: The number starts with 9. Tell the caller.
-            order: The / first / digit / is nine.
+            order: The / first digit / is / nine.
+            accepted:
+              - Nine is the first digit.
             distractors:
-              - digits
+              - first digits
           - prompt: Your extension is 215. Describe it.
             choice: It has three digits.
             distractors:
@@ -577,11 +576,9 @@ lessons:
               - email direction
               - address email
           - prompt: Tell a customer that your address for email has changed.
-            order: I have / a new / email / address.
-            accepted:
-              - I have a new email.
+            order: I / have / a new / email address.
             distractors:
-              - direction
+              - email direction
       - id: dot
         kind: noun
         text: dot
@@ -668,10 +665,7 @@ lessons:
             th: Harbor Lighting เขียนติดกันหมดค่ะ
             id: Harbor Lighting ditulis disambung semua.
         use:
-          order: Is / that / all / one / word?
-          accepted:
-            - Is all that one word?
-            - Is that one word?
+          order: Is / that / all one / word?
           distractors:
             - words
           translation:
@@ -948,14 +942,11 @@ lessons:
               - number order
               - ordered number
           - prompt: Tell a customer the code of her order, 628.
-            order: Your / order / number / is / six two eight.
+            order: Your / order number / is / six two eight.
             accepted:
               - Six two eight is your order number.
-              - Your order is number six two eight.
-              - Your order is six two eight.
-              - Your number is six two eight.
             distractors:
-              - of
+              - number order
       - id: how-many-plural
         kind: grammar
         text: How many + plural
@@ -1006,9 +997,9 @@ lessons:
             - Certainly. <How many lamps> would you like?
         reviews:
           - prompt: Ask about the number of people in Sales.
-            order: How / many / people / work in Sales?
+            order: How / many people / work / in Sales?
             distractors:
-              - much
+              - much people
           - prompt: Ask Laura about the number of copies.
             choice: How many copies do we need?
             distractors:
@@ -1128,4 +1119,4 @@ roleplay:
       es: Perfecto. Le enviaré nuestro catálogo y el número de Daniel.
       pt: Perfeito. Vou lhe enviar nosso catálogo e o número do Daniel.
       th: เรียบร้อยค่ะ ฉันจะส่งแคตตาล็อกและเบอร์ของคุณแดเนียลให้นะคะ
-      id: Baik sekali. Saya akan mengirimi Bapak katalog kami dan nomor Daniel.
+      id: Baik. Saya akan mengirimi Bapak katalog kami dan nomor Daniel.

@@ -80,9 +80,7 @@ lessons:
               - We're running out coffee.
               - We are run out of coffee.
           - prompt: You can't find any tape. Ask if it is all gone.
-            order: Did we / run / out / of / tape?
-            accepted:
-              - Did we run out?
+            order: Did we / run / out of / tape?
             distractors:
               - ran
       - id: supplies
@@ -261,12 +259,9 @@ lessons:
               - I'll buy any batteries today.
               - I'll buy a batteries today.
           - prompt: You already have enough folders. Tell Peter.
-            order: We / don't / need / any / folders.
-            accepted:
-              - We don't need folders.
-              - We don't need any.
+            order: We / don't / need / any folders.
             distractors:
-              - some
+              - some folders
   - id: place-an-order
     title:
       en: Order from a supplier
@@ -327,12 +322,9 @@ lessons:
             - Don't worry, I've already <placed an order>.
         reviews:
           - prompt: Ask Peter if ordering on the website is possible.
-            order: Can I / place / an / order / online?
-            accepted:
-              - Can I place an online order?
-              - Can I order online?
+            order: Can I / place / an order / online?
             distractors:
-              - a
+              - a order
           - gap: I'm calling to <place an order> for ten chairs.
             distractors:
               - do an order
@@ -361,7 +353,7 @@ lessons:
             - Do you have any black ink in stock?
             - Is black ink in stock?
           translation:
-            vi: Bên anh còn hàng mực đen không?
+            vi: Bên anh còn sẵn mực đen không?
             ja: 黒インクの在庫はありますか。
             es: ¿Tienen tinta negra en existencia?
             pt: Vocês têm tinta preta em estoque?
@@ -743,12 +735,11 @@ lessons:
             th: เราได้รับแค่ปากกาสองสามด้ามกับหมึกเล็กน้อยค่ะ
             id: Kami hanya menerima beberapa pulpen dan sedikit tinta.
         use:
-          order: I / have / a few / questions / about the invoice.
+          order: I / have / a few questions / about the invoice.
           accepted:
             - About the invoice, I have a few questions.
-            - I have questions about the invoice.
           distractors:
-            - a little
+            - a little questions
           translation:
             vi: Tôi có một vài câu hỏi về hóa đơn.
             ja: 請求書について、いくつか質問があります。

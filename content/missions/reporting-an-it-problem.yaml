@@ -394,7 +394,7 @@ lessons:
           - gap: Your <password> must have twelve characters.
             distractors:
               - passport
-              - passwords
+              - word pass
       - id: error-message
         kind: noun
         text: error message
@@ -448,15 +448,11 @@ lessons:
               - message error
               - error massage
           - prompt: Say that the warning appears again and again.
-            order: I see / the same / error / message / every time.
+            order: I see / the same / error message / every time.
             accepted:
               - Every time I see the same error message.
-              - I see the same error every time.
-              - I see the same message every time.
-              - Every time I see the same error.
-              - Every time I see the same message.
             distractors:
-              - mistake
+              - message error
       - id: keep-ing
         kind: grammar
         text: keep + -ing
@@ -533,7 +529,7 @@ lessons:
           vi: bị sập, tự tắt
           ja: （ソフトが）落ちる
           es: fallar y cerrarse, caerse
-          pt: fechar sozinho, dar pau
+          pt: fechar sozinho, cair
           th: ล่ม, เด้งออก
           id: mati mendadak (program)
         explanation:
@@ -565,7 +561,7 @@ lessons:
             vi: Máy tính của tôi bị sập trong cuộc họp.
             ja: 会議中にパソコンが落ちました。
             es: Mi computadora falló y se apagó durante la reunión.
-            pt: Meu computador deu pau durante a reunião.
+            pt: Meu computador travou e desligou durante a reunião.
             th: คอมพิวเตอร์ของฉันล่มระหว่างประชุม
             id: Komputer saya mati mendadak saat rapat.
           hint:
@@ -618,7 +614,7 @@ lessons:
             es: Por favor, instale la nueva actualización.
             pt: Por favor, instale a nova atualização.
             th: กรุณาติดตั้งอัปเดตใหม่ครับ
-            id: Tolong pasang pembaruan yang baru.
+            id: Tolong pasang pembaruan terbaru.
         use:
           prompt: You need a new app on your laptop. Ask Kevin.
           choice: Can you install it for me?

@@ -74,9 +74,10 @@ lessons:
             - Sorry, my bus is <running late>.
         reviews:
           - prompt: Tell a customer that Laura is not here yet.
-            order: Laura / is / running / late.
+            order: I'm afraid / Laura / is running / late.
             accepted:
-              - Laura is late.
+              - Laura is running late.
+              - Laura is running late, I'm afraid.
             distractors:
               - lately
           - prompt: It is 8:55, and you are far from the office. Text Laura.
@@ -446,12 +447,9 @@ lessons:
             - I'll <get there> around noon.
         reviews:
           - prompt: Ask for the fastest way to the client's office.
-            order: What's / the fastest way / to get / there?
-            accepted:
-              - What's the fastest way there?
-              - What's the fastest way?
+            order: What's / the fastest / way to get / there?
             distractors:
-              - at
+              - to there
           - prompt: The meeting is at two. Say that you will arrive before it.
             choice: I'll get there early.
             distractors:
@@ -700,7 +698,7 @@ lessons:
         react:
           question: Ah, there you are at last!
           replies:
-            - Sorry to <keep you waiting>, Daniel.
+            - Sorry to <keep you waiting> so long.
             - I didn't want to <keep you waiting>.
         reviews:
           - prompt: You arrive ten minutes late to meet Helen.

@@ -165,12 +165,12 @@ lessons:
           accepted:
             - My wife and I both work in sales.
           translation:
-            vi: Vợ tôi và tôi đều làm trong lĩnh vực bán hàng.
+            vi: Tôi và vợ tôi đều làm trong lĩnh vực bán hàng.
             ja: 妻と私は営業の仕事をしています。
             es: Mi esposa y yo trabajamos en ventas.
             pt: Minha esposa e eu trabalhamos em vendas.
             th: ภรรยากับผมทำงานด้านการขายครับ
-            id: Istri saya dan saya bekerja di bidang penjualan.
+            id: Saya dan istri saya bekerja di bidang penjualan.
         use:
           order: Five / people / work / in / marketing.
           distractors:
@@ -656,7 +656,7 @@ lessons:
           es: Expresa frecuencia y suele ir al final. Aquí "por" es "a", no "for".
           pt: Expressa frequência e costuma ir no fim. Aqui "por" é "a", não "for" nem "by".
           th: ใช้บอกความถี่ โดยพูดจำนวนครั้งก่อน สัปดาห์ละสองครั้งคือ twice a week
-          id: Menyatakan kekerapan, dengan jumlah kali di depan. Dua kali seminggu adalah "twice a week".
+          id: Menyatakan frekuensi, dengan jumlah kali di depan. Dua kali seminggu adalah "twice a week".
         example:
           speaker: maya
           text: I visit the warehouse <once a week>.
@@ -878,9 +878,7 @@ lessons:
             - The company <is based in> Tokyo.
         reviews:
           - prompt: Say where the factory team works.
-            order: The factory team / is / based / in / Denver.
-            accepted:
-              - The factory team is in Denver.
+            order: The factory team / is based / in / Denver.
             distractors:
               - 'on'
           - prompt: Your usual office is in Chicago. Tell a customer.

@@ -99,7 +99,7 @@ lessons:
         explanation:
           vi: Dùng để nêu nội dung cuộc họp. Tiếng Việt nói "bàn về", nhưng sau "discuss" không có "about".
           ja: 会議の議題を伝える動詞です。「〜について」につられて about を付けないようにしましょう。
-          es: Presenta el tema de una reunión y no implica pelea, como "discutir". No lleva "about".
+          es: Presenta el tema de una reunión y, a diferencia de "discutir", no implica pelea. No lleva "about".
           pt: Apresenta o assunto de uma reunião, sem ideia de briga. Não leva "about".
           th: ใช้บอกหัวข้อที่จะคุยในที่ประชุม ไม่ต้องแปลคำว่า "เกี่ยวกับ" เป็น about
           id: Pakai untuk menyebut topik rapat. Jangan tambahkan "about" seperti pada "membahas tentang".
@@ -240,7 +240,7 @@ lessons:
             es: ¿Le parece si nos reunimos en mi oficina?
             pt: Vamos nos reunir na minha sala?
             th: เราประชุมกันที่ห้องทำงานผมดีไหมครับ
-            id: Bagaimana kalau kita bertemu di kantor saya?
+            id: Bagaimana kalau kita bertemu di ruangan saya?
         use:
           gap: Everyone is here. Shall we <start>?
           distractors:
@@ -542,7 +542,7 @@ lessons:
         explanation:
           vi: Nói "invite" + người + "to" + cuộc họp. Đừng dùng từ này cho "mời ngồi" hay "mời dùng trà".
           ja: 「invite + 人 + to + 会議」の順で使います。人の前に to は付けません。
-          es: La persona va justo después, sin la "a" del español. No implica que usted paga.
+          es: La persona va justo después, sin la "a" del español. No implica que usted pague.
           pt: Use "invite" + pessoa + "to" + evento. O "para" do evento costuma ser "to".
           th: ใช้ invite ตามด้วยคน แล้วจึง to กับชื่องาน ไม่ใช้กับ "เชิญนั่ง" หรือ "เชิญทางนี้"
           id: Polanya "invite" + orang + "to" + acara. Kata bendanya, "undangan", adalah "invitation".
@@ -1137,7 +1137,7 @@ roleplay:
     concepts:
       - shall-we-verb
     translation:
-      vi: Tôi rảnh. Chúng ta dùng phòng Blue nhé?
+      vi: Tôi rảnh. Chúng ta dùng Phòng Xanh Dương nhé?
       ja: 空いています。ブルールームを使いましょうか。
       es: Sí. ¿Le parece si usamos la Sala Azul?
       pt: Estou. Vamos usar a Sala Azul?

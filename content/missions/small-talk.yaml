@@ -134,11 +134,9 @@ lessons:
             - <Pretty good>, but a little busy.
         reviews:
           - prompt: Say that you quite like the coffee here.
-            order: The coffee / is / pretty / good.
-            accepted:
-              - The coffee is good.
+            order: The / coffee / is / pretty good.
             distractors:
-              - well
+              - pretty well
           - prompt: Ben asks, "How's it going?" Answer him.
             choice: Pretty good, thanks.
             distractors:
@@ -173,7 +171,7 @@ lessons:
             es: El tiempo está precioso hoy.
             pt: O tempo está lindo hoje.
             th: วันนี้อากาศดีมากครับ
-            id: Cuacanya indah hari ini.
+            id: Cuacanya bagus sekali hari ini.
         use:
           order: How's / the / weather / in Seattle?
           accepted:
@@ -265,6 +263,7 @@ lessons:
             order: It's / a lovely day, / isn't / it?
             accepted:
               - Isn't it a lovely day?
+              - A lovely day, isn't it?
             distractors:
               - doesn't
   - id: talk-about-the-weekend
@@ -453,9 +452,12 @@ lessons:
               - How with
               - How is
           - prompt: You are fine. Tell Emma, then return her question.
-            order: I'm fine, thanks. / How / about / you?
+            order: I'm fine, / thanks. / How / about you?
+            accepted:
+              - I'm fine. How about you?
+              - Thanks, I'm fine. How about you?
             distractors:
-              - with
+              - with you
       - id: was-were
         kind: grammar
         text: was, were
@@ -697,14 +699,11 @@ lessons:
             - Sorry, it's time to <get back to work>.
         reviews:
           - prompt: Your break is over. Say so.
-            order: It's time / to get / back / to work.
+            order: It's / time / to get back to / work.
             accepted:
-              - It's time to get back.
-              - It's time to get to work.
-              - It's time to work.
-              - Back to work.
+              - Time to get back to work.
             distractors:
-              - to job
+              - job
           - prompt: End a chat with your manager politely.
             choice: Sorry, I must get back to work.
             distractors:

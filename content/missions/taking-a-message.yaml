@@ -132,13 +132,12 @@ lessons:
             - I'm afraid she's <out of the office>.
         reviews:
           - prompt: Robert is away this morning. Tell a caller.
-            order: He's / out / of / the office / until noon.
+            order: He's / out of / the office / until noon.
             accepted:
-              - Until noon he's out of the office.
               - He's out of the office.
-              - He's out until noon.
+              - Until noon, he's out of the office.
             distractors:
-              - from
+              - out from
           - prompt: Tom is at the dentist. Tell a caller, without private details.
             choice: He's out of the office now.
             distractors:
@@ -514,7 +513,7 @@ lessons:
               - Ask Sofia to email me, please.
               - Ask Sofia to email me.
             distractors:
-              - that
+              - emails me
           - prompt: You want Ben in the Blue Room. Tell Nina.
             choice: Please ask Ben to come here.
             distractors:
@@ -560,13 +559,11 @@ lessons:
             th: ฉันส่งต่อข้อความของคุณให้ได้วันนี้ค่ะ
             id: Saya bisa menyampaikan pesan Anda hari ini.
         use:
-          order: Please / pass / it / on / to Daniel.
+          order: Please / pass / it on / to Daniel.
           accepted:
             - Pass it on to Daniel, please.
-            - Please pass it to Daniel.
-            - Pass it to Daniel, please.
           distractors:
-            - away
+            - on it
           translation:
             vi: Vui lòng chuyển lại điều đó cho anh Daniel.
             ja: それをダニエルに伝えてください。

@@ -41,7 +41,7 @@ lessons:
           vi: Sâu sắc hơn "thanks", dành cho sự giúp đỡ lớn. Biết ơn vì điều gì dùng "for", biết ơn ai dùng "to".
           ja: 大きな助けに対する、thanks より深い感謝です。内容は for、相手は to で示します。
           es: Es más sentido que "thanks", para una ayuda importante. El motivo lleva "for", no "by".
-          pt: É mais sentido que "thanks", para uma ajuda importante. O motivo leva "for", não "by".
+          pt: É mais caloroso que "thanks", para uma ajuda importante. O motivo leva "for", não "by".
           th: ลึกซึ้งกว่า thanks ใช้กับความช่วยเหลือครั้งสำคัญ เป็นคุณศัพท์จึงต้องมี am, is หรือ are
           id: Lebih dalam daripada "thanks", untuk bantuan besar. Ini kata sifat, jadi perlu "am", "is", atau "are".
         example:
@@ -291,7 +291,7 @@ lessons:
           id: pensiun
         explanation:
           vi: Chỉ dùng khi thôi làm việc hẳn, thường vì tuổi tác. Nghỉ để sang công ty khác là "leave".
-          ja: 仕事から引退することです。転職のための退職は leave で、「途中棄権」の意味では普通使いません。
+          ja: 仕事から引退することです。転職のための退職には使わず、leave と言います。
           es: Es jubilarse, no retirarse de una sala ni retirar dinero. No es reflexivo.
           pt: É aposentar-se, não retirar algo. Não é reflexivo.
           th: ใช้เมื่อเลิกทำงานถาวรเพราะถึงวัย ไม่ได้แปลว่าถูกให้ออกแบบ "โดนรีไทร์"
@@ -455,10 +455,9 @@ lessons:
               - Thank you, I learned a lot of today.
               - Thank you, I learned many today.
           - prompt: Tell a new colleague that Laura is a good teacher.
-            order: You'll / learn / a lot / from / Laura.
+            order: You'll / learn a lot / from / Laura.
             accepted:
-              - From Laura you'll learn a lot.
-              - You'll learn from Laura.
+              - From Laura, you'll learn a lot.
             distractors:
               - of
       - id: for-since
@@ -512,13 +511,12 @@ lessons:
             - I've known him <for> six months.
         reviews:
           - prompt: Say how long Daniel has been at the company.
-            order: Daniel / has been / here / for / five years.
+            order: Daniel / has been / here / for five years.
             accepted:
-              - For five years Daniel has been here.
-              - Daniel has been here five years.
+              - For five years, Daniel has been here.
             distractors:
-              - since
-          - gap: Greenwood has been our client <since> 2015.
+              - since five years
+          - gap: Greenwood has been our client <since> we opened.
             distractors:
               - for
               - during
@@ -651,9 +649,7 @@ lessons:
               - All the better to you and your family!
               - All the good to you and your family!
           - prompt: Tell Laura what you said to Tom on his last day.
-            order: I / wished / him / all / the best.
-            accepted:
-              - I wished him the best.
+            order: I / wished / him / all the best.
             distractors:
               - hoped
       - id: have-a-safe-trip
@@ -798,7 +794,7 @@ roleplay:
       - its-kind-of-you-to-verb
     translation:
       vi: Cảm ơn Maya. Chị thật tốt khi đến tận kho.
-      ja: ありがとう、マヤさん。わざわざ倉庫まで来てくれてうれしいです。
+      ja: ありがとうございます、マヤさん。わざわざ倉庫まで来てくれてうれしいです。
       es: Gracias, Maya. Es muy amable de su parte venir al almacén.
       pt: Obrigado, Maya. É gentileza sua vir até o depósito.
       th: ขอบคุณครับคุณมายา ใจดีจังที่มาถึงคลังสินค้า

@@ -36,7 +36,7 @@ lessons:
           es: esperar (a alguien con cita)
           pt: aguardar (alguém com hora marcada)
           th: รอ (คนที่นัดไว้)
-          id: menantikan (tamu yang sudah berjanji)
+          id: menantikan (tamu yang sudah membuat janji)
         explanation:
           vi: Dùng để cho khách biết họ đã có hẹn và đang được chờ. Khác "wait", từ này không cần "for".
           ja: 「お待ちしておりました」に当たり、「期待する」の意味ではありません。wait と違い、相手が遅れたようには聞こえません。
@@ -145,9 +145,7 @@ lessons:
               - Did you signed in downstairs?
               - Did you sign you in downstairs?
           - prompt: You are a visitor. Ask where to write your name.
-            order: Where / do / I / sign / in?
-            accepted:
-              - Where do I sign?
+            order: Where / do / I / sign in?
             distractors:
               - am
       - id: front-desk
@@ -200,9 +198,7 @@ lessons:
             - Please ask at the <front desk>.
         reviews:
           - prompt: Tell a driver where to put a package.
-            order: Leave / it / at / the front / desk.
-            accepted:
-              - Leave it at the front.
+            order: Leave / it / at / the front desk.
             distractors:
               - in
           - gap: When you arrive, give your name at the <front desk>.
@@ -770,9 +766,7 @@ lessons:
             - Me too. <Have you ever been> to Japan?
         reviews:
           - prompt: Ask if Helen knows Laura from an earlier meeting.
-            order: Have / you / ever / met / Laura?
-            accepted:
-              - Have you met Laura?
+            order: Have / you ever / met / Laura?
             distractors:
               - meet
           - gap: Have you ever <seen> our factory in Denver?
