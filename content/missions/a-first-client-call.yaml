@@ -54,7 +54,7 @@ lessons:
             ja: そちらの新しい図書館の件でご連絡しています。
             es: Me pongo en contacto por su nueva biblioteca.
             pt: Estou entrando em contato sobre a sua nova biblioteca.
-            th: ดิฉันติดต่อมาเรื่องห้องสมุดใหม่ของคุณค่ะ
+            th: ฉันติดต่อมาเรื่องห้องสมุดใหม่ของคุณค่ะ
             id: Saya menghubungi Anda mengenai perpustakaan baru Anda.
         use:
           gap: We <reached out to> five colleges last week.
@@ -173,8 +173,8 @@ lessons:
             ja: ヘレン・カーターさんが私にあなたを紹介してくださいました。
             es: Helen Carter me remitió a usted.
             pt: A Helen Carter me encaminhou a você.
-            th: คุณเฮเลน คาร์เตอร์แนะนำให้ดิฉันติดต่อคุณค่ะ
-            id: Helen Carter merujuk saya kepada Anda.
+            th: คุณเฮเลน คาร์เตอร์แนะนำให้ฉันติดต่อคุณค่ะ
+            id: Helen Carter mereferensikan saya kepada Anda.
         use:
           order: Who / referred / you / to our company?
           distractors:
@@ -185,7 +185,7 @@ lessons:
             es: ¿Quién lo remitió a nuestra empresa?
             pt: Quem encaminhou você à nossa empresa?
             th: ใครแนะนำให้คุณติดต่อบริษัทของเรา
-            id: Siapa yang merujuk Anda ke perusahaan kami?
+            id: Siapa yang mereferensikan Anda ke perusahaan kami?
           hint:
             vi: Người được giới thiệu đứng ngay sau động từ.
             ja: 紹介を受けた人を動詞の直後に置きます。
@@ -236,7 +236,7 @@ lessons:
             ja: 新しいランプが必要だと伺っています。
             es: Tengo entendido que necesitan lámparas nuevas.
             pt: Soube que vocês precisam de luminárias novas.
-            th: ดิฉันทราบมาว่าคุณต้องการโคมไฟใหม่ค่ะ
+            th: ฉันทราบมาว่าคุณต้องการโคมไฟใหม่ค่ะ
             id: Saya mendapat informasi bahwa Anda membutuhkan lampu baru.
         use:
           gap: I <understand that> you manage the college buildings.
@@ -262,11 +262,9 @@ lessons:
               - I understand that moving in June.
               - I'm understand that you're moving in June.
           - prompt: Mention what you heard about their contract.
-            order: I understand / that / your contract / ends soon.
-            accepted:
-              - I understand your contract ends soon.
+            order: I understand that / your / contract / ends soon.
             distractors:
-              - what
+              - I understand what
   - id: present-your-company
     title:
       en: Present your company
@@ -509,9 +507,7 @@ lessons:
               - cuts
               - for cut
           - prompt: Offer help with planning the rooms.
-            order: Our designer / can help / you / plan / the rooms.
-            accepted:
-              - Our designer can help plan the rooms.
+            order: Our designer / can help you / plan / the rooms.
             distractors:
               - planned
   - id: ask-about-needs
@@ -802,7 +798,7 @@ lessons:
             ja: 今日の午後、見積もりをお送りします。
             es: Le enviaré una cotización esta tarde.
             pt: Vou lhe enviar uma cotação hoje à tarde.
-            th: บ่ายนี้ดิฉันจะส่งใบเสนอราคาให้ค่ะ
+            th: บ่ายนี้ฉันจะส่งใบเสนอราคาให้ค่ะ
             id: Saya akan mengirimi Anda penawaran harga sore ini.
         use:
           gap: Before we decide, could you give us a <quote> for eighty lamps?
@@ -1021,7 +1017,7 @@ roleplay:
       ja: ウィルソン様ですか。ハーバー・ライティングを代表してご連絡しました、マヤ・チェンです。
       es: ¿Señor Wilson? Soy Maya Chen y lo contacto en nombre de Harbor Lighting.
       pt: Senhor Wilson? Sou Maya Chen e falo em nome da Harbor Lighting.
-      th: คุณวิลสันใช่ไหมคะ ดิฉันมายา เฉิน ติดต่อมาในนามฮาร์เบอร์ ไลท์ติ้งค่ะ
+      th: คุณวิลสันใช่ไหมคะ ฉันมายา เฉิน ติดต่อมาในนามฮาร์เบอร์ ไลท์ติ้งค่ะ
       id: Pak Wilson? Saya Maya Chen, menghubungi atas nama Harbor Lighting.
   - speaker: daniel
     text: Hello. I've heard of your good reputation. Who referred you?
@@ -1034,7 +1030,7 @@ roleplay:
       es: Hola. Conozco su buena reputación. ¿Quién la remitió?
       pt: Olá. Já ouvi falar da boa reputação de vocês. Quem fez a indicação?
       th: สวัสดีครับ ผมได้ยินชื่อเสียงมาบ้าง ใครแนะนำมาครับ
-      id: Halo. Saya sudah mendengar reputasi baik Anda. Siapa yang merujuk Anda?
+      id: Halo. Saya sudah mendengar reputasi baik Anda. Siapa yang mereferensikan Anda?
   - speaker: maya
     text: Helen Carter did. I understand that Lakeside is building a library.
     concepts:

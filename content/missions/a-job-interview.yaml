@@ -111,7 +111,7 @@ lessons:
             ja: 私には輸送と物流の経歴があります。
             es: Tengo trayectoria en transporte y logística.
             pt: Tenho experiência em transporte e logística.
-            th: ดิฉันมีพื้นฐานด้านการขนส่งและโลจิสติกส์ค่ะ
+            th: ฉันมีพื้นฐานด้านการขนส่งและโลจิสติกส์ค่ะ
             id: Saya punya latar belakang di bidang pengiriman dan logistik.
         use:
           prompt: Say that you studied and worked in finance.
@@ -169,7 +169,7 @@ lessons:
             ja: 経営学の学位を持っています。
             es: Tengo un título en negocios.
             pt: Tenho diploma em administração.
-            th: ดิฉันมีปริญญาด้านธุรกิจค่ะ
+            th: ฉันมีปริญญาด้านธุรกิจค่ะ
             id: Saya memiliki gelar di bidang bisnis.
         use:
           order: Where / did you / get / your degree?
@@ -232,7 +232,7 @@ lessons:
             ja: 業務部で働いて3年になります。
             es: Trabajo en Operaciones desde hace tres años.
             pt: Trabalho em Operações há três anos.
-            th: ดิฉันทำงานในแผนกปฏิบัติการมาสามปีแล้วค่ะ
+            th: ฉันทำงานในแผนกปฏิบัติการมาสามปีแล้วค่ะ
             id: Saya sudah bekerja di bagian Operasional selama tiga tahun.
         use:
           gap: I <graduated> from college eight years ago.
@@ -301,7 +301,7 @@ lessons:
             ja: 私の最大の強みは綿密な計画です。
             es: Mi mayor fortaleza es la planificación cuidadosa.
             pt: Meu maior ponto forte é o planejamento cuidadoso.
-            th: จุดแข็งที่สุดของดิฉันคือการวางแผนอย่างรอบคอบค่ะ
+            th: จุดแข็งที่สำคัญที่สุดของฉันคือการวางแผนอย่างรอบคอบค่ะ
             id: Kelebihan terbesar saya adalah perencanaan yang cermat.
         use:
           prompt: Say that listening is something you do well.
@@ -361,7 +361,7 @@ lessons:
             ja: 仕事上の最大の弱みは何ですか。
             es: ¿Cuál es su mayor debilidad en el trabajo?
             pt: Qual é o seu maior ponto fraco no trabalho?
-            th: จุดอ่อนที่สุดในการทำงานของคุณคืออะไรครับ
+            th: จุดอ่อนที่สำคัญที่สุดในการทำงานของคุณคืออะไรครับ
             id: Apa kelemahan terbesar Anda dalam bekerja?
         use:
           order: I'm / working / on / that / weakness.
@@ -424,7 +424,7 @@ lessons:
             ja: プレッシャーの中でも冷静でいられます。
             es: Mantengo la calma bajo presión.
             pt: Mantenho a calma sob pressão.
-            th: ดิฉันใจเย็นได้ภายใต้ความกดดันค่ะ
+            th: ฉันใจเย็นได้ภายใต้ความกดดันค่ะ
             id: Saya tetap tenang di bawah tekanan.
         use:
           gap: How well do you work <under pressure>?
@@ -483,7 +483,7 @@ lessons:
             ja: 複数のプロジェクトを管理することに慣れています。
             es: Estoy acostumbrada a gestionar varios proyectos.
             pt: Estou acostumada a gerenciar vários projetos.
-            th: ดิฉันคุ้นเคยกับการบริหารหลายโครงการค่ะ
+            th: ฉันคุ้นเคยกับการบริหารหลายโครงการค่ะ
             id: Saya terbiasa mengelola beberapa proyek.
         use:
           prompt: Early starts are normal for you now.
@@ -504,14 +504,16 @@ lessons:
             - Yes, I <am used to> dealing with complaints.
             - That's fine. I <am used to> negotiating with suppliers.
         reviews:
-          - gap: Our team is used to <working> with foreign clients.
+          - gap: Our team is used to <communicating> with foreign clients.
             distractors:
-              - work
-              - worked
+              - communicate
+              - communicated
           - prompt: Ask whether travel is normal for her.
             order: Are you / used / to / traveling / for work?
+            accepted:
+              - Are you used to traveling?
             distractors:
-              - travel
+              - traveled
   - id: tell-a-success-story
     title:
       en: Give an example of success
@@ -549,7 +551,7 @@ lessons:
             ja: 最大の難題は納期に遅れた仕入先でした。
             es: Nuestro mayor desafío fue un proveedor atrasado.
             pt: Nosso maior desafio foi um fornecedor atrasado.
-            th: ความท้าทายที่สุดของเราคือซัพพลายเออร์ที่ส่งของช้าค่ะ
+            th: ความท้าทายที่ใหญ่ที่สุดของเราคือซัพพลายเออร์ที่ส่งของช้าค่ะ
             id: Tantangan terbesar kami adalah pemasok yang terlambat.
         use:
           order: We / faced / a serious / challenge.
@@ -611,7 +613,7 @@ lessons:
             ja: 率先して別の仕入先に電話しました。
             es: Tomé la iniciativa y llamé a otro proveedor.
             pt: Tomei a iniciativa e liguei para outro fornecedor.
-            th: ดิฉันริเริ่มโทรหาซัพพลายเออร์รายอื่นเองค่ะ
+            th: ฉันริเริ่มโทรหาซัพพลายเออร์รายอื่นเองค่ะ
             id: Saya mengambil inisiatif dan menelepon pemasok lain.
         use:
           gap: Nobody had a plan, so I <took> the initiative.
@@ -726,7 +728,7 @@ lessons:
             ja: より安い運送会社を見つけることができました。
             es: Logré encontrar un transportista más barato.
             pt: Consegui encontrar uma transportadora mais barata.
-            th: ดิฉันหาบริษัทขนส่งที่ถูกกว่าได้สำเร็จค่ะ
+            th: ฉันหาบริษัทขนส่งที่ถูกกว่าได้สำเร็จค่ะ
             id: Saya berhasil menemukan jasa angkut yang lebih murah.
         use:
           order: We / were / able / to / keep the client.
@@ -857,7 +859,7 @@ lessons:
             ja: 私はこのチームに適任だと思います。
             es: Creo que encajo bien en este equipo.
             pt: Acho que tenho o perfil certo para esta equipe.
-            th: ดิฉันคิดว่าตัวเองเหมาะกับทีมนี้ค่ะ
+            th: ฉันคิดว่าตัวเองเหมาะกับทีมนี้ค่ะ
             id: Saya rasa saya cocok untuk tim ini.
         use:
           prompt: Say that Maya suits the role.
@@ -916,9 +918,9 @@ lessons:
             th: คุณมองหาอะไรในตัวผู้สมัครคะ
             id: Apa yang Anda cari dari seorang kandidat?
         use:
-          order: We're / interviewing / three / other / candidates.
+          order: We're / interviewing / three other / candidates.
           distractors:
-            - others
+            - others three
           translation:
             vi: Chúng tôi đang phỏng vấn ba ứng viên khác.
             ja: ほかに三人の候補者を面接しています。
@@ -1029,7 +1031,7 @@ roleplay:
       ja: ここで3年働いてきましたし、経歴からも適任だと思います。
       es: Llevo tres años aquí y mi trayectoria encaja bien.
       pt: Trabalho aqui há três anos, e minha trajetória combina com o cargo.
-      th: ดิฉันทำงานที่นี่มาสามปี และมีพื้นฐานที่เหมาะค่ะ
+      th: ฉันทำงานที่นี่มาสามปี และมีพื้นฐานที่เหมาะค่ะ
       id: Saya sudah tiga tahun di sini, dan latar belakang saya cocok.
   - speaker: daniel
     text: Give me one strength and one weakness, please.
@@ -1053,7 +1055,7 @@ roleplay:
       ja: プレッシャーの中で働くことには慣れていますが、人に任せることは勉強中です。
       es: Estoy acostumbrada a trabajar bajo presión, pero aún aprendo a delegar.
       pt: Estou acostumada a trabalhar sob pressão, mas ainda estou aprendendo a delegar.
-      th: ดิฉันชินกับการทำงานภายใต้ความกดดัน แต่ยังฝึกมอบหมายงานอยู่ค่ะ
+      th: ฉันชินกับการทำงานภายใต้ความกดดัน แต่ยังฝึกมอบหมายงานอยู่ค่ะ
       id: Saya terbiasa bekerja di bawah tekanan, tetapi masih belajar mendelegasikan.
   - speaker: daniel
     text: Tell me about a challenge you handled well.
@@ -1075,7 +1077,7 @@ roleplay:
       ja: アトラス社が遅れたとき、率先してケーブルを航空便で取り寄せました。
       es: Cuando Atlas se atrasó, tomé la iniciativa y traje cables por avión.
       pt: Quando a Atlas atrasou, tomei a iniciativa e trouxe cabos de avião.
-      th: ตอนแอตลาสส่งช้า ดิฉันริเริ่มให้ส่งสายไฟมาทางอากาศค่ะ
+      th: ตอนแอตลาสส่งช้า ฉันริเริ่มให้ส่งสายไฟมาทางอากาศค่ะ
       id: Saat Atlas terlambat, saya berinisiatif mendatangkan kabel lewat udara.
   - speaker: daniel
     text: And what difference did that make?

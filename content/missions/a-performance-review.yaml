@@ -55,7 +55,7 @@ lessons:
             ja: 私の最大の成果は修理サービスでした。
             es: Mi mayor logro fue el servicio de reparación.
             pt: Minha maior conquista foi o serviço de reparos.
-            th: ผลงานที่ใหญ่ที่สุดของดิฉันคือบริการซ่อมค่ะ
+            th: ผลงานที่ใหญ่ที่สุดของฉันคือบริการซ่อมค่ะ
             id: Pencapaian terbesar saya adalah layanan perbaikan.
         use:
           gap: Cutting delivery time in half is a real <achievement>.
@@ -171,7 +171,7 @@ lessons:
             ja: チームをとても誇りに思っています。
             es: Estoy muy orgullosa de mi equipo.
             pt: Tenho muito orgulho da minha equipe.
-            th: ดิฉันภูมิใจในทีมของดิฉันมากค่ะ
+            th: ฉันภูมิใจในทีมของฉันมากค่ะ
             id: Saya sangat bangga akan tim saya.
         use:
           order: What / are you / most / proud / of?
@@ -237,7 +237,7 @@ lessons:
             ja: この一年の間に四人を育成しました。
             es: En el último año, he capacitado a cuatro personas.
             pt: No último ano, treinei quatro pessoas.
-            th: ในช่วงปีที่ผ่านมา ดิฉันฝึกอบรมพนักงานสี่คนค่ะ
+            th: ในช่วงปีที่ผ่านมา ฉันฝึกอบรมพนักงานสี่คนค่ะ
             id: Selama setahun terakhir, saya telah melatih empat orang.
         use:
           gap: Errors have fallen <over the past> six months.
@@ -305,7 +305,7 @@ lessons:
             ja: 最初は予算に苦労しました。
             es: Al principio, tuve dificultades con el presupuesto.
             pt: No começo, tive dificuldade com o orçamento.
-            th: ตอนแรกดิฉันประสบปัญหากับงบประมาณค่ะ
+            th: ตอนแรกฉันประสบปัญหากับงบประมาณค่ะ
             id: Awalnya, saya kesulitan dengan anggaran.
         use:
           prompt: Admit that planning your time is still hard.
@@ -611,7 +611,7 @@ lessons:
             ja: 財務部でメンターを見つけたいです。
             es: Me gustaría encontrar un mentor en Finanzas.
             pt: Eu gostaria de encontrar um mentor no Financeiro.
-            th: ดิฉันอยากหาพี่เลี้ยงในฝ่ายการเงินค่ะ
+            th: ฉันอยากหาพี่เลี้ยงในฝ่ายการเงินค่ะ
             id: Saya ingin mencari mentor di bagian Keuangan.
         use:
           gap: Laura guides my career, so she's my <mentor>.
@@ -637,7 +637,7 @@ lessons:
               - Would you do my mentor?
               - Would you be my mentoring?
           - prompt: Say who gave you useful advice.
-            order: My mentor / gave / me / some good advice.
+            order: My / mentor / gave me / some good advice.
             distractors:
               - advices.
       - id: promotion
@@ -668,7 +668,7 @@ lessons:
             ja: 来年の昇進を目指して努力しています。
             es: Estoy trabajando para lograr un ascenso el próximo año.
             pt: Estou trabalhando por uma promoção no ano que vem.
-            th: ดิฉันกำลังมุ่งสู่การเลื่อนตำแหน่งในปีหน้าค่ะ
+            th: ฉันกำลังมุ่งสู่การเลื่อนตำแหน่งในปีหน้าค่ะ
             id: Saya sedang mengupayakan kenaikan jabatan tahun depan.
         use:
           prompt: Maya is now a manager. Congratulate her.
@@ -725,7 +725,7 @@ lessons:
             ja: 交渉がもっと上手になりたいです。
             es: Quiero mejorar en la negociación.
             pt: Quero ficar melhor em negociar.
-            th: ดิฉันอยากเจรจาต่อรองให้เก่งขึ้นค่ะ
+            th: ฉันอยากเจรจาต่อรองให้เก่งขึ้นค่ะ
             id: Saya ingin lebih mahir bernegosiasi.
         use:
           order: You're / getting better / at / delegating.
@@ -783,7 +783,7 @@ roleplay:
       ja: この一年、配送目標をすべて達成しました。それを誇りに思います、ロバートさん。
       es: En el último año cumplimos todas las metas de entrega. Estoy orgullosa de eso, Robert.
       pt: No último ano, batemos todas as metas de entrega. Tenho orgulho disso, Robert.
-      th: ปีที่ผ่านมาเราส่งของได้ตามเป้าทุกข้อ ดิฉันภูมิใจมากค่ะคุณโรเบิร์ต
+      th: ปีที่ผ่านมาเราส่งของได้ตามเป้าทุกข้อ ฉันภูมิใจมากค่ะคุณโรเบิร์ต
       id: Setahun terakhir, kami mencapai semua target pengiriman. Saya bangga akan itu, Robert.
   - speaker: daniel
     text: That's above my expectations. Did you fall short anywhere?
@@ -807,7 +807,7 @@ roleplay:
       ja: コストに苦労しました。毎週確認すればよかったです。
       es: Tuve dificultades con los costos. Ojalá los hubiera revisado cada semana.
       pt: Tive dificuldade com os custos. Queria tê-los acompanhado toda semana.
-      th: ดิฉันมีปัญหาเรื่องต้นทุนค่ะ น่าจะติดตามทุกสัปดาห์
+      th: ฉันมีปัญหาเรื่องต้นทุนค่ะ น่าจะติดตามทุกสัปดาห์
       id: Saya kesulitan dengan biaya. Andai saja saya memantaunya tiap minggu.
   - speaker: daniel
     text: That's honest. What would help you get better at budgeting?

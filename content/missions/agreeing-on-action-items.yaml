@@ -300,7 +300,7 @@ lessons:
           accepted:
             - Each action item needs a name and a date.
           translation:
-            vi: Mỗi việc cần làm đều phải có một cái tên và một ngày hạn.
+            vi: Mỗi việc cần làm đều phải có tên người làm và ngày hoàn thành.
             ja: どの対応事項にも名前と日付が必要です。
             es: Cada tarea acordada necesita un nombre y una fecha.
             pt: Cada ação definida precisa de um nome e uma data.
@@ -701,6 +701,8 @@ lessons:
               - circulates
           - prompt: The prices are secret. Ask people not to pass them around.
             order: Please don't / circulate / these / prices.
+            accepted:
+              - Please don't circulate prices.
             distractors:
               - circulation
       - id: be-supposed-to-verb
@@ -752,7 +754,7 @@ lessons:
             - You're <supposed to> choose the guests by Thursday.
         reviews:
           - prompt: Ask what your next task is.
-            order: What / am I / supposed to / do / next?
+            order: What / am I / supposed to / do next?
             distractors:
               - suppose to
           - prompt: It was your job to call Grace, but you forgot.

@@ -55,7 +55,7 @@ lessons:
             ja: 昇給をお願いしたいのですが。
             es: Me gustaría pedir un aumento.
             pt: Eu gostaria de pedir um aumento.
-            th: ดิฉันอยากขอขึ้นเงินเดือนค่ะ
+            th: ฉันอยากขอขึ้นเงินเดือนค่ะ
             id: Saya ingin meminta kenaikan gaji.
         use:
           gap: My last <raise> was two years ago.
@@ -112,7 +112,7 @@ lessons:
             ja: 私の給与についてお話しできますか。
             es: ¿Podríamos hablar de mi sueldo?
             pt: Podemos conversar sobre o meu salário?
-            th: เราคุยเรื่องเงินเดือนของดิฉันได้ไหมคะ
+            th: เราคุยเรื่องเงินเดือนของฉันได้ไหมคะ
             id: Bisakah kita membicarakan gaji saya?
         use:
           prompt: Say politely that you earn less than is usual.
@@ -169,7 +169,7 @@ lessons:
             ja: 今年は職責が大きく増えました。
             es: Mis responsabilidades han crecido mucho este año.
             pt: Minhas responsabilidades cresceram muito este ano.
-            th: ปีนี้หน้าที่ความรับผิดชอบของดิฉันเพิ่มขึ้นมากค่ะ
+            th: ปีนี้หน้าที่ความรับผิดชอบของฉันเพิ่มขึ้นมากค่ะ
             id: Tanggung jawab saya bertambah banyak tahun ini.
         use:
           order: I've / taken on / several / new responsibilities.
@@ -233,7 +233,7 @@ lessons:
             ja: できれば給与についてご相談したいのですが。
             es: Esperaba poder hablar de mi paga.
             pt: Eu esperava poder falar da minha remuneração.
-            th: ดิฉันหวังว่าจะได้คุยเรื่องค่าตอบแทนค่ะ
+            th: ฉันหวังว่าจะได้คุยเรื่องค่าตอบแทนค่ะ
             id: Saya berharap bisa membahas gaji saya.
         use:
           gap: I was <hoping to> get ten minutes with you today.
@@ -356,12 +356,12 @@ lessons:
             ja: 私の給与は相場を下回っています。
             es: Mi sueldo está por debajo del nivel del mercado.
             pt: Meu salário está abaixo da média de mercado.
-            th: เงินเดือนของดิฉันต่ำกว่าอัตราตลาดค่ะ
+            th: เงินเดือนของฉันต่ำกว่าอัตราตลาดค่ะ
             id: Gaji saya di bawah standar pasar.
         use:
-          order: What's / the / market / rate / for managers?
+          order: What's / the market / rate / for managers?
           distractors:
-            - marketing
+            - the marketing
           translation:
             vi: Mức lương thị trường cho quản lý là bao nhiêu?
             ja: 管理職の相場はいくらですか。
@@ -419,7 +419,7 @@ lessons:
             ja: 給与に成果を反映していただきたいです。
             es: Me gustaría que mi paga reflejara mis resultados.
             pt: Eu gostaria que minha remuneração refletisse meus resultados.
-            th: ดิฉันอยากให้ค่าตอบแทนสะท้อนผลงานค่ะ
+            th: ฉันอยากให้ค่าตอบแทนสะท้อนผลงานค่ะ
             id: Saya ingin gaji saya mencerminkan hasil kerja saya.
         use:
           gap: My current salary doesn't <reflect> my new role.
@@ -476,7 +476,7 @@ lessons:
             ja: 私の成果を考慮すると、それは妥当だと思います。
             es: Dados mis resultados, creo que eso es justo.
             pt: Considerando meus resultados, acho que isso é justo.
-            th: เมื่อพิจารณาจากผลงาน ดิฉันคิดว่านั่นยุติธรรมค่ะ
+            th: เมื่อพิจารณาจากผลงาน ฉันคิดว่านั่นยุติธรรมค่ะ
             id: Mengingat hasil kerja saya, saya rasa itu adil.
         use:
           prompt: Use your bigger workload as a reason.
@@ -540,7 +540,7 @@ lessons:
           accepted:
             - Instead, I can offer you a bonus.
           translation:
-            vi: Thay vào đó, tôi có thể đề nghị với chị một khoản thưởng.
+            vi: Thay vào đó, tôi có thể dành cho chị một khoản thưởng.
             ja: 代わりに賞与を出すことはできます。
             es: Puedo ofrecerle un bono en su lugar.
             pt: Posso oferecer um bônus em vez disso.
@@ -633,12 +633,11 @@ lessons:
               - I've thinked it over, and I accept.
               - I've think it over, and I accept.
           - prompt: Give someone time to consider it.
-            order: Take / a few days / to think / it over.
+            order: Take a few / days to / think it / over.
             accepted:
-              - Take a few days to think.
-              - Take a few days.
+              - Think it over.
             distractors:
-              - for think
+              - thinking it
       - id: take-effect
         kind: phrase
         text: take effect
@@ -769,7 +768,7 @@ roleplay:
       ja: ロバートさん、お時間をありがとうございます。給与についてご相談したいのですが。
       es: Gracias por su tiempo, Robert. Quería hablar de mi sueldo.
       pt: Obrigada pelo seu tempo, Robert. Eu queria falar do meu salário.
-      th: ขอบคุณที่สละเวลาค่ะคุณโรเบิร์ต ดิฉันอยากคุยเรื่องเงินเดือน
+      th: ขอบคุณที่สละเวลาค่ะคุณโรเบิร์ต ฉันอยากคุยเรื่องเงินเดือน
       id: Terima kasih atas waktunya, Robert. Saya berharap bisa membahas gaji saya.
   - speaker: daniel
     text: Go ahead. What kind of raise are you thinking of?

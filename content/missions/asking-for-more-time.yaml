@@ -113,7 +113,7 @@ lessons:
             - I underestimated how much time the tests would take.
             - I underestimated how long the testing would take.
           translation:
-            vi: Tôi đã ước tính thấp thời gian các bài kiểm tra cần.
+            vi: Tôi đã ước tính thiếu thời gian cần cho các đợt kiểm tra.
             ja: 試験にかかる時間を少なく見積もっていました。
             es: Subestimé cuánto tardarían las pruebas.
             pt: Subestimei quanto tempo os testes levariam.
@@ -155,7 +155,7 @@ lessons:
           vi: lời báo trước
           ja: 事前のお知らせ
           es: aviso anticipado
-          pt: aviso prévio, um toque
+          pt: aviso antecipado, um toque
           th: การบอกล่วงหน้า
           id: pemberitahuan awal
         explanation:
@@ -175,7 +175,7 @@ lessons:
             vi: Tôi muốn báo trước cho anh về việc ra mắt.
             ja: 発売の件で、事前にお知らせしておきたいことがあります。
             es: Quiero darle un aviso anticipado sobre el lanzamiento.
-            pt: Quero dar um aviso prévio a você sobre o lançamento.
+            pt: Quero dar um toque a você sobre o lançamento.
             th: ฉันอยากบอกคุณล่วงหน้าเรื่องการเปิดตัวค่ะ
             id: Saya ingin memberi Anda pemberitahuan awal soal peluncurannya.
         use:
@@ -328,12 +328,9 @@ lessons:
             - I'll call and <push it back> by a week.
         reviews:
           - prompt: Report that the test now happens two days later.
-            order: We / pushed / back / the test / by two days.
-            accepted:
-              - We pushed the test back by two days.
-              - We pushed the test by two days.
+            order: We / pushed back / the test / by two days.
             distractors:
-              - pulled
+              - pulled back
           - prompt: The review moves from the fifth to the ninth.
             choice: The review was pushed back to the ninth.
             distractors:
@@ -559,12 +556,9 @@ lessons:
             th: คุณจะได้รับรายงานภายในวันพฤหัสบดีอย่างช้าที่สุดค่ะ
             id: Anda akan menerima laporannya paling lambat hari Kamis.
         use:
-          order: The cables / will arrive / by Monday / at the / latest.
+          order: The cables / will arrive / by Monday at the / latest.
           accepted:
             - By Monday at the latest, the cables will arrive.
-            - At the latest, the cables will arrive by Monday.
-            - The cables will arrive at the latest by Monday.
-            - The cables will arrive by Monday.
           distractors:
             - last.
           translation:
@@ -594,7 +588,7 @@ lessons:
               - I need it by noon at the most late.
           - gap: I'll try for today, but you'll get it tomorrow <at the latest>.
             distractors:
-              - at last
+              - at the last
               - in the latest
       - id: draft
         kind: noun
@@ -701,13 +695,11 @@ lessons:
             - We'll <commit to> shipping in the third week.
         reviews:
           - prompt: Report the factory's firm promise.
-            order: The factory / has / committed / to / two thousand lamps.
+            order: The factory / has / committed to / two thousand lamps.
             accepted:
               - The factory committed to two thousand lamps.
-              - The factory has committed two thousand lamps.
-              - The factory committed two thousand lamps.
             distractors:
-              - with
+              - committed with
           - prompt: Promise firmly that you will finish by Friday.
             choice: I commit to finishing by Friday.
             distractors:
@@ -827,7 +819,7 @@ roleplay:
       es: Helen es bastante flexible, y puedo prorrogar el concurso. ¿Cuánto necesita?
       pt: A Helen é bem flexível, e posso prorrogar o concurso. De quanto tempo você precisa?
       th: คุณเฮเลนค่อนข้างยืดหยุ่น และผมขยายเวลาประกวดได้ คุณต้องการเวลาเท่าไรครับ
-      id: Helen cukup fleksibel, dan lombanya bisa saya perpanjang. Berapa lama Anda perlukan?
+      id: Helen cukup fleksibel, dan lombanya bisa saya perpanjang. Berapa lama waktu yang Anda perlukan?
   - speaker: maya
     text: One month. By October tenth, we'll have built two thousand lamps.
     concepts:

@@ -114,7 +114,7 @@ lessons:
             th: มาระดมความคิดกันสิบนาทีก่อนตัดสินใจครับ
             id: Mari bertukar gagasan sepuluh menit sebelum memutuskan.
         use:
-          order: We're here / to / brainstorm / ideas / for the video.
+          order: We're here / to / brainstorm / ideas for the video.
           distractors:
             - brainstorming
           translation:
@@ -576,12 +576,9 @@ lessons:
               - until
               - at
           - prompt: Ask how the team can have fewer choices.
-            order: How can we / narrow / down / our options?
-            accepted:
-              - How can we narrow our options down?
-              - How can we narrow our options?
+            order: How / can we / narrow down / our options?
             distractors:
-              - up
+              - narrow up
       - id: rule-out
         kind: verb
         text: rule out

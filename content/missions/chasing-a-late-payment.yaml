@@ -51,7 +51,7 @@ lessons:
             - Your invoice is overdue by two weeks.
           translation:
             vi: Hóa đơn của chị đã quá hạn hai tuần.
-            ja: 御社の請求書は期限を2週間過ぎています。
+            ja: 御社宛ての請求書は支払期限を2週間過ぎています。
             es: Su factura lleva dos semanas vencida.
             pt: Sua fatura está vencida há duas semanas.
             th: ใบแจ้งหนี้ของคุณเกินกำหนดมาสองสัปดาห์แล้วครับ
@@ -80,7 +80,7 @@ lessons:
               - I'm calling about an overdo invoice.
               - I'm calling about a overdue invoice.
           - prompt: Ask Sofia for the number of late invoices.
-            order: How many / invoices / are / overdue?
+            order: How / many invoices / are / overdue?
             distractors:
               - is
       - id: reminder
@@ -99,7 +99,7 @@ lessons:
           es: El primer aviso suele ser "a friendly reminder". Un "remainder" es un resto.
           pt: O primeiro aviso costuma ser "a friendly reminder". "Remainder" é o que sobra.
           th: การทวงครั้งแรกมักใช้ a friendly reminder ซึ่งนุ่มนวลกว่า warning มาก
-          id: Tagihan pertama biasanya disebut "a friendly reminder". "Warning" terdengar mengancam.
+          id: Penagihan pertama biasanya disebut "a friendly reminder". "Warning" terdengar mengancam.
         example:
           speaker: daniel
           text: This is just a friendly <reminder>.
@@ -107,12 +107,12 @@ lessons:
             - It's just a friendly reminder.
             - This is only a friendly reminder.
           translation:
-            vi: Đây chỉ là một lời nhắc thân thiện.
+            vi: Đây chỉ là một lời nhắc nhẹ thôi.
             ja: これは念のためのお知らせです。
             es: Esto es solo un recordatorio amistoso.
             pt: Este é só um lembrete amigável.
             th: นี่เป็นเพียงการแจ้งเตือนอย่างเป็นมิตรครับ
-            id: Ini hanya pengingat yang bersahabat.
+            id: Ini sekadar pengingat saja.
         use:
           prompt: Check that the client saw your email about the bill.
           choice: Did you get our reminder?
@@ -355,7 +355,7 @@ lessons:
             ja: 銀行振込で支払えますか。
             es: ¿Puedo pagar por transferencia bancaria?
             pt: Posso pagar por transferência bancária?
-            th: ดิฉันจ่ายด้วยการโอนผ่านธนาคารได้ไหมคะ
+            th: ฉันจ่ายด้วยการโอนผ่านธนาคารได้ไหมคะ
             id: Bisakah saya membayar lewat transfer bank?
         use:
           order: A bank / transfer / takes / two days.
@@ -502,12 +502,10 @@ lessons:
             distractors:
               - will call
               - would called
-          - prompt: Report the owner's request for more time.
-            order: She said / that / she / needed / more time.
-            accepted:
-              - She said she needed more time.
+          - prompt: The owner told you, "I need more time." Report what she said.
+            order: She / said that / she needed / more time.
             distractors:
-              - me
+              - said me
   - id: agree-on-payment
     title:
       en: Agree firmly on a payment date
@@ -637,7 +635,7 @@ lessons:
               - They're paying in installations.
               - They're paying in parcels.
           - prompt: Confirm that the final part of the money came.
-            order: We received / your / last / installment.
+            order: We / received / your last / installment.
             distractors:
               - installation.
       - id: late-fee
@@ -850,5 +848,5 @@ roleplay:
       ja: 今すぐ振り込んで、残りは6月1日に送ります。
       es: Haré una transferencia ahora y enviaré el resto el primero de junio.
       pt: Faço uma transferência agora e mando o resto em primeiro de junho.
-      th: ดิฉันจะโอนเดี๋ยวนี้ และส่งที่เหลือวันที่หนึ่งมิถุนายนค่ะ
+      th: ฉันจะโอนเดี๋ยวนี้ และส่งที่เหลือวันที่หนึ่งมิถุนายนค่ะ
       id: Saya transfer sekarang dan mengirim sisanya tanggal satu Juni.

@@ -682,9 +682,7 @@ lessons:
             - Sure, and <feel free to> add new columns.
         reviews:
           - prompt: Tell Alex that he is welcome to ask Kevin.
-            order: Feel / free / to / ask Kevin / for help.
-            accepted:
-              - Feel free to ask Kevin.
+            order: Feel / free / to ask / Kevin for help.
             distractors:
               - freely
           - prompt: Invite Ben to use your desk while you are away.
@@ -717,7 +715,7 @@ lessons:
             - The invitations need to be sent out by Friday.
           translation:
             vi: Các thiệp mời cần được gửi đi chậm nhất vào thứ Sáu.
-            ja: 招待状は金曜日までに発送される必要があります。
+            ja: 招待状は金曜日までに発送する必要があります。
             es: Las invitaciones tienen que ser enviadas para el viernes.
             pt: Os convites precisam ser enviados até sexta-feira.
             th: บัตรเชิญต้องส่งออกไปภายในวันศุกร์ค่ะ
@@ -767,7 +765,7 @@ roleplay:
       es: Daniel, tengo que delegar algo. ¿Podría asumir el evento de lanzamiento?
       pt: Daniel, preciso delegar uma coisa. Você poderia assumir o evento de lançamento?
       th: คุณแดเนียล ฉันต้องแบ่งงานออกไปบ้าง คุณรับงานเปิดตัวได้ไหมคะ
-      id: Daniel, saya harus mendelegasikan sesuatu. Bisakah Anda mengambil acara peluncuran?
+      id: Daniel, saya harus mendelegasikan sesuatu. Bisakah Anda memegang acara peluncuran?
   - speaker: daniel
     text: I can handle that. What needs to be done first?
     concepts:

@@ -192,11 +192,9 @@ lessons:
             - Only <up to a point>. They also want quality.
         reviews:
           - prompt: Say that Laura is partly correct.
-            order: Laura / is right / up / to / a point.
+            order: Laura is right / up to / a / point.
             accepted:
               - Up to a point, Laura is right.
-              - Laura is right to a point.
-              - To a point, Laura is right.
             distractors:
               - until
           - prompt: You accept only part of Ben's argument.
@@ -428,7 +426,7 @@ lessons:
             ja: その締め切りは現実的ではないと思います。
             es: No creo que esa fecha límite sea realista.
             pt: Não acho que esse prazo seja realista.
-            th: ฉันคิดว่ากำหนดส่งนั้นเป็นไปไม่ได้จริงค่ะ
+            th: ฉันคิดว่ากำหนดส่งนั้นไม่น่าจะทำได้จริงค่ะ
             id: Saya rasa tenggat itu tidak realistis.
         use:
           order: We need / a / more / realistic / plan.
@@ -704,7 +702,7 @@ lessons:
               - to wait
               - wait
           - prompt: Ask the team to think about every choice.
-            order: Let's / consider / all / the alternatives.
+            order: Let's / consider / all the / alternatives.
             distractors:
               - about
       - id: would-rather-verb
@@ -731,7 +729,7 @@ lessons:
           accepted:
             - I'd rather use the money for better packaging.
           translation:
-            vi: Tôi muốn chi số tiền đó cho bao bì tốt hơn thì hơn.
+            vi: Tôi muốn dành số tiền đó để cải thiện bao bì hơn.
             ja: そのお金はむしろ、より良い梱包に使いたいです。
             es: Preferiría gastar el dinero en un mejor empaque.
             pt: Eu preferiria gastar o dinheiro em uma embalagem melhor.
@@ -805,9 +803,7 @@ lessons:
             th: ผมมั่นใจว่าเราหาทางสายกลางได้ครับ
             id: Saya yakin kita bisa menemukan jalan tengah.
         use:
-          order: That / sounds / like / a fair / compromise.
-          accepted:
-            - That sounds a fair compromise.
+          order: That / sounds like / a fair / compromise.
           distractors:
             - commitment
           translation:
@@ -945,9 +941,7 @@ lessons:
             - Sure, I'll <go along with> the team.
         reviews:
           - prompt: Ask whether Robert will accept the idea.
-            order: Will Robert / go / along / with / this idea?
-            accepted:
-              - Will Robert go with this idea?
+            order: Will Robert / go / along with / this idea?
             distractors:
               - get
           - prompt: Sofia had doubts yesterday but accepted the plan.

@@ -79,7 +79,7 @@ lessons:
             distractors:
               - Unfortunate, we have no black ones left.
               - Unlucky, we have no black ones left.
-          - prompt: Give bad news about the truck.
+          - prompt: Signal that bad news is coming, then say what happened to the truck.
             order: Unfortunately, / the truck / broke / down.
             accepted:
               - The truck broke down, unfortunately.
@@ -234,7 +234,7 @@ lessons:
             vi: Sự chậm trễ là do tuyết rơi dày.
             ja: 遅れは大雪が原因です。
             es: La demora se debe a una fuerte nevada.
-            pt: O atraso é devido à neve intensa.
+            pt: O atraso se deve à neve intensa.
             th: ความล่าช้านี้เนื่องมาจากหิมะตกหนักค่ะ
             id: Keterlambatan ini akibat salju lebat.
         use:
@@ -609,7 +609,7 @@ lessons:
             es: Podemos hacer un envío parcial hoy.
             pt: Podemos enviar uma remessa parcial hoje.
             th: วันนี้เราส่งสินค้าบางส่วนให้ได้ค่ะ
-            id: Kami bisa mengirim sebagian kiriman hari ini.
+            id: Kami bisa mengirim sebagian barangnya hari ini.
         use:
           gap: We'll return half the money as a <partial> refund.
           distractors:
@@ -634,9 +634,11 @@ lessons:
               - Would you accept a partly delivery?
               - Would you accept a delivery partial?
           - prompt: Admit that your idea fixes only some of the problem.
-            order: It's only / a / partial / solution.
+            order: It's / only / a partial / solution.
+            accepted:
+              - It's a partial solution.
             distractors:
-              - partly
+              - a partly
       - id: patience
         kind: noun
         text: patience
@@ -727,13 +729,11 @@ lessons:
             th: เราจะส่งเร็วขึ้นเพื่อให้คุณเปิดได้ตรงเวลาค่ะ
             id: Kami akan mengirim lebih awal agar Anda bisa buka tepat waktu.
         use:
-          order: I'll call daily / so / that / you / know the status.
+          order: I'll call daily / so that / you / know the status.
           accepted:
             - So that you know the status I'll call daily.
-            - I'll call daily so you know the status.
-            - So you know the status, I'll call daily.
           distractors:
-            - for
+            - for that
           translation:
             vi: Tôi sẽ gọi hằng ngày để anh nắm được tình hình.
             ja: 状況が分かるように、毎日お電話します。
@@ -796,7 +796,7 @@ roleplay:
       vi: Đó là do thiếu dây cáp, việc này ngoài tầm kiểm soát của chúng tôi.
       ja: ケーブル不足が原因で、弊社ではどうにもならないのです。
       es: Se debe a una escasez de cables, algo fuera de nuestro control.
-      pt: É devido a uma escassez de cabos, algo fora do nosso controle.
+      pt: Isso se deve a uma escassez de cabos, algo fora do nosso controle.
       th: เนื่องจากสายไฟขาดแคลน ซึ่งอยู่นอกเหนือการควบคุมของเราค่ะ
       id: Ini akibat kelangkaan kabel, yang di luar kendali kami.
   - speaker: daniel

@@ -176,7 +176,7 @@ lessons:
           distractors:
             - two
           translation:
-            vi: Doanh số chậm trong quý hai.
+            vi: Doanh số ảm đạm trong quý hai.
             ja: 第2四半期は売上が低調でした。
             es: Las ventas fueron flojas en el segundo trimestre.
             pt: As vendas foram fracas no segundo trimestre.
@@ -920,7 +920,7 @@ lessons:
             - prevision.
           translation:
             vi: Sofia đã cập nhật dự báo doanh số.
-            ja: ソフィアが売上予測を更新しました。
+            ja: ソフィアさんが売上予測を更新しました。
             es: Sofia actualizó el pronóstico de ventas.
             pt: A Sofia atualizou a previsão de vendas.
             th: โซเฟียปรับการคาดการณ์ยอดขายแล้ว

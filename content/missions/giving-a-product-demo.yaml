@@ -383,11 +383,9 @@ lessons:
               - Does it have a battery build-in?
               - Is it have a built-in battery?
           - prompt: Explain how the lamp knows that someone is there.
-            order: It / uses / a / built-in / sensor.
-            accepted:
-              - It uses a sensor.
+            order: It / uses / a built-in / sensor.
             distractors:
-              - build-in
+              - a build-in
       - id: give-it-a-try
         kind: phrase
         text: give it a try
@@ -690,7 +688,7 @@ lessons:
         reviews:
           - gap: Of all the samples we tested, yours <stood out>.
             distractors:
-              - stood up
+              - standed out
               - was stand out
           - prompt: Say that your service is clearly better than others.
             choice: Our service really stands out.
@@ -765,7 +763,7 @@ roleplay:
       ja: おはようございます、ウィルソン様。ノヴァの機能を順にご説明します。
       es: Buenos días, señor Wilson. Le explicaré paso a paso las funciones de la Nova.
       pt: Bom dia, senhor Wilson. Vou explicar os recursos da Nova passo a passo.
-      th: สวัสดีค่ะคุณวิลสัน ดิฉันจะอธิบายคุณสมบัติของโนวาทีละอย่างนะคะ
+      th: สวัสดีค่ะคุณวิลสัน ฉันจะอธิบายคุณสมบัติของโนวาทีละอย่างนะคะ
       id: Selamat pagi, Pak Wilson. Saya akan menjelaskan fitur Nova satu per satu.
   - speaker: daniel
     text: Great. I hope it's user-friendly, because students never read instructions.

@@ -177,7 +177,7 @@ lessons:
           translation:
             vi: Nhà máy đang sớm hơn tiến độ ba ngày.
             ja: 工場は予定より3日早く進んでいます。
-            es: La fábrica va tres días antes de lo previsto.
+            es: La fábrica lleva tres días de adelanto sobre lo previsto.
             pt: A fábrica está três dias adiantada.
             th: โรงงานทำได้เร็วกว่ากำหนดสามวัน
             id: Pabrik tiga hari lebih cepat dari jadwal.
@@ -625,11 +625,9 @@ lessons:
             - Yes, Robert <signed off on> it this morning.
         reviews:
           - prompt: Ask who gives the final approval for the change.
-            order: Who needs / to / sign off / on / this change?
-            accepted:
-              - Who needs to sign off this change?
+            order: Who / needs to / sign off on / this change?
             distractors:
-              - out
+              - sign out of
           - prompt: Laura approved the extra cost. Tell the team.
             choice: Laura has signed off on the extra cost.
             distractors:

@@ -446,7 +446,7 @@ lessons:
               - I tend to rushing when I'm nervous.
               - I'm tend to rush when I'm nervous.
           - prompt: Say that your meetings are often too long.
-            order: Our meetings / tend / to / run late.
+            order: Our meetings / tend / to run / late.
             distractors:
               - tends
       - id: you-might-want-to-verb
@@ -608,7 +608,7 @@ lessons:
             ja: ご心配なく。個人攻撃とは受け取りません。
             es: No se preocupe, no me lo tomaré como algo personal.
             pt: Não se preocupe, não vou levar para o lado pessoal.
-            th: ไม่ต้องห่วงค่ะ ดิฉันไม่เก็บไปคิดเป็นเรื่องส่วนตัว
+            th: ไม่ต้องห่วงค่ะ ฉันไม่เก็บไปคิดเป็นเรื่องส่วนตัว
             id: Jangan khawatir, saya tidak akan memasukkannya ke hati.
         use:
           gap: It's about the work, so please don't <take it personally>.
@@ -664,7 +664,7 @@ lessons:
             ja: その癖には気づいていませんでした。
             es: No era consciente de ese hábito.
             pt: Eu não estava ciente desse hábito.
-            th: ดิฉันไม่รู้ตัวว่ามีนิสัยนั้นค่ะ
+            th: ฉันไม่รู้ตัวว่ามีนิสัยนั้นค่ะ
             id: Saya tidak menyadari kebiasaan itu.
         use:
           prompt: Say that you already know about the problem.
@@ -692,7 +692,7 @@ lessons:
           - prompt: Advise a speaker to watch the clock.
             order: Try / to be / aware / of / the time.
             distractors:
-              - beware
+              - awareness
       - id: could-have-participle
         kind: grammar
         text: could have + participle
@@ -721,7 +721,7 @@ lessons:
             ja: おっしゃるとおり、もっと準備できたはずです。
             es: Tiene razón, podría haberme preparado más.
             pt: Você tem razão, eu poderia ter me preparado mais.
-            th: คุณพูดถูกค่ะ ดิฉันน่าจะเตรียมตัวได้มากกว่านี้
+            th: คุณพูดถูกค่ะ ฉันน่าจะเตรียมตัวได้มากกว่านี้
             id: Anda benar, saya sebenarnya bisa bersiap lebih matang.
         use:
           order: What / could I / have / done / differently?
@@ -766,7 +766,7 @@ roleplay:
       ja: ダニエルさん、初めてのチーム会議について率直な意見をください。
       es: Daniel, quisiera su opinión sincera sobre mi primera reunión de equipo.
       pt: Daniel, queria seu feedback sincero sobre minha primeira reunião de equipe.
-      th: คุณแดเนียล อยากได้คำติชมตรง ๆ เรื่องการประชุมทีมครั้งแรกของดิฉันค่ะ
+      th: คุณแดเนียล อยากได้คำติชมตรง ๆ เรื่องการประชุมทีมครั้งแรกของฉันค่ะ
       id: Daniel, saya minta masukan jujur tentang rapat tim pertama saya.
   - speaker: daniel
     text: I was impressed. I liked the way you made such a thorough plan.

@@ -79,6 +79,7 @@ lessons:
             accepted:
               - The box is too big, in my opinion.
               - The box, in my opinion, is too big.
+              - The box is, in my opinion, too big.
             distractors:
               - On my
           - prompt: Robert asks what you think of the new logo.
@@ -443,7 +444,7 @@ lessons:
             - It <makes sense>, but it will take time.
         reviews:
           - prompt: Check that your reasons are clear to everyone.
-            order: Does / that / make / sense / to everyone?
+            order: Does / that / make / sense to everyone?
             distractors:
               - makes
           - prompt: Two separate deliveries seem wasteful to you.

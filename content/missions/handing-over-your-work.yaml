@@ -55,7 +55,7 @@ lessons:
             ja: 担当顧客をアレックスに引き継いでいるところです。
             es: Le estoy traspasando mis cuentas a Alex.
             pt: Estou repassando minhas contas para o Alex.
-            th: ดิฉันกำลังส่งมอบลูกค้าที่ดูแลให้อเล็กซ์ค่ะ
+            th: ฉันกำลังส่งมอบลูกค้าที่ดูแลให้อเล็กซ์ค่ะ
             id: Saya sedang menyerahkan akun klien saya kepada Alex.
         use:
           gap: Before I move, I'll <hand over> my tasks to you.
@@ -138,7 +138,7 @@ lessons:
               - overtook
               - taken over
           - prompt: Ask whether he is prepared to start the job.
-            order: Are you / ready / to take / over?
+            order: Are you / ready to / take / over?
             distractors:
               - taking
       - id: ongoing
@@ -168,7 +168,7 @@ lessons:
             ja: こちらが進行中のプロジェクトの一覧です。
             es: Aquí hay una lista de mis proyectos en curso.
             pt: Aqui está uma lista dos meus projetos em andamento.
-            th: นี่คือรายการโครงการที่ดิฉันกำลังทำอยู่ค่ะ
+            th: นี่คือรายการโครงการที่ฉันกำลังทำอยู่ค่ะ
             id: Ini daftar proyek saya yang sedang berjalan.
         use:
           order: We have / an / ongoing / problem / with Falcon.
@@ -233,8 +233,8 @@ lessons:
             ja: 私が離れる頃までには、すべて分かっていますよ。
             es: Lo sabrá todo para cuando me vaya.
             pt: Você já vai saber tudo quando eu sair.
-            th: เมื่อถึงตอนที่ดิฉันไป คุณจะรู้ทุกอย่างแล้วค่ะ
-            id: Anda sudah akan tahu semuanya pada saat saya pergi.
+            th: เมื่อถึงตอนที่ฉันไป คุณจะรู้ทุกอย่างแล้วค่ะ
+            id: Pada saat saya pergi nanti, Anda sudah tahu semuanya.
         use:
           gap: By the time you <start>, the files will be ready.
           distractors:
@@ -481,7 +481,7 @@ lessons:
             ja: 助けが必要なときはいつでも電話してください。
             es: Llámeme siempre que necesite ayuda.
             pt: Me ligue sempre que precisar de ajuda.
-            th: โทรหาดิฉันได้ทุกเมื่อที่ต้องการความช่วยเหลือค่ะ
+            th: โทรหาฉันได้ทุกเมื่อที่ต้องการความช่วยเหลือค่ะ
             id: Telepon saya kapan pun Anda butuh bantuan.
         use:
           prompt: Explain that the person who takes an order must record it.
@@ -550,7 +550,7 @@ lessons:
             ja: やり残した細かい仕事をいくつか片付ける必要があります。
             es: Necesito atar algunos cabos sueltos.
             pt: Preciso amarrar algumas pontas soltas.
-            th: ดิฉันต้องสะสางงานที่ยังค้างอีกสองสามอย่างค่ะ
+            th: ฉันต้องสะสางงานที่ยังค้างอีกสองสามอย่างค่ะ
             id: Saya perlu membereskan beberapa urusan kecil yang tersisa.
         use:
           order: I don't want / to leave / any / loose / ends.
@@ -727,7 +727,7 @@ lessons:
             ja: 私があなたなら、まずヘレンさんに電話します。
             es: Yo que usted, llamaría primero a Helen.
             pt: Se eu fosse você, ligaria primeiro para a Helen.
-            th: ถ้าดิฉันเป็นคุณ จะโทรหาคุณเฮเลนก่อนค่ะ
+            th: ถ้าฉันเป็นคุณ จะโทรหาคุณเฮเลนก่อนค่ะ
             id: Kalau saya jadi Anda, saya akan menelepon Helen dulu.
         use:
           order: If I / were / you, / I'd visit / the warehouse.
@@ -821,7 +821,7 @@ roleplay:
       ja: 遅れている荷物が一件あります。私なら今日ファルコンに電話します。
       es: Un envío atrasado. Yo que usted, llamaría hoy a Falcon.
       pt: Uma remessa atrasada. Se eu fosse você, ligaria hoje para a Falcon.
-      th: มีสินค้าส่งช้าหนึ่งรายการ ถ้าเป็นดิฉันจะโทรหาฟอลคอนวันนี้
+      th: มีสินค้าส่งช้าหนึ่งรายการ ถ้าเป็นฉันจะโทรหาฟอลคอนวันนี้
       id: Satu kiriman terlambat. Kalau saya jadi Anda, saya telepon Falcon hari ini.
   - speaker: daniel
     text: I will. I hope I get the hang of everything quickly.
@@ -864,5 +864,5 @@ roleplay:
       ja: 私も、お客様を安心して任せられます。
       es: Y yo sé que mis clientes están en buenas manos.
       pt: E eu sei que meus clientes estão em boas mãos.
-      th: และดิฉันก็รู้ว่าลูกค้าอยู่กับคนที่ไว้ใจได้ค่ะ
+      th: และฉันก็รู้ว่าลูกค้าอยู่กับคนที่ไว้ใจได้ค่ะ
       id: Dan saya tahu klien saya berada di tangan yang tepat.

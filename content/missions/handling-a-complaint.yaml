@@ -56,7 +56,7 @@ lessons:
             ja: 前回の注文について苦情があります。
             es: Tengo una queja sobre nuestro último pedido.
             pt: Tenho uma reclamação sobre o nosso último pedido.
-            th: ดิฉันมีข้อร้องเรียนเกี่ยวกับออร์เดอร์ล่าสุดของเราค่ะ
+            th: ฉันมีข้อร้องเรียนเกี่ยวกับออร์เดอร์ล่าสุดของเราค่ะ
             id: Saya punya keluhan tentang pesanan terakhir kami.
         use:
           gap: We received a <complaint> from Greenwood this morning.
@@ -178,6 +178,7 @@ lessons:
           order: That / sounds / really / frustrating.
           accepted:
             - That really sounds frustrating.
+            - That sounds frustrating.
           distractors:
             - frustrated.
           translation:
@@ -327,7 +328,7 @@ lessons:
         reviews:
           - gap: Falcon Shipping is <looking into> what went wrong.
             distractors:
-              - looking like
+              - looking in
               - look into
           - prompt: Ask Tom to investigate the complaint.
             order: Could you / look / into / this complaint?
@@ -593,7 +594,7 @@ lessons:
           th: เงินคืน
           id: pengembalian uang
         explanation:
-          vi: Là tiền trả lại cho khách. Hoàn toàn bộ là "a full refund".
+          vi: Là tiền trả lại cho khách. Hoàn lại toàn bộ là "a full refund".
           ja: 代金を返すことで、全額返金は a full refund です。品物を返すのは return です。
           es: Es la devolución del dinero; la del producto es "return". No diga "devolution".
           pt: É a devolução do dinheiro; a do produto é "return". Não diga "devolution".
@@ -605,7 +606,7 @@ lessons:
           accepted:
             - Would you rather have a full refund?
           translation:
-            vi: Chị có muốn được hoàn toàn bộ tiền hơn không?
+            vi: Hay chị muốn được hoàn lại toàn bộ số tiền?
             ja: 全額返金のほうがよろしいですか。
             es: ¿Preferiría un reembolso completo?
             pt: Você prefere um reembolso total?
@@ -782,7 +783,7 @@ lessons:
           vi: Trang trọng hơn "fix", dùng cho khiếu nại hay sự cố. Không dùng để nói sửa đồ vật.
           ja: 苦情やトラブルを決着させる改まった語です。物の修理には使いません。
           es: Es más formal que "fix" y se usa con quejas o conflictos. La "s" suena /z/.
-          pt: É mais formal que "fix" e vale para reclamações. Não use no sentido de "decidir".
+          pt: É mais formal que "fix" e vale para reclamações. O "e" final é mudo.
           th: เป็นทางการกว่า fix ใช้กับปัญหาหรือข้อร้องเรียน ไม่ใช้กับการซ่อมของ
           id: Lebih resmi daripada "fix", untuk keluhan atau masalah. Bukan untuk menyelesaikan tugas.
         example:
@@ -880,6 +881,8 @@ lessons:
               - assured with me
           - prompt: Tell Helen firmly that this is rare.
             order: Let me / assure / you / that / this is rare.
+            accepted:
+              - Let me assure you this is rare.
             distractors:
               - to
       - id: make-up-for

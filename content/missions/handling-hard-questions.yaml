@@ -142,11 +142,9 @@ lessons:
               - elaborate to
               - elaborating on
           - prompt: Say that the speaker gave no more details.
-            order: She / didn't / elaborate / on her answer.
-            accepted:
-              - She didn't elaborate.
+            order: She / didn't / elaborate on / her answer.
             distractors:
-              - elaborated
+              - elaborated on
       - id: rephrase
         kind: verb
         text: rephrase
@@ -264,10 +262,7 @@ lessons:
               - We haven't decided whether will we hire anyone.
               - We haven't decided weather we'll hire anyone.
           - prompt: Say that you doubt the clients noticed.
-            order: I'm not sure / whether / the clients / noticed.
-            accepted:
-              - Whether the clients noticed I'm not sure.
-              - I'm not sure the clients noticed.
+            order: I'm not / sure whether / the clients / noticed.
             distractors:
               - did
   - id: admit-you-do-not-know
@@ -308,7 +303,7 @@ lessons:
             ja: 私の知る限り、誰も苦情を言っていません。
             es: Que yo sepa, nadie se ha quejado.
             pt: Pelo que eu sei, ninguém reclamou.
-            th: เท่าที่ดิฉันทราบ ยังไม่มีใครร้องเรียนค่ะ
+            th: เท่าที่ฉันทราบ ยังไม่มีใครร้องเรียนค่ะ
             id: Setahu saya, belum ada yang mengeluh.
         use:
           prompt: You believe the contract is signed, but you aren't certain.
@@ -367,7 +362,7 @@ lessons:
             ja: その数字は手元にありません。
             es: No tengo esas cifras a mano.
             pt: Não tenho esses números à mão.
-            th: ดิฉันไม่มีตัวเลขเหล่านั้นอยู่ในมือค่ะ
+            th: ฉันไม่มีตัวเลขเหล่านั้นอยู่ในมือค่ะ
             id: Angka-angka itu sedang tidak ada di tangan saya.
         use:
           order: Do you / have / the report / at / hand?
@@ -515,9 +510,9 @@ lessons:
               - is the client
               - does the client be
           - prompt: Say that Robert's decision will settle it.
-            order: It depends / on / what / Robert / decides.
+            order: It / depends on / what Robert / decides.
             distractors:
-              - of
+              - depends of
   - id: answer-a-doubt
     title:
       en: Answer a doubt calmly
@@ -647,6 +642,7 @@ lessons:
             order: All / the evidence / supports / our decision.
             accepted:
               - The evidence supports our decision.
+              - The evidence all supports our decision.
             distractors:
               - support
       - id: address

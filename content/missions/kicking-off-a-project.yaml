@@ -362,7 +362,7 @@ lessons:
             th: ฉันจะส่งรายงานประจำสัปดาห์ให้ผู้มีส่วนได้ส่วนเสียทุกคนค่ะ
             id: Saya akan mengirim laporan mingguan kepada semua pemangku kepentingan.
         use:
-          order: Who / are / the / key / stakeholders?
+          order: Who / are / the key / stakeholders?
           distractors:
             - is
           translation:
@@ -717,7 +717,7 @@ lessons:
             - The factory will be making the first lamps in July.
             - In July, the factory will be producing the first lamps.
           translation:
-            vi: Vào tháng Bảy, nhà máy sẽ đang sản xuất những chiếc đèn đầu tiên.
+            vi: Vào tháng Bảy, nhà máy sẽ đang trong giai đoạn sản xuất những chiếc đèn đầu tiên.
             ja: 7月には、工場が最初のランプを作っていることになります。
             es: En julio, la fábrica estará haciendo las primeras lámparas.
             pt: Em julho, a fábrica estará fazendo as primeiras luminárias.
@@ -873,7 +873,7 @@ lessons:
             - No, I don't want to take that <risk>.
         reviews:
           - prompt: Ask how the team can make the danger smaller.
-            order: How / can we / reduce / the / risk?
+            order: How / can we / reduce the / risk?
             distractors:
               - risky?
           - prompt: Warn that the price of metal may rise.
@@ -911,11 +911,11 @@ lessons:
             th: เรามีแผนสำรองไหมครับถ้าแอตลาสส่งช้า
             id: Apakah kita punya rencana cadangan jika Atlas terlambat?
         use:
-          order: Our / backup / plan / is / to ship by air.
+          order: Our / backup plan / is / to ship by air.
           accepted:
             - To ship by air is our backup plan.
           distractors:
-            - behind
+            - plan backup
           translation:
             vi: Phương án dự phòng của chúng ta là gửi bằng đường hàng không.
             ja: 予備の計画は航空便で送ることです。
@@ -1060,7 +1060,7 @@ roleplay:
       - milestone
       - will-be-ing
     translation:
-      vi: Cột mốc đầu tiên là tháng Sáu. Sang tháng Bảy ta sẽ đang lắp ráp đèn.
+      vi: Cột mốc đầu tiên là tháng Sáu. Sang tháng Bảy là ta đang lắp ráp đèn rồi.
       ja: 最初の節目は6月です。7月にはランプを製造しているでしょう。
       es: El primer hito es en junio. En julio estaremos fabricando las lámparas.
       pt: O primeiro marco é em junho. Em julho, estaremos fabricando as luminárias.

@@ -259,9 +259,9 @@ lessons:
               - The first offer is much higher.
               - The first offer is slight lower.
           - prompt: Ask for a small improvement in the price.
-            order: Could you offer / a / slightly / better / price?
+            order: Could you offer / a slightly / better / price?
             distractors:
-              - very
+              - a very
   - id: make-a-counteroffer
     title:
       en: Make a counteroffer
@@ -445,11 +445,9 @@ lessons:
               - In change, we'd like a larger order.
               - In returning, we'd like a larger order.
           - prompt: Ask what the other side expects for the favor.
-            order: What / do they / want / in / return?
-            accepted:
-              - In return, what do they want?
+            order: What / do they / want in / return?
             distractors:
-              - 'on'
+              - want on
       - id: be-willing-to-verb
         kind: grammar
         text: be willing to + verb
@@ -504,9 +502,9 @@ lessons:
               - willing to
               - is will to
           - prompt: Say that you accept the cost of delivery.
-            order: We're / willing / to / cover / the delivery.
+            order: We're willing / to / cover / the delivery.
             distractors:
-              - will
+              - We're will
   - id: hold-your-position
     title:
       en: Hold your position
@@ -632,9 +630,9 @@ lessons:
               - Is that your finally offer?
               - Does that your final offer?
           - prompt: Report that the client said yes to the last price that you could give.
-            order: Lakeside / accepted / our / final / offer.
+            order: Lakeside / accepted / our final / offer.
             distractors:
-              - finish
+              - our finish
       - id: meet-halfway
         kind: phrase
         text: meet halfway
@@ -725,13 +723,11 @@ lessons:
             th: เราจะตกลง โดยมีเงื่อนไขว่าคุณต้องจ่ายล่วงหน้าค่ะ
             id: Kami akan setuju, asalkan Anda membayar di muka.
         use:
-          order: Delivery is free, / provided / that / you order / today.
+          order: Delivery is free, / provided that / you order / today.
           accepted:
             - Provided that you order today, delivery is free.
-            - Delivery is free, provided you order today.
-            - Provided you order today, delivery is free.
           distractors:
-            - provide
+            - provide that
           translation:
             vi: Giao hàng miễn phí, với điều kiện là anh đặt hôm nay.
             ja: 本日ご注文いただければ、配送は無料です。
@@ -857,7 +853,7 @@ lessons:
             ja: 明日、契約書を作成します。
             es: Redactaré el contrato mañana.
             pt: Vou redigir o contrato amanhã.
-            th: พรุ่งนี้ดิฉันจะร่างสัญญาค่ะ
+            th: พรุ่งนี้ฉันจะร่างสัญญาค่ะ
             id: Saya akan menyusun kontraknya besok.
         use:
           prompt: Say who prepared the agreement last week.
@@ -921,7 +917,7 @@ lessons:
             - shut
           translation:
             vi: Daniel đã chốt thỏa thuận với Lakeside.
-            ja: ダニエルはレイクサイドとの商談をまとめました。
+            ja: ダニエルさんはレイクサイドとの商談をまとめました。
             es: Daniel cerró un trato con Lakeside.
             pt: O Daniel fechou um negócio com a Lakeside.
             th: แดเนียลปิดดีลกับเลคไซด์ได้แล้ว
@@ -1100,5 +1096,5 @@ roleplay:
       ja: ありがとうございます。ソフィアに契約書を作成してもらいます。
       es: Excelente. Le pediré a Sofia que redacte el contrato.
       pt: Maravilha. Vou pedir à Sofia para redigir o contrato.
-      th: เยี่ยมเลยค่ะ ดิฉันจะให้โซเฟียร่างสัญญา
+      th: เยี่ยมเลยค่ะ ฉันจะให้โซเฟียร่างสัญญา
       id: Bagus sekali. Saya akan meminta Sofia menyusun kontraknya.

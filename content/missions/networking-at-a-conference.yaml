@@ -35,7 +35,7 @@ lessons:
           ja: どういったきっかけでこちらへ？
           es: ¿qué lo trae por aquí?
           pt: o que traz você aqui?
-          th: มางานนี้ด้วยเรื่องอะไร
+          th: อะไรทำให้คุณมาที่นี่
           id: apa yang membawa Anda kemari?
         explanation:
           vi: Câu bắt chuyện thân thiện ở sự kiện. "Why are you here?" nghe như tra hỏi.
@@ -55,7 +55,7 @@ lessons:
             ja: ところで、今日はどういったきっかけでこちらへ？
             es: Y bien, ¿qué la trae por aquí hoy?
             pt: Então, o que traz você aqui hoje?
-            th: แล้ววันนี้มางานนี้ด้วยเรื่องอะไรครับ
+            th: แล้วอะไรทำให้คุณมาที่นี่วันนี้ครับ
             id: Jadi, apa yang membawa Anda kemari hari ini?
         use:
           gap: I'm here to find suppliers. <What brings you> here?
@@ -138,7 +138,7 @@ lessons:
               - speaker keynote
               - keynote speech
           - prompt: Say that you didn't get to hear the first main talk.
-            order: I / missed / the opening / keynote.
+            order: I / missed / the / opening keynote.
             distractors:
               - lost
       - id: industry
@@ -298,7 +298,7 @@ lessons:
             ja: 弊社の新しい修理サービスに携わっています。
             es: Participo en nuestro nuevo servicio de reparación.
             pt: Estou envolvida no nosso novo serviço de reparos.
-            th: ดิฉันมีส่วนร่วมในบริการซ่อมใหม่ของเราค่ะ
+            th: ฉันมีส่วนร่วมในบริการซ่อมใหม่ของเราค่ะ
             id: Saya terlibat dalam layanan perbaikan baru kami.
         use:
           prompt: Ask whether she helps choose suppliers.
@@ -417,7 +417,7 @@ lessons:
             ja: 先週、あなたの記事を偶然見つけました。
             es: Me topé con su artículo la semana pasada.
             pt: Deparei com o seu artigo na semana passada.
-            th: สัปดาห์ที่แล้วดิฉันบังเอิญเจอบทความของคุณค่ะ
+            th: สัปดาห์ที่แล้วฉันบังเอิญเจอบทความของคุณค่ะ
             id: Saya tidak sengaja menemukan artikel Anda minggu lalu.
         use:
           gap: Have you ever <come across> this problem?
@@ -472,7 +472,7 @@ lessons:
           accepted:
             - I'm interested in your job. It sounds exciting.
           translation:
-            vi: Tôi quan tâm đến công việc của chị. Nghe thật hào hứng.
+            vi: Tôi quan tâm đến công việc của chị. Nghe thật hấp dẫn.
             ja: あなたのお仕事に興味があります。わくわくしますね。
             es: Me interesa su trabajo. Suena emocionante.
             pt: Estou interessado no seu trabalho. Parece empolgante.
@@ -542,7 +542,7 @@ lessons:
             ja: 私の名刺をお渡しします。
             es: Permítame darle mi tarjeta de presentación.
             pt: Deixe-me dar a você o meu cartão de visita.
-            th: ขอให้นามบัตรของดิฉันไว้นะคะ
+            th: ขอมอบนามบัตรของฉันไว้นะคะ
             id: Izinkan saya memberikan kartu nama saya.
         use:
           order: Do / you / have / a business / card?
@@ -661,7 +661,7 @@ lessons:
             ja: 少しほかの方とも歓談してきます。
             es: Debería ir a conversar un poco con los demás.
             pt: Eu deveria ir circular um pouco.
-            th: ดิฉันควรไปเดินคุยกับคนอื่นสักหน่อยค่ะ
+            th: ฉันควรไปเดินคุยกับคนอื่นสักหน่อยค่ะ
             id: Saya sebaiknya pergi berbaur sebentar.
         use:
           prompt: Say that you like talking to different guests.
@@ -777,7 +777,7 @@ roleplay:
       ja: はい、刺激的でした。マヤです。サムさんはどういったきっかけでこちらへ？
       es: Sí, fue inspiradora. Soy Maya. ¿Qué lo trae por aquí, Sam?
       pt: Sim, foi inspiradora. Sou a Maya. O que traz você aqui, Sam?
-      th: ใช่ค่ะ สร้างแรงบันดาลใจมาก ดิฉันมายาค่ะ คุณแซมมางานนี้ด้วยเรื่องอะไรคะ
+      th: ใช่ค่ะ สร้างแรงบันดาลใจมาก ฉันมายาค่ะ อะไรทำให้คุณแซมมางานนี้คะ
       id: Ya, sangat menginspirasi. Saya Maya. Apa yang membawa Anda kemari, Sam?
   - speaker: daniel
     text: I'm involved in cutting waste. Our industry throws away too much.
@@ -800,7 +800,7 @@ roleplay:
       ja: 共通点がありますね。弊社はホテル向けにランプを修理しています。
       es: Tenemos eso en común. Mi empresa repara lámparas para hoteles.
       pt: Temos isso em comum. Minha empresa conserta luminárias para hotéis.
-      th: เราเหมือนกันเลยค่ะ บริษัทดิฉันซ่อมโคมไฟให้โรงแรม
+      th: เราเหมือนกันเลยค่ะ บริษัทฉันซ่อมโคมไฟให้โรงแรม
       id: Kita punya kesamaan. Perusahaan saya memperbaiki lampu untuk hotel.
   - speaker: daniel
     text: I've never come across that. Let me put you in touch with our buyer.
@@ -823,7 +823,7 @@ roleplay:
       ja: ぜひお願いします。こちらが私の名刺です。
       es: Sería estupendo. Aquí tiene mi tarjeta.
       pt: Seria ótimo. Aqui está o meu cartão.
-      th: ดีมากเลยค่ะ นี่นามบัตรของดิฉัน
+      th: ดีมากเลยค่ะ นี่นามบัตรของฉัน
       id: Itu bagus sekali. Ini kartu nama saya.
   - speaker: daniel
     text: Thanks. Well, I'd better mingle before lunch ends.

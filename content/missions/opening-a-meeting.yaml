@@ -80,7 +80,7 @@ lessons:
               - get start
               - getting started
           - prompt: Ask the team if they are ready to begin.
-            order: Is / everyone / ready / to get / started?
+            order: Is / everyone / ready to / get / started?
             distractors:
               - Are
       - id: take-the-minutes
@@ -132,7 +132,7 @@ lessons:
             - Let's ask Alex to <take the minutes>.
         reviews:
           - prompt: Ask which person is writing the record.
-            order: Who / is / taking / the / minutes?
+            order: Who / is / taking the / minutes?
             distractors:
               - minute
           - prompt: Offer to write the record of the meeting.
@@ -498,9 +498,9 @@ lessons:
             - <We're here to> choose a date for the Nova.
         reviews:
           - prompt: Say that the meeting is for finding an answer.
-            order: We're / here / to / find / a solution.
+            order: We're here / to / find / a solution.
             distractors:
-              - for
+              - for find
           - prompt: Tell a client why your team has come.
             choice: We're here to listen to your ideas.
             distractors:
@@ -633,7 +633,7 @@ lessons:
               - sticked to
               - stuck at
           - prompt: Tell Ben that the first plan should not change.
-            order: We should / stick / to / the original / plan.
+            order: We should / stick / to / the original plan.
             distractors:
               - on
       - id: move-on-to
@@ -724,10 +724,9 @@ lessons:
             th: มาฟังคุณโซเฟียก่อนเลือกราคากันครับ
             id: Mari dengarkan Sofia sebelum memilih harga.
         use:
-          order: Please / read the agenda / before / coming / to the meeting.
+          order: Please read / the agenda / before / coming / to the meeting.
           accepted:
             - Before coming to the meeting, please read the agenda.
-            - Read the agenda before coming to the meeting, please.
           distractors:
             - to come
           translation:

@@ -113,7 +113,7 @@ lessons:
             ja: 本日ここに来られて大変うれしく思います。
             es: Estoy encantada de estar aquí hoy.
             pt: Estou muito feliz por estar aqui hoje.
-            th: ดิฉันยินดีเป็นอย่างยิ่งที่ได้มาที่นี่วันนี้ค่ะ
+            th: ฉันยินดีเป็นอย่างยิ่งที่ได้มาที่นี่วันนี้ค่ะ
             id: Saya sangat gembira berada di sini hari ini.
         use:
           prompt: Say how pleased you are to greet the Denver team.
@@ -198,7 +198,7 @@ lessons:
           - gap: The first slide gives an <overview of> our products.
             distractors:
               - overlook of
-              - overview to
+              - overview at
           - prompt: Ask a colleague for the main points only.
             choice: Could you give us a general overview?
             distractors:
@@ -232,7 +232,7 @@ lessons:
             ja: 私をご存じない方のために申しますと、マヤです。
             es: Para quienes no me conocen, soy Maya.
             pt: Para quem não me conhece, sou a Maya.
-            th: สำหรับผู้ที่ยังไม่รู้จัก ดิฉันชื่อมายาค่ะ
+            th: สำหรับผู้ที่ยังไม่รู้จัก ฉันชื่อมายาค่ะ
             id: Bagi yang belum mengenal saya, saya Maya.
         use:
           gap: For those who <are> new, I work in Sales.
@@ -343,7 +343,7 @@ lessons:
           vi: Dùng để cho biết bài nói có mấy phần. Khi bài nói là chủ ngữ, dùng "is divided into".
           ja: 話の構成を伝えます。話を主語にするなら is divided into と受け身にします。
           es: Anuncia cuántas partes tiene la charla. Prefiera "into" a "in"; no es reflexivo.
-          pt: Anuncia quantas partes tem a palestra. Prefira "into" a "in"; o segundo "i" soa "ai".
+          pt: Anuncia quantas partes tem a palestra. Prefira "into" a "in"; o segundo "i" de "divide" soa "ai".
           th: ใช้บอกว่าการนำเสนอมีกี่ส่วน ถ้าเรื่องเป็นประธานต้องใช้ is divided into
           id: Untuk menyebut jumlah bagian presentasi. "Menjadi" di sini adalah "into", bukan "become".
         example:
@@ -356,7 +356,7 @@ lessons:
             ja: 私の話は三つの部分に分かれています。
             es: Mi charla está dividida en tres partes.
             pt: Minha palestra está dividida em três partes.
-            th: การนำเสนอของดิฉันแบ่งออกเป็นสามส่วนค่ะ
+            th: การนำเสนอของฉันแบ่งออกเป็นสามส่วนค่ะ
             id: Presentasi saya dibagi menjadi tiga bagian.
         use:
           order: I've / divided / the session / into / two halves.
@@ -475,7 +475,7 @@ lessons:
             ja: まず短い動画をお見せすることから始めます。
             es: Empezaré por mostrar un video corto.
             pt: Vou começar mostrando um vídeo curto.
-            th: ดิฉันจะเริ่มด้วยการเปิดวิดีโอสั้น ๆ ค่ะ
+            th: ฉันจะเริ่มด้วยการเปิดวิดีโอสั้น ๆ ค่ะ
             id: Saya akan memulai dengan menayangkan video singkat.
         use:
           prompt: Open your talk with thanks to the team.
@@ -605,7 +605,7 @@ lessons:
             ja: ちょっと挙手をお願いできますか。
             es: ¿Pueden levantar la mano un momento?
             pt: Vocês podem levantar a mão rapidinho?
-            th: ขอดูการยกมือเร็ว ๆ หน่อยได้ไหมครับ
+            th: ช่วยยกมือให้ผมดูสักครู่ได้ไหมครับ
             id: Boleh saya minta hadirin angkat tangan sebentar?
         use:
           gap: By a <show of hands>, who works from home?

@@ -110,7 +110,7 @@ lessons:
             ja: ここに大きな好機があると思います。
             es: Veo una gran oportunidad aquí.
             pt: Vejo uma grande oportunidade aqui.
-            th: ดิฉันเห็นโอกาสใหญ่ตรงนี้ค่ะ
+            th: ฉันเห็นโอกาสใหญ่ตรงนี้ค่ะ
             id: Saya melihat peluang besar di sini.
         use:
           prompt: Say that this is a chance to win new clients.
@@ -297,7 +297,7 @@ lessons:
             ja: 修理サービスを始めることを提案します。
             es: Propongo que iniciemos un servicio de reparación.
             pt: Proponho que comecemos um serviço de reparos.
-            th: ดิฉันขอเสนอให้เราเริ่มบริการซ่อมค่ะ
+            th: ฉันขอเสนอให้เราเริ่มบริการซ่อมค่ะ
             id: Saya mengusulkan agar kita memulai layanan perbaikan.
         use:
           prompt: Put forward a simple answer to the problem.
@@ -545,9 +545,7 @@ lessons:
             th: มาทำโครงการนำร่องสามเดือนกับกรีนวูดกันค่ะ
             id: Mari jalankan uji coba tiga bulan dengan Greenwood.
         use:
-          order: We / could start / with / a small / pilot.
-          accepted:
-            - We could start a small pilot.
+          order: We / could start with / a small / pilot.
           distractors:
             - piloting.
           translation:
@@ -792,7 +790,7 @@ roleplay:
       ja: はい、そろそろ動くべきです。修理サービスを提案します。
       es: Sí, y ya es hora de actuar. Propongo un servicio de reparación.
       pt: Acho, e já é hora de agirmos. Proponho um serviço de reparos.
-      th: ใช่ค่ะ ถึงเวลาลงมือแล้ว ดิฉันขอเสนอบริการซ่อม
+      th: ใช่ค่ะ ถึงเวลาลงมือแล้ว ฉันขอเสนอบริการซ่อม
       id: Ya, dan sudah saatnya kita bertindak. Saya mengusulkan layanan perbaikan.
   - speaker: daniel
     text: Interesting. How would it work, in a nutshell?

@@ -425,9 +425,7 @@ lessons:
             th: ความผิดพลาดเล็ก ๆ ครั้งเดียวนำไปสู่ความล่าช้าที่ยาวนานค่ะ
             id: Satu kesalahan kecil mengakibatkan keterlambatan panjang.
         use:
-          order: Unclear instructions / often / lead / to / errors.
-          accepted:
-            - Often, unclear instructions lead to errors.
+          order: Unclear instructions often / lead / to / errors.
           distractors:
             - take
           translation:

@@ -301,10 +301,10 @@ lessons:
             ja: これらの仕事のうち、どれが最優先ですか。
             es: ¿Cuál de estas tareas es la máxima prioridad?
             pt: Qual destas tarefas é a maior prioridade?
-            th: ในงานเหล่านี้ งานไหนต้องทำก่อนที่สุดคะ
+            th: ในงานเหล่านี้ งานไหนต้องทำเป็นอันดับแรกคะ
             id: Di antara tugas ini, mana prioritas utamanya?
         use:
-          order: The launch / has to be / my / first / priority.
+          order: The launch / has to be / my first / priority.
           accepted:
             - My first priority has to be the launch.
           distractors:
@@ -391,9 +391,9 @@ lessons:
               - in hold
               - hold on
           - prompt: Ask Laura which task you should pause.
-            order: Which task / should I / put / on / hold?
+            order: Which task / should I / put / on hold?
             distractors:
-              - in
+              - in hold?
       - id: overtime
         kind: noun
         text: overtime
@@ -676,7 +676,7 @@ lessons:
             th: ระหว่างนี้คุณใช้รายงานของเดือนที่แล้วได้ค่ะ
             id: Sementara itu, Anda bisa memakai laporan bulan lalu.
         use:
-          order: In / the / meantime, / Alex can answer your questions.
+          order: In / the meantime, / Alex can answer / your questions.
           accepted:
             - Alex can answer your questions in the meantime.
           distractors:
@@ -811,7 +811,7 @@ roleplay:
       - put-on-hold
       - overtime
     translation:
-      vi: Không, trừ khi tôi gác đơn của Greenwood lại. Tôi đã đang tăng ca rồi.
+      vi: Không, trừ khi tôi gác đơn của Greenwood lại. Tôi đang phải tăng ca rồi.
       ja: グリーンウッドの注文を保留にしない限り無理です。すでに残業しています。
       es: No, a menos que deje en pausa el pedido de Greenwood. Ya trabajo horas extra.
       pt: Não, a menos que eu suspenda o pedido da Greenwood. Já estou fazendo hora extra.
