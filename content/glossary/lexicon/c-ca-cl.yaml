@@ -89,7 +89,7 @@ child.noun: trẻ em | 子ども | niño | criança | เด็ก | anak
 childhood.noun: tuổi thơ | 子ども時代 | infancia | infância | วัยเด็ก | masa kecil
 chip.noun: con chip | 半導体チップ | chip | chip | ชิป | cip
 chocolate.noun: sô-cô-la | チョコレート | chocolate | chocolate | ช็อกโกแลต | cokelat
-choice.noun: sự lựa chọn | 選択 | elección, opción | escolha | ตัวเลือก, การเลือก | pilihan
+choice.noun: sự lựa chọn | 選択、選択肢 | elección, opción | escolha | ตัวเลือก, การเลือก | pilihan
 choose.verb: chọn | 選ぶ | elegir | escolher | เลือก | memilih
 chopstick.noun: đũa | 箸 | palillo chino | hashi | ตะเกียบ | sumpit
 church.noun: nhà thờ | 教会 | iglesia | igreja | โบสถ์ | gereja

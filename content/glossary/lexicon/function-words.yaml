@@ -106,7 +106,7 @@ of.preposition: của, trong số, về | 〜の | de | de | ของ, ใน |
 in.preposition: trong, ở, vào, bằng | 〜の中に、〜で、〜に | en, dentro de | em, dentro de | ใน | di, dalam, pada
 on.preposition: trên, vào (ngày), về | 〜の上に、〜に、〜について | en, sobre, el (día) | em, sobre, no (dia) | บน, ใน (วัน), เกี่ยวกับ | di, pada, tentang
 at.preposition: tại, ở, vào lúc, ở mức | 〜で、〜に | en, a | em, a | ที่, ณ, ตอน | di, pada
-for.preposition: cho, để, vì | 〜のために、〜に対して | para, por | para, por | สำหรับ, เพื่อ, เพราะ | untuk, karena
+for.preposition: cho, để, vì, đối với | 〜のために、〜にとって、〜に対して | para, por | para, por | สำหรับ, เพื่อ, เพราะ | untuk, bagi, karena
 for.preposition.duration: trong (khoảng thời gian) | 〜の間 | durante, por | durante, por | เป็นเวลา | selama
 with.preposition: với, bằng, có | 〜と、〜で、〜のある | con | com | กับ, ด้วย | dengan
 without.preposition: không có, mà không | 〜なしで | sin | sem | โดยไม่, ปราศจาก | tanpa

@@ -15,7 +15,7 @@ gentle.adjective: nhẹ nhàng | 穏やかな | suave | suave | นุ่มน�
 gently.adverb: một cách nhẹ nhàng | やんわりと | con suavidad | com delicadeza | อย่างนุ่มนวล | dengan halus
 genuine.adjective: thật sự | 本物の | auténtico | genuíno | แท้จริง | sungguh-sungguh
 genuinely.adverb: thật sự | 本当に | de verdad | realmente | อย่างแท้จริง | benar-benar
-get.verb: nhận được, có được | 得る、もらう | obtener, recibir | conseguir, receber | ได้, ได้รับ | mendapat
+get.verb: nhận được, lấy, có được | 得る、もらう、手に入れる | obtener, recibir | conseguir, receber | ได้, ได้รับ | mendapat, mengambil
 get.verb.arrive: đến | 着く | llegar | chegar | ไปถึง | sampai
 get.verb.become: trở nên, bị | 〜になる、〜される | ponerse, volverse, ser | ficar, ser | กลายเป็น, ถูก | menjadi, di-
 get.verb.cause: làm cho | 〜の状態にする | lograr que, dejar | fazer com que, deixar | ทำให้ | membuat

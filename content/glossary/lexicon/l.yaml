@@ -31,7 +31,7 @@ lean.verb: nghiêng người | 身を乗り出す | inclinarse | inclinar-se | �
 learn.verb: học, biết được | 学ぶ、知る | aprender, enterarse | aprender, ficar sabendo | เรียนรู้, ได้รู้ | belajar, mengetahui
 learn-it-all.adjective: ham học mọi thứ | 何でも学ぼうとする | de aprenderlo todo | de aprender tudo | พร้อมเรียนรู้ทุกอย่าง | mau belajar segalanya
 least.noun: điều nhỏ nhất | 最も小さいもの | lo de menos | o menor | สิ่งที่เล็กน้อยที่สุด | yang paling kecil
-leave.verb: rời đi | 去る、出る | irse, salir de | sair, ir embora | ออกจาก | pergi, meninggalkan
+leave.verb: rời đi, nghỉ (việc, học) | 去る、出る、辞める | irse, salir de, dejar | sair, ir embora, deixar | ออกจาก | pergi, meninggalkan
 leave.verb.keep: để lại, để nguyên | 残す、〜のままにする | dejar | deixar | ทิ้งไว้, ปล่อยไว้ | meninggalkan, membiarkan
 lecture.noun: bài thuyết giảng | 説教 | sermón | sermão | การเทศนา | ceramah
 left.adjective: bên trái | 左の、左へ | izquierdo, a la izquierda | esquerdo, à esquerda | ซ้าย | kiri

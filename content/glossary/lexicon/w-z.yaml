@@ -20,7 +20,7 @@ waste.verb: lãng phí | 無駄にする | desperdiciar | desperdiçar | ทำ�
 watch.verb: xem, quan sát | 見る、見守る | observar, ver | observar, assistir | ดู, เฝ้าดู | mengamati, menonton
 water.noun: nước | 水 | agua | água | น้ำ | air
 water.verb: tưới | 水をやる | regar | regar | รดน้ำ | menyiram
-way.noun: cách | 方法 | manera | maneira | วิธี | cara
+way.noun: cách | 方法、やり方、仕方 | manera | maneira | วิธี, แบบ | cara
 way.noun.route: đường đi | 道、途中 | camino | caminho | ทาง | jalan
 weak.adjective: yếu | 弱い | débil | fraco | อ่อน | lemah
 weakness.noun: điểm yếu | 弱点 | debilidad | fraqueza | จุดอ่อน | kelemahan

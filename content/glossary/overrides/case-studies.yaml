@@ -50,7 +50,7 @@ pixar-honest-advice:
   find.verb: _ the way out
   way out.noun: the _
 red-bull-thai-roots:
-  come.verb: _ in small
+  come.verb.form: _ in small
   mean.verb: should _ to
 ritz-carlton-2000-dollar-rule:
   get.verb: guests _ help
@@ -59,6 +59,7 @@ ritz-carlton-2000-dollar-rule:
 sealed-air-bubble-wrap:
   go.verb.belong: _ on your walls
 siam-cement-faces-its-debts:
+  right.adjective.corrected: put things _
   make.verb.perform: _ painful changes
 slack-from-a-failed-game:
   leave.verb.keep: many _ something
@@ -67,7 +68,7 @@ southwest-ten-minute-turn:
   look.verb: ground _ at
   time.noun: at the _ between | waiting _
 taokaenoi-seaweed:
-  come.verb: _ in a bag
+  come.verb.form: _ in a bag
 toyota-call-for-help:
   line.noun.production: _
 volvo-seat-belt:
