@@ -5,7 +5,6 @@ title: Adobe gets smaller before it gets bigger
 sources:
   - https://bloom.bg/2snOzrL
   - https://www.stratrix.com/cannibalization-choice/why-adobe-disrupted-its-own-cash
-  - https://tapflare.com/articles/adobe-subscription-model-case-study
 business_words:
   - subscription
   - percent
@@ -22,7 +21,7 @@ levels:
 
     A change often makes things worse before it makes them better. A new system at work may be slow at first. Tell your manager this before you start. Bad news is easier to accept when people expect it.
   B1: |
-    Adobe, the company behind Photoshop, used to sell its design software in boxes. A full set cost at least $1,300, and a new one came out about every two years. Sales jumped each time and then dropped, so it was hard to plan.
+    Adobe, the company behind Photoshop, used to sell its design software in boxes. A full set cost at least $1,300, and customers paid again if they wanted a newer one. Sales jumped with each new version and then dropped, so it was hard to plan.
 
     The company wanted customers to pay monthly instead. That would bring in steady money, but much less of it at first. In 2011, its finance chief openly warned that income would fall. Then, in 2013, Adobe announced that new software would be available only by subscription.
 

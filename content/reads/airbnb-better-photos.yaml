@@ -3,6 +3,8 @@ topic: customers
 icon: add-a-photo
 title: Airbnb knocks on its customers' doors
 sources:
+  - https://techcrunch.com/2015/08/19/airbnb-and-the-humble-hustle/
+  - http://www.bnjs.co/transcript-paul-graham-in-conversation-with-nathan-blecharczyk
   - http://firstround.com/article/How-design-thinking-transformed-Airbnb-from-failing-startup-to-billion-dollar-business
 business_words:
   - founder

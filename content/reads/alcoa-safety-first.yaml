@@ -30,7 +30,7 @@ levels:
   B2: |
     Paul O'Neill's first speech as head of the aluminum company Alcoa, in October 1987, was widely considered a disaster. The business had been performing poorly, and investors had come to hear how he would raise profits. Instead, he announced that he wanted to talk about worker safety and that his target was zero injuries. When they tried to ask about financial matters, he told them to watch the safety figures. Some hurried out to sell their shares.
 
-    The real test came six months later, when a worker was killed while repairing a machine. Within a day, O'Neill had the factory's managers studying exactly how it had happened. He did not blame the local supervisor, saying that it was a failure of leadership for which all of them were responsible. New rules followed, and workers were encouraged to make suggestions of their own.
+    The real test came six months later, when a worker was killed while repairing a machine. Within a day, O'Neill had the factory's managers studying exactly how it had happened. He looked for the cause at the top of the company, and said that he and the other leaders had failed. New rules followed, and workers were encouraged to make suggestions of their own.
 
     Safety turned out to be a powerful choice because nobody could be against it and it could not be achieved in isolation. To prevent injuries, managers had to understand their processes in detail, hear bad news quickly and act on ideas from the factory floor. Those are also the habits of an efficient business. By the time he left, Alcoa was far safer than the average American workplace, and its value had risen from $3 billion to over $27 billion.
 

@@ -3,6 +3,8 @@ topic: innovation
 icon: palette
 title: Canva starts small and hears "no" 100 times
 sources:
+  - https://startupbell.net/post/melanie-perkins-on-countless-rejections-and-perseverance
+  - https://news.planetsmallbusiness.com/p/she-was-told-no-more-than-100-times-she-built-canva-anyway
   - https://guykawasaki.com/melanie-perkins-canva-ceo/
   - https://messmag.com/interview-with-melanie-perkins-ceo-of-canva-websummit-2019/
   - https://billiondollarmoves.com/ceo-series-melanie-perkins-canva/
@@ -31,6 +33,6 @@ levels:
 
     Rather than attack the whole market, she and her partner picked a tiny corner of it. In 2007, with a loan from friends and family, they launched a website on which schools could design their annual books of class photos. It was not glamorous, but schools paid for it, and it grew into the largest business of its kind in the country. More importantly, it showed that complete beginners could produce good designs.
 
-    Even with that evidence, over 100 investors turned down the bigger idea. Some thought that the market was already full, and others doubted that she could compete with the giants. Perkins treated each refusal as information, revising her presentation and strengthening the plan. She eventually found supporters and a technical partner, and Canva was launched in 2013. It has since attracted well over 100 million users.
+    Even with that evidence, over 100 investors turned down the bigger idea. Some did not believe that beginners wanted a design tool, and others would not invest in a company from Australia. Perkins treated each refusal as information, revising her presentation and strengthening the plan. She eventually found supporters and a technical partner, and Canva was launched in 2013. It has since attracted well over 100 million users.
 
     Her story is usually told as a lesson in not giving up, but simply repeating the same request would not have worked. She kept changing what she brought to the meeting. If you have an ambitious proposal, find the smallest version that you can run without much permission, and collect real results. Then keep a list of every objection that you hear, and answer each one in your next attempt.

@@ -3,10 +3,11 @@ topic: innovation
 icon: science
 title: James Dyson tries 5,127 times
 sources:
+  - https://gazetteandherald.co.uk/news/7338974.dyson-feature-clean-sweep-of-sales
+  - https://docsbay.net/doc/567452/dyson-dual-cyclone-dco1
   - https://www.star2.com/people/2015/12/02/sir-james-dyson-celebrated-inventor-of-the-modern-age/
   - https://www.livemint.com/mint-lounge/business-of-life/sir-james-dyson-pencilvac-launch-interview/amp-11750157619638.html
   - http://usedvacuumcleaners.info/DysonHistory
-  - http://vestroia-dysonfan.blogspot.com/2011/12/up-and-down.html
 business_words:
   - vacuum
 levels:
@@ -21,7 +22,7 @@ levels:
 
     Finding out took five years and 5,127 models. That number sounds like a story about never giving up, but it is also about method. Dyson says that an engineer should make one change at a time. That way, every failure gives you a clear piece of information.
 
-    The big manufacturers did not want his design, so it was first sold in Japan. With the money from that deal, he opened his own factory in England in 1993. Within 18 months, his machine was the best seller in Britain.
+    The big manufacturers did not want his design, so it was first sold in Japan. With the money from that deal, he opened his own factory in England in 1993. Within two years, his machine was the best seller in Britain.
 
     You can use the same method on a sales email or a weekly meeting. If you change the subject, the length and the time all at once, you will never know what made the difference. Change one thing, measure the result and keep a note. It feels slow, but you never have to learn the same lesson twice.
   B2: |
@@ -29,6 +30,6 @@ levels:
 
     Making the principle work on a small scale took five years and 5,127 models. The figure is usually quoted as an example of determination, but repeating a failure thousands of times would be foolish. What matters is how he describes the process: you make one change at a time. If the result improves or gets worse, you know exactly why, and that tells you what to try next.
 
-    A working machine was not the end of his difficulties. The major manufacturers refused to take on the design, and it first went on sale in Japan, as an expensive luxury. Dyson used the income to open his own factory in England in 1993. Within 18 months, his cleaner was the best seller in Britain.
+    A working machine was not the end of his difficulties. The major manufacturers refused to take on the design, and it first went on sale in Japan, as an expensive luxury. Dyson used the income to open his own factory in England in 1993. Within two years, his cleaner was the best seller in Britain.
 
     When results are poor at work, there is strong pressure to change everything at once. The team rewrites the offer, lowers the price and picks a new audience, and if sales improve, nobody knows which decision deserves the credit. It is usually wiser to run a series of small, cheap tests and keep a written record of each. A failed test that answers a question has moved you forward, while a success that you cannot explain is difficult to repeat.

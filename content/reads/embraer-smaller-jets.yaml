@@ -3,6 +3,8 @@ topic: strategy
 icon: flight
 title: Embraer wins with smaller planes
 sources:
+  - http://airwaysmag.com/new-post/maiden-flight-embraer-erj-145
+  - https://brazilianairlines.com/como-nasceu-a-embraer-a-historia-de-uma-startup-brasileira
   - https://www.key.aero/article/history-embraer-its-birthday
   - https://newsday.co.tt/2025/01/09/embraer-the-latin-american-jets-coming-to-cal
   - https://aviacaocomercial.net/aeronaves.htm
@@ -30,7 +32,7 @@ levels:
   B2: |
     Building passenger planes is one of the hardest businesses to enter, and two giants, Boeing and Airbus, control most of it. Yet the third largest producer in the world comes from Brazil. Embraer reached that position by concentrating on smaller planes, for routes where a large jet would fly with too many empty seats.
 
-    The government founded the company in 1969, and its first model carried only about 20 passengers. In the late 1980s, Embraer predicted that regional airlines would want to move to small jets, because speed and comfort would matter more than the extra fuel. Seeing the opportunity was not enough, however. One of its projects failed, government money dried up, and in 1994 the struggling company was sold to private owners.
+    The government founded the company in 1969, and its first model carried only about 20 passengers. In the late 1980s, Embraer predicted that regional airlines would want to replace their older and slower planes with small jets, and it began to design one. Seeing the opportunity was not enough, however. One of its projects failed, government money dried up, and in 1994 the struggling company was sold to private owners.
 
     Its recovery was built on a jet with up to 50 seats, which sold to airlines around the world. Even then, Embraer did not rush to challenge the giants with a huge plane. Its next family of jets, which entered service in 2004, had roughly 70 to 120 seats. Each step used the knowledge and customer relationships gained in the previous one, and the company became a leader in its chosen part of the market.
 

@@ -3,6 +3,8 @@ topic: leadership
 icon: visibility
 title: GitLab tells everyone what went wrong
 sources:
+  - https://businessinsider.in/a-startup-with-25-million-in-funding-is-in-crisis-mode-because-an-employee-deleted-the-wrong-files/articleshow/56925016.cms
+  - https://www.bdq.cloud/blog/posts/2017/february/gitlabs-database-incident
   - https://about.gitlab.com/blog/2017/02/01/gitlab-dot-com-database-incident/
   - https://www.linux.com/news/postmortem-gitlab-database-outage-january-31/
 business_words:
@@ -12,13 +14,13 @@ business_words:
   - service
 levels:
   A2: |
-    GitLab is an online service for software teams. One night in 2017, an engineer was trying to fix a problem. He deleted some data on the wrong computer. He saw his mistake after a second or two, but it was too late. The service stopped, and customers lost about six hours of data.
+    GitLab is an online service for software teams. One night in 2017, an engineer was trying to fix a problem. He deleted some data on the wrong computer. He quickly saw his mistake and tried to stop it, but it was too late. The service stopped, and customers lost about six hours of data.
 
     The company did not hide anything. It shared its notes online while it was still working on the problem. The next day, it explained what happened. Later, it wrote about its plans to stop this from happening again.
 
     When something goes wrong, you may want to stay quiet until you fix it. But people worry more when they hear nothing. Tell them what you know and what you are doing. Then tell them when you will write again.
   B1: |
-    Late on January 31, 2017, an engineer at GitLab was dealing with a difficult technical problem. He decided to delete a folder that he believed was empty. A second or two later, he realized that he was working on the wrong computer, the one that held the customers' data.
+    Late on January 31, 2017, an engineer at GitLab was dealing with a difficult technical problem. He decided to delete a spare copy of the data and start again. Too late, he realized that he was working on the wrong computer, the one that held the customers' data.
 
     The online service, which software teams use for their daily work, was down for many hours. The company had to use a copy that was six hours old. Changes to about 5,000 projects were lost forever.
 
@@ -26,7 +28,7 @@ levels:
 
     After a serious mistake, it is natural to wait until you have good news. But the people affected have decisions to make, and they will imagine the worst. Send a short message early. Say what happened, who is affected and when you will know more. People can forgive an error more easily than a secret.
   B2: |
-    Most people know the cold feeling of realizing, one second too late, that they have clicked the wrong thing. Late on January 31, 2017, it happened to an engineer at GitLab, an online service for software teams. After hours of technical trouble, he tried to remove an empty folder from a spare computer. He was actually connected to the main one, and he was deleting customers' data.
+    Most people know the cold feeling of realizing, one second too late, that they have clicked the wrong thing. Late on January 31, 2017, it happened to an engineer at GitLab, an online service for software teams. After hours of technical trouble, he tried to remove the data from a spare computer. He was actually connected to the main one, and he was deleting customers' data.
 
     The service was unavailable for many hours and had to be restored from a copy that was six hours old. By the company's own estimate, about 5,000 projects, 5,000 comments and 700 new accounts were affected. For a business that asks customers to trust it with their work, it is hard to think of a more embarrassing accident.
 

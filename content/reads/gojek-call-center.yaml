@@ -3,6 +3,9 @@ topic: innovation
 icon: two-wheeler
 title: Gojek starts with a phone and 20 drivers
 sources:
+  - https://ia-petabox.archive.org/details/BLOOMBERG_20180526_093000_Bloombergs_Studio_1.0
+  - https://nextren.grid.id/read/011894671/nadiem-makarim-resmi-jadi-menteri-pendidikan-begini-kisah-uniknya-saat-mendirikan-gojek?page=2
+  - https://suar.grid.id/read/201280204/sangar-tahun-2019-nanti-go-jek-siap-mengaspal-di-singapura-dan-filipina?page=3
   - https://blog.gojek.io/10-years-of-gojek-in-pictures-tracing-the-hustle-2/
   - https://www.nsi.vc/2015/08/29/this-guy-turned-go-jek-from-a-zombie-into-indonesias-hottest-startup/
   - https://sjecho.com.my/featured/gojek-not-just-riding-pillion/

@@ -3,6 +3,7 @@ topic: leadership
 icon: groups
 title: Google looks for the perfect team
 sources:
+  - https://pagely.com/blog/google-team-building-process/?share=email
   - https://www.cnbc.com/2019/02/28/what-google-learned-in-its-quest-to-build-the-perfect-team.html
   - https://www.leadingsapiens.com/project-aristotle/
   - https://company.cura.healthcare/en/what-google-learned-about-building-the-perfect-team-and-why-it-starts-with-safety
@@ -12,7 +13,7 @@ business_words:
   - safety
 levels:
   A2: |
-    Why do some teams work better than others? In 2012, Google decided to find out. It studied 180 of its own teams for two years. It looked at people's education and experience. It even asked if they ate lunch together. None of this gave a clear answer.
+    Why do some teams work better than others? In 2012, Google decided to find out. It studied 180 of its own teams for two years. It looked at people's education and experience. It also talked to more than 200 workers. None of this gave a clear answer.
 
     Then the researchers looked at how people acted. In the best teams, people felt safe. They could ask a simple question or say, "I made a mistake." Nobody laughed at them. Everyone had a chance to speak. This was more important than who was on the team.
 
@@ -20,7 +21,7 @@ levels:
   B1: |
     Google likes to answer questions with data. In 2012, it began studying 180 of its own teams to learn why some did better than others. The researchers expected to find the perfect mix of people.
 
-    They compared education, experience and personality, and they even checked who had lunch together. No clear pattern appeared. Teams that looked very similar could have completely different results.
+    They compared education, experience and personality, and they talked to more than 200 employees. No clear pattern appeared. Teams that looked very similar could have completely different results.
 
     The answer was in the way that members treated each other. In the strongest teams, people felt safe to ask questions, disagree and admit mistakes. They did not fear looking stupid. Other things mattered too, such as clear roles and being able to depend on each other. But this feeling of safety came first, because a team cannot use an idea that nobody dares to say.
 
@@ -28,7 +29,7 @@ levels:
   B2: |
     If you wanted to build an excellent team, you would probably start by looking for excellent people. Google assumed much the same when it launched a study of 180 of its own teams in 2012. The researchers expected to discover an ideal combination of skills and personalities, which the company could then reproduce whenever it needed a new group.
 
-    They examined education, experience, character and even how often colleagues had lunch together. To their frustration, none of it reliably explained why some teams succeeded while others struggled. Progress came only when they stopped asking who was on a team and began looking at its unwritten rules, the habits that determine how members actually treat one another.
+    They examined education, experience, character and much more, and they talked to over 200 employees. To their frustration, none of it reliably explained why some teams succeeded while others struggled. Progress came only when they stopped asking who was on a team and began looking at its unwritten rules, the habits that determine how members actually treat one another.
 
     After two years, they had identified five factors, including clear roles and being able to depend on colleagues. The most important was what researchers call psychological safety: the belief that you can ask a question, disagree or admit a mistake without being embarrassed or punished. This is not the same as everyone being nice. In a safe team, people may argue more, because they are saying what they really think instead of protecting themselves.
 

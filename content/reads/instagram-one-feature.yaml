@@ -3,10 +3,10 @@ topic: strategy
 icon: photo-camera
 title: Instagram keeps only one idea
 sources:
+  - https://www.theatlantic.com/technology/archive/2014/07/instagram-used-to-be-called-brbn/373815/
   - https://www.rantapallo.fi/666places/from-burbn-to-instagram-lets-take-a-look-to-instagrams-history/
   - https://slashgear.com/884818/the-one-failure-that-changed-instagram-forever
   - https://www.factsjunction.com/instagram-origins/
-  - http://mateotech.blogspot.com/2013/06/how-burbn-became-instagram.html
   - https://medium.com/@CatalinaKesiah/the-story-of-instagram-8d3fa881f3ca
 business_words:
   - app

@@ -3,6 +3,8 @@ topic: leadership
 icon: flight
 title: Japan Airlines learns to count its costs
 sources:
+  - https://global.kyocera.com/inamori/special/lectures/life/life04.html
+  - https://www.japantimes.co.jp/news/2012/08/04/business/tse-approves-sept-19-jal-relisting/
   - http://www.cityam.com/article/new-japan-airlines-chief-lead-rescue
   - https://today.thefinancialexpress.com.bd/print/japan-airlines-emerges-from-bankruptcy
   - https://www.japantimes.co.jp/news/2020/01/19/business/corporate-business/10-years-japan-airlines-bankruptcy-bailout/
@@ -34,6 +36,6 @@ levels:
 
     It would be wrong to give him all the credit for what followed. The airline received a large amount of public money, banks canceled part of its debt, and it cut routes and thousands of jobs. Critics still argue that this support was unfair to competitors. But money alone would not have changed a company in which poor results had become normal and costs were seen as someone else's concern.
 
-    Inamori's contribution was a method that he had developed in his own business. The organization is divided into small units, each of which makes its own plans and keeps track of its own profit. Members can see how their daily choices affect the result, so they begin to think like owners. He combined this with intensive education for the airline's leaders. Only 32 months after its failure, the company returned to the stock market.
+    Inamori's contribution was a method that he had developed in his own business. The organization is divided into small units, each of which makes its own plans and keeps track of its own profit. Members can see how their daily choices affect the result, so they begin to think like owners. He also explained his ideas about work to managers and employees. Only 32 months after its failure, the company returned to the stock market.
 
     Telling employees to be careful with costs rarely works, because a single person's effect on the total is invisible. People need a score that is close enough for them to change. If your team has no such figures, try creating simple ones, such as the hours spent on each client compared with what that client pays. Share them with everyone, not just the manager, and ask what they would do differently.

@@ -3,6 +3,7 @@ topic: marketing
 icon: school
 title: How KitKat became a lucky gift in Japan
 sources:
+  - http://www.warc.com/LatestNews/News/Nestl%C3%A9_takes_Media_honours_at_Cannes.news?ID=25314
   - https://morikami.org/kitkat/
   - https://juken.oricon.co.jp/61213/
   - https://marcommnews.com/jwt-japan-kit-mail-hologram-offer-cheer-to-hard-working-students
@@ -29,7 +30,7 @@ levels:
   B2: |
     Companies spend fortunes trying to give their products an emotional meaning. In Japan, KitKat received one for free. The name of the chocolate bar happens to sound like a Japanese phrase meaning "you will surely win." In a country where entrance exams can shape a young person's whole future, people began giving it to students as a small sign of support.
 
-    Its maker, Nestle, noticed that sales jumped every year around the exam season, which runs from January to March. Having understood why, it built on the habit instead of inventing a message of its own. Special packages appeared with space for a personal note, along with advertisements encouraging nervous students. The product inside hardly needed to change, because what people were really buying was a way to say that they cared.
+    Its maker, Nestle, noticed that sales jumped every year around the exam season, which comes in the winter. Having understood why, it built on the habit instead of inventing a message of its own. Special packages appeared with space for a personal note, along with advertisements encouraging nervous students. The product inside hardly needed to change, because what people were really buying was a way to say that they cared.
 
     The cleverest step was a partnership with the national postal service. Parents, friends and teachers could buy a box at the post office, write on it, add a stamp and send it to a student far away. This gave KitKat about 20,000 new places to sell, with no rival snacks beside it. The campaign won a major international advertising prize, and the boxes became a regular product.
 

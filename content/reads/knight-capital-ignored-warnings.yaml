@@ -3,9 +3,11 @@ topic: operations
 icon: warning
 title: Knight Capital and the emails nobody read
 sources:
+  - https://jrvarma.in/blog/Y2013/Knight-Capital.html
+  - https://kosli.com/blog/knight-capital-a-story-about-devops-automated-governance
+  - https://www.outagereports.net/in-the-matter-of-knight-capital-americas-llc-respondentpost-mortem/
   - http://in.reuters.com/article/kcg-sec-settlement-idINL1N0I612L20131016
   - https://www.tradersmagazine.com/departments/brokerage/knight-capital-agrees-to-12-million-settlement-for-2012-errors/
-  - http://edsdefence.com/knight-capital/knight-capital-error-details.php
 business_words:
   - share
   - warning

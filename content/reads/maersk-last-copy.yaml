@@ -3,11 +3,11 @@ topic: operations
 icon: backup
 title: The power cut that saved Maersk
 sources:
+  - https://www.securityweek.com/maersk-reinstalled-50000-computers-after-notpetya-attack/
   - https://boingboing.net/2018/08/22/andy-greenberg.html
   - https://theloadstar.com/?p=81346
   - https://tildes.net/~tech/5fn/the_untold_story_of_notpetya_the_most_devastating_cyberattack_in_history
   - https://www.phishingforanswers.com/blog/how-ghana-saved-a-conglomerate-from-cyberattack
-  - https://cysec-rco.com/2018/01/25/it-heroes-saved-maersk-from-notpetya-with-ten-day-reinstallation-bliz/
 business_words:
   - virus
   - network

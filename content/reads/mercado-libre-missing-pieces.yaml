@@ -3,6 +3,7 @@ topic: strategy
 icon: local-shipping
 title: Mercado Libre builds the missing pieces
 sources:
+  - https://expansion.mx/tecnologia/2025/12/31/como-mercado-libre-se-convirtio-empresa-mas-valiosa-latinoamerica
   - https://www.eltiempo.com/tecnosfera/novedades-tecnologia/mercado-libre-asi-nacio-y-se-convirtio-en-la-empresa-mas-valiosa-de-america-latina-529684
   - https://aimdigital.com.ar/economia/de-un-garage-a-la-bolsa-de-nueva-york-la-historia-de-mercado-libre.htm
   - https://www.lounn.mx/post/mercado-libre-la-maquina-que-reinvento-la-pyme-latinoamericana
@@ -22,7 +23,7 @@ levels:
 
     A good idea from another place may not work in your office at first. Do not give up too soon. Ask what the other place has that you do not. Maybe you can build that missing piece. It could help many other people, too.
   B1: |
-    Marcos Galperin discovered the shopping website eBay while he was studying in the United States. He decided to take the idea home to Argentina. In 1999, he and his partners opened Mercado Libre from a garage, and the first items on sale came from their own homes.
+    Marcos Galperin discovered the shopping website eBay while he was studying in the United States. He decided to take the idea home to Argentina. In 1999, he and his partners opened Mercado Libre from a garage, and some of the first items on sale were his own.
 
     Copying the website was the easy part. In Latin America, there were no good systems for paying online or for delivering packages. Buyers and sellers who had never met had little reason to trust each other. For years, the company earned less than it spent.
 
@@ -30,7 +31,7 @@ levels:
 
     When you borrow an idea from another company or country, look at what supports it there. Does your team have the same tools, information and trust? If not, the missing piece is your real project, and it may be worth more than the original idea.
   B2: |
-    When Mercado Libre opened in a garage in Buenos Aires in 1999, its idea was not original. Marcos Galperin had come across eBay while studying in the United States and wanted to build something similar for Latin America. Around 40 other companies in the region were attempting the same thing, with more money behind them. The founders had so little to offer at first that they searched their own homes for items to sell.
+    When Mercado Libre opened in a garage in Buenos Aires in 1999, its idea was not original. Marcos Galperin had come across eBay while studying in the United States and wanted to build something similar for Latin America. Around 40 other companies in the region were attempting the same thing, with more money behind them. The founders had only about 1,000 items to offer at first, and some of those belonged to Galperin himself.
 
     They soon learned that a website was only the visible part of the business. Online shopping depends on a safe way to pay and a reliable way to deliver, and in much of the region neither existed. Galperin later said that these gaps kept income below what the company needed. It did not cover its costs until 2006.
 

@@ -3,6 +3,7 @@ topic: customers
 icon: credit-card
 title: Nubank begins with a bad day at the bank
 sources:
+  - https://www.techtudo.com.br/listas/2022/03/nubank-e-internacional-tem-milhas-6-perguntas-e-respostas-sobre-o-cartao.ghtml
   - https://www.bloomberglinea.com/negocios/el-ceo-de-nubank-arriesga-su-imperio-de-us82000-millones-en-una-expansion-global
   - https://www.semana.com/nacion/articulo/cuando-los-bancos-crecen-y-son-exitosos-se-olvidan-de-la-gente-la-dura-critica-de-david-velez-banquero-y-el-segundo-hombre-mas-rico-de-colombia/202244/
   - https://m.elcolombiano.com/negocios/empresas/david-gonzalez-creador-del-banco-nubank-GC16143522
@@ -31,7 +32,7 @@ levels:
   B2: |
     David Velez has compared his first visit to a Brazilian bank to entering a prison. The Colombian, who was working in Sao Paulo, had expected to open an account in ten minutes. The metal detector objected to his keys and phone, so the guards sent him back out. After a 45-minute wait, he met an employee who made him feel that the bank was doing him a favor.
 
-    That was only the beginning. Over nearly five months, he spent hours taking more documents to the branch, about seven times in all, and his reward was an account with high fees. None of this was unusual. Five large banks controlled most of the market, and customers had learned to expect nothing better. Friends strongly advised him not to take them on.
+    That was only the beginning. Over nearly five months, he spent fifteen or twenty hours taking more documents to the branch, and his reward was an account with high fees. None of this was unusual. Five large banks controlled most of the market, and customers had learned to expect nothing better. Friends strongly advised him not to take them on.
 
     He founded Nubank with two partners in 2013, and its first product read like a list of his complaints reversed. The purple credit card had no annual fee, there were no branches to visit, and the entire application took place on a phone. People did not need to be persuaded that the old way was unpleasant. By the end of 2021, the company had 48 million customers in Brazil, Mexico and Colombia.
 

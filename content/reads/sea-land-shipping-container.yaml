@@ -3,6 +3,7 @@ topic: operations
 icon: directions-boat
 title: The truck driver who changed shipping
 sources:
+  - http://www.gvct.co.uk/2012/04/april-26th-1956-the-container-ship%E2%80%99s-maiden-voyage/
   - https://portfolio.panynj.gov/2016/04/27/port-newarkmalcom-mcleans-box-changes-the-world/
   - https://zocalo-on.kcrw.com/2017/06/the-north-carolina-trucker-who-brought-the-world-to-america-in-a-box/
   - https://transportgeography.org/contents/chapter1/the-setting-of-global-transportation-systems/idealx-first-containeriship-1956/
@@ -32,6 +33,6 @@ levels:
 
     Nearly twenty years later, having built a large truck business, he sold it and bet on that thought. In April 1956, a ship that he had adapted left New Jersey for Texas with 58 containers, which had been loaded in under eight hours. McLean calculated that traditional loading cost almost $6 a ton, while his method cost about 16 cents.
 
-    His company, Sea-Land, grew into the largest container carrier in the world. The full benefit came once the boxes were standard, so that any port could handle them without caring what was inside. It is probably no accident that the idea came from an outsider. Shipping companies thought about ships, whereas McLean thought about the entire journey of the goods.
+    His company, Sea-Land, grew into one of the world's major container carriers. The full benefit came once the boxes were standard, so that any port could handle them without caring what was inside. It is probably no accident that the idea came from an outsider. Shipping companies thought about ships, whereas McLean thought about the entire journey of the goods.
 
     Organizations have ports as well: the places where work passes from sales to finance, or from one office to another. That is where information gets copied, checked and typed again, and because no single team owns the gap, nobody improves it. Ask the people who receive your work what they have to do before they can use it. Agreeing on one standard form may save more time than either team could alone.

@@ -3,6 +3,7 @@ topic: leadership
 icon: account-balance
 title: Siam Cement tells its banks the truth
 sources:
+  - https://asia.nikkei.com/Business/Siam-Cement-acquires-Vietnam-plant-in-ASEAN-push
   - http://www.businessweek.com/stories/1999-11-28/online-original-the-problems-have-to-be-solved-one-at-a-time-intl-edition
   - https://www.bloomberg.com/news/articles/2001-05-27/thailand-half-way-there
   - http://www.cnn.com/ASIANOW/asiaweek/97/1024/biz3.html

@@ -3,6 +3,8 @@ topic: operations
 icon: train
 title: The team that cleans a train in seven minutes
 sources:
+  - https://japansauce.net/2016/05/25/super-fast-shinkansen-cleanup/
+  - https://www.good.is/videos/seven-minute-miracle
   - https://mainichi.jp/english/articles/20160902/p2a/00m/0na/015000c
   - https://www.bbntimes.com/politics/the-truth-behind-japan-s-seven-minute-miracle
   - http://www.hbs.edu/faculty/Pages/item.aspx?num=50031
@@ -14,13 +16,13 @@ business_words:
   - complaint
 levels:
   A2: |
-    Fast trains stop at Tokyo Station for only twelve minutes. A company called Tessei has seven of those minutes to clean them. A team of 22 people cleans about 1,000 seats. Then they stand in a line and greet the passengers.
+    Fast trains stop at Tokyo Station for only twelve minutes. A company called Tessei has seven of those minutes to clean them. A team of 22 people cleans every one of the seats. Then they stand in a line and greet the passengers.
 
     It was not always like this. Years ago, the workers were unhappy, and many left. They made mistakes, and managers got angry. That did not help at all. In 2005, a new manager arrived. He said that their job was not only cleaning. It was a service for travelers. The workers began to feel pride in it.
 
     Some jobs are noticed only when something goes wrong. Who does that kind of work in your office? Tell them how it helps you. People work better when they know that their work is important.
   B1: |
-    When a high-speed train arrives at Tokyo Station, the cleaning company Tessei has seven minutes. A team of 22 people wipes the tables, cleans the floors and turns about 1,000 seats around. Then they line up and bow. Sometimes the passengers clap.
+    When a high-speed train arrives at Tokyo Station, the cleaning company Tessei has seven minutes. A team of 22 people wipes the tables, cleans the floors and turns all the seats around. Then they line up and bow. The train is ready again.
 
     Before 2005, the picture was very different. The job was seen as dirty and difficult, and employees often quit. There were many mistakes and complaints. Managers responded with more checking and more criticism, which only made people less willing to try.
 
@@ -28,7 +30,7 @@ levels:
 
     When a team makes mistakes, the usual answer is to watch it more closely. First, check whether people can see the value of what they do. Pass on a customer's thanks, or show them what happens after their part is finished. Pride can achieve things that pressure cannot.
   B2: |
-    High-speed trains spend just twelve minutes at Tokyo Station, and passengers need five of those to get off and on. In the remaining seven, a team of 22 people from the company Tessei cleans about 1,000 seats, wipes every table, collects lost items and turns the seats to face the other way. When they finish, they line up on the platform and bow, and sometimes the waiting passengers applaud.
+    High-speed trains spend just twelve minutes at Tokyo Station, and passengers need five of those to get off and on. In the remaining seven, a team of 22 people from the company Tessei cleans the whole train, wipes every table, collects lost items and turns the seats to face the other way. When they finish, they line up on the platform and bow, and the train is ready to leave again.
 
     It is tempting to explain this by national character, but the same company used to perform badly. In the years before 2005, mistakes, complaints and resignations were all at or near record levels. The work was regarded as dirty, difficult and dangerous. Managers reacted by watching employees more closely and criticizing them on the spot, which destroyed what little enthusiasm was left.
 

@@ -3,6 +3,7 @@ topic: marketing
 icon: favorite
 title: The Thai ads that make people cry
 sources:
+  - https://buhayshs.wordpress.com/2017/07/23/tears-of-sentiments/
   - https://www.fastcompany.com/3066694/thai-life-insurance-serves-up-yet-another-harrowing-ad-masterpiece
   - https://www.shenmantra.com/2016/07/07/unsung-hero-video/
   - https://www.brandchannel.com/2014/09/09/marketing-is-such-sweet-sorrow-5-questions-with-thai-lifes-heartbreaker/
@@ -31,6 +32,6 @@ levels:
 
     The best known, released in 2014, follows a young man who performs small acts of kindness every day. He waters a dying plant, brings bananas to an elderly neighbor and gives money to a girl who is collecting for her education. People around him shake their heads, since he gains nothing by it. There are no stars or special effects, yet the film was viewed six million times in a week.
 
-    According to the company's advertising agency, making people cry is not the goal. Every film expresses the same idea, the value of life, which is also the reason anyone buys insurance. The approach has been so consistent that when other Thai businesses make emotional ads, viewers often assume that they come from Thai Life. Once English translations were added, the films found an audience around the world.
+    According to the company's advertising agency, making people cry is not the goal. Every film expresses the same idea, the value of life, which is also the reason anyone buys insurance. The approach has been so consistent that when other Thai businesses make emotional ads, viewers often assume that they come from Thai Life. Thanks to the internet, the films have found an audience around the world.
 
     You are unlikely to want tears at your monthly meeting, but the principle still applies. Figures tell an audience how large something is, while a story tells them why it matters. If you are asking for a better support system, begin with one real customer and what happened to her last Tuesday. Just be sure that the example is true and typical, and that it leads directly to your point.
