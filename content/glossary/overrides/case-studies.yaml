@@ -4,8 +4,6 @@ adobe-monthly-subscriptions:
   slow.verb: will usually _
 aldi-low-prices:
   go.verb.belong: Products _ on the
-cemex-one-room-at-a-time:
-  make.verb.perform: _ an unusual
 chupa-chups-candy-on-a-stick:
   go.verb.belong: _ on top
   one.pronoun: take _ STOP
@@ -23,7 +21,7 @@ google-best-teams:
 ikea-flat-boxes:
   go.verb: _ well beyond
 indomie-in-nigeria:
-  in time.phrase: samples and _
+  in time.phrase: so _
 intel-what-would-a-new-boss-do:
   memory.noun.computer: _
 kodak-first-digital-camera:
