@@ -21,7 +21,7 @@ levels:
 
     It is all right to say, "I don't know." It is the first step to learning. Ask your customers what they are trying to do. They may need more from you than just your product.
   B1: |
-    In the 1990s, the Mexican cement company Cemex made an unusual discovery. During a crisis, its sales fell sharply, but they fell much less among poor families who build their own homes. It set out to learn why.
+    In the 1990s, the Mexican cement company Cemex noticed something unusual. During a crisis, its sales fell sharply, but they fell much less among poor families who build their own homes. It set out to learn why.
 
     Such families build a little at a time, whenever they have some extra money, because they cannot borrow from banks. Working in this way is very slow, and both money and material are wasted. Cheaper cement alone would not have solved these problems.
 

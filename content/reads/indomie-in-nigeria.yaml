@@ -33,7 +33,7 @@ levels:
   B2: |
     Market research would probably have advised against selling instant noodles in Nigeria in 1988. Incomes were low, and noodles were not part of the local diet. Nevertheless, a trading group called Tolaram began importing the Indonesian brand Indomie. It reasoned that a growing population, increasingly living in cities, would welcome a meal that was cheap and quick to prepare.
 
-    Creating that market meant solving three separate problems. People had to accept the food, so they were eventually offered flavors based on dishes that they already knew. They had to be able to afford it, so the partners opened a factory in Nigeria in the middle of the 1990s, even investing in their own electricity and water treatment. Finally, they had to be able to find it, which required warehouses and hundreds of trucks to supply neighborhood shops.
+    Creating that market meant solving three separate problems. People had to accept the food, so in time they were offered flavors based on dishes that they already knew. They had to be able to afford it, so the partners opened a factory in Nigeria in the middle of the 1990s, even investing in their own electricity and water treatment. Finally, they had to be able to find it, which required warehouses and hundreds of trucks to supply neighborhood shops.
 
     Progress took many years, but noodles gradually turned from a foreign curiosity into an everyday meal. Success attracted at least 15 competing brands, yet in 2019 Indomie still held about 74 percent of the market. For many Nigerians, its name has simply become the word for noodles, whoever makes them.
 
