@@ -24,3 +24,4 @@ right.adjective.corrected: cho ổn thỏa (put … right là sửa sai) | 正�
 run.verb.conduct: tiến hành | 実施する | llevar a cabo | realizar | ดำเนินการ | melaksanakan
 by.preposition.alone: tự mình (by oneself) | 自分だけで、ひとりでに（by oneself） | por sí solo (by oneself) | sozinho (by oneself) | ด้วยตัวเอง (by oneself) | sendiri (by oneself)
 little.adjective.some: một chút (a little) | 少しの（a little） | un poco de (a little) | um pouco de (a little) | เล็กน้อย (a little) | sedikit (a little)
+in time.phrase.deadline: kịp thời hạn | 期限までに、間に合って | a tiempo | a tempo | ทันเวลา | tepat pada waktunya

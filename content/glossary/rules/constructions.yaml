@@ -21,3 +21,4 @@ run.verb.conduct: _ a trial/series | can _ without
 by.preposition.alone: _ myself/yourself/himself/herself/itself/ourselves/themselves
 little.adjective.some: a _ warning/time/information
 past.adjective: the _ NUMBER/month/week/year | through _ NOUN
+in time.phrase.deadline: English _ STOP
