@@ -390,6 +390,7 @@ lessons:
             order: We're / almost / done / with / the order.
             accepted:
               - We're almost done.
+              - Almost done with the order.
             distractors:
               - do
           - gap: There is only one page left, so the report is <almost done>.

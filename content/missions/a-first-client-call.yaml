@@ -827,6 +827,7 @@ lessons:
             order: This quote / is good / for / thirty days.
             accepted:
               - For thirty days this quote is good.
+              - This quote is good thirty days.
             distractors:
               - during
       - id: sample

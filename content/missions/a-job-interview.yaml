@@ -261,6 +261,8 @@ lessons:
             order: I / left / that company / three years / ago.
             accepted:
               - Three years ago I left that company.
+              - I left three years ago.
+              - Three years ago I left.
             distractors:
               - have
   - id: discuss-your-strengths
@@ -698,6 +700,7 @@ lessons:
             order: As / a / result, / the client / renewed the contract.
             accepted:
               - The client renewed the contract as a result.
+              - The client, as a result, renewed the contract.
             distractors:
               - of
       - id: was-able-to-verb

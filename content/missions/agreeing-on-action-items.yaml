@@ -382,6 +382,8 @@ lessons:
         reviews:
           - prompt: Ask if someone wants to offer help.
             order: Would / anyone / like / to volunteer?
+            accepted:
+              - Anyone like to volunteer?
             distractors:
               - voluntary?
           - prompt: Ben offered to take the photos. Thank him.
@@ -575,6 +577,12 @@ lessons:
             order: Can you / sum / it / up / in one sentence?
             accepted:
               - Can you sum up in one sentence?
+              - Can you sum it up?
+              - Can you sum up?
+              - In one sentence, can you sum it up?
+              - Sum it up in one sentence.
+              - Sum up in one sentence.
+              - Sum it up.
             distractors:
               - down
           - prompt: Begin your final summary.
@@ -616,6 +624,7 @@ lessons:
           order: Let's / wrap / up / the meeting / here.
           accepted:
             - Let's wrap the meeting up here.
+            - Let's wrap up here.
           distractors:
             - out
           translation:

@@ -257,7 +257,7 @@ lessons:
               - forgets to
               - forgot
           - prompt: Remind Daniel about his signature.
-            order: Don't / forget / to / sign / the form.
+            order: Don't / forget / to sign / the form.
             accepted:
               - Don't forget to sign.
             distractors:
@@ -449,6 +449,8 @@ lessons:
               - on a hurry
           - prompt: Laura is walking very fast. Ask if she has little time.
             order: Are / you / in / a / hurry?
+            accepted:
+              - In a hurry?
             distractors:
               - Do
       - id: was-were-ing

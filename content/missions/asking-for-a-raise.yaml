@@ -505,6 +505,7 @@ lessons:
             order: Given / her experience, / she should / earn more.
             accepted:
               - She should earn more, given her experience.
+              - She should, given her experience, earn more.
             distractors:
               - Giving
   - id: respond-to-an-offer

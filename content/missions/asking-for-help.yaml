@@ -148,6 +148,8 @@ lessons:
             order: Can someone / give / me / a hand / with these chairs?
             accepted:
               - Can someone give me a hand?
+              - Can someone give a hand with these chairs?
+              - Give me a hand with these chairs.
             distractors:
               - your hand
       - id: bother
@@ -335,7 +337,7 @@ lessons:
             distractors:
               - are stick
               - are stucking
-          - prompt: Ask Ben if he can't continue with the design.
+          - prompt: Ask Ben if he can't continue with the design. Ask a full question.
             order: Are / you / stuck / on the design?
             accepted:
               - Are you stuck?
@@ -392,6 +394,8 @@ lessons:
             order: Could you / send / me / the spreadsheet?
             accepted:
               - Could you send the spreadsheet?
+              - Send me the spreadsheet.
+              - Send the spreadsheet.
             distractors:
               - sending
           - prompt: Your file of orders has 500 rows. Describe it.
@@ -619,6 +623,8 @@ lessons:
             id: Saya sangat menghargai bantuan Anda.
         use:
           order: We / appreciate / your / time.
+          accepted:
+            - Appreciate your time.
           distractors:
             - for
           translation:
@@ -709,6 +715,7 @@ lessons:
               - Call my extension anytime.
               - Just call anytime.
               - Call anytime.
+              - Anytime, just call my extension.
             distractors:
               - anything
       - id: how-do-i-verb

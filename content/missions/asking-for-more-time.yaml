@@ -645,6 +645,8 @@ lessons:
               - drafted
           - prompt: Ask Laura to check your unfinished version.
             order: Could you / take a look / at / my / draft?
+            accepted:
+              - Take a look at my draft.
             distractors:
               - to
       - id: commit-to

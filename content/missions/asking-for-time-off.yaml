@@ -844,6 +844,8 @@ lessons:
               - I'll make care of it.
           - prompt: Ask Sofia to look after the payments.
             order: Could you / take / care / of / the payments?
+            accepted:
+              - Take care of the payments.
             distractors:
               - on
       - id: automatic-reply

@@ -79,6 +79,8 @@ lessons:
         reviews:
           - prompt: You missed the end of Daniel's sentence. Tell him.
             order: I / didn't / catch / the last word.
+            accepted:
+              - Didn't catch the last word.
             distractors:
               - caught
           - prompt: Laura said a time very quickly. Tell her politely.
@@ -401,6 +403,7 @@ lessons:
             order: Laura / explains / things / very clearly.
             accepted:
               - Laura very clearly explains things.
+              - Laura explains very clearly.
             distractors:
               - explain
       - id: for-example
@@ -587,7 +590,7 @@ lessons:
             distractors:
               - did you said
               - did you speak
-          - prompt: Check that you heard the right room.
+          - prompt: Check that you heard the right room. Ask a full question.
             order: Did you / say / the Blue / Room?
             distractors:
               - said

@@ -518,6 +518,7 @@ lessons:
             order: Do we / have / enough / copies?
             accepted:
               - Do we have enough?
+              - Enough copies?
             distractors:
               - of
   - id: solve-a-booking-clash

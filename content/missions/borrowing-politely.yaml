@@ -75,6 +75,8 @@ lessons:
         reviews:
           - prompt: Tell Maya that your calculator is hers to use.
             order: You / can / borrow / my calculator.
+            accepted:
+              - Borrow my calculator.
             distractors:
               - lend
           - prompt: You need Ben's ruler. Ask him.
@@ -392,6 +394,7 @@ lessons:
             order: Here / you / go, / Daniel.
             accepted:
               - Here you go.
+              - Daniel, here you go.
             distractors:
               - have,
       - id: spare

@@ -390,6 +390,8 @@ lessons:
               - promise
           - prompt: Say that colleges could become good customers.
             order: Colleges / are / a / promising / market.
+            accepted:
+              - Colleges are promising.
             distractors:
               - promised
       - id: worth-a-try
@@ -442,6 +444,8 @@ lessons:
         reviews:
           - prompt: Ask if the team should test the idea.
             order: Is / this idea / worth / a / try?
+            accepted:
+              - Worth a try?
             distractors:
               - Does
           - prompt: Encourage Alex to test his unusual plan.

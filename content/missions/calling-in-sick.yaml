@@ -307,6 +307,7 @@ lessons:
           order: Please / stay / home / until Monday.
           accepted:
             - Stay home until Monday, please.
+            - Until Monday, please stay home.
           distractors:
             - house
           translation:
@@ -393,6 +394,8 @@ lessons:
               - look a doctor
           - prompt: Ask Emma if she wants medical help.
             order: Do you / want to / see / a doctor?
+            accepted:
+              - Want to see a doctor?
             distractors:
               - look
       - id: get-some-rest
@@ -677,6 +680,7 @@ lessons:
           order: I hope / you / get / well / soon.
           accepted:
             - I hope you soon get well.
+            - Get well soon.
           distractors:
             - good
           translation:

@@ -137,7 +137,7 @@ lessons:
               - reminds
               - remembers
           - prompt: Thank someone who reminded you.
-            order: Thanks / for / the / reminder.
+            order: Thank / you for / the / reminder.
             distractors:
               - remind.
       - id: according-to

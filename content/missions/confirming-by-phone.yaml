@@ -174,6 +174,8 @@ lessons:
             id: Apakah rapat kita besok tetap jadi?
         use:
           order: Are / we / still on / for Friday?
+          accepted:
+            - Still on for Friday?
           distractors:
             - yet on
           translation:

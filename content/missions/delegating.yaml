@@ -81,6 +81,8 @@ lessons:
               - delegating
           - prompt: Ask Maya what she can give to other people.
             order: Which / tasks / can / you / delegate?
+            accepted:
+              - Which can you delegate?
             distractors:
               - delegation?
       - id: take-on
@@ -131,11 +133,9 @@ lessons:
             - Yes, I'd be glad to <take it on>.
         reviews:
           - prompt: Thank Ben for accepting the job.
-            order: Thanks / for / taking / this / on.
-            accepted:
-              - Thanks for taking on this.
+            order: Thanks / for / taking / this on.
             distractors:
-              - off.
+              - this off.
           - prompt: Last month you accepted more work than you could do.
             choice: I took on too much last month.
             distractors:
@@ -322,6 +322,7 @@ lessons:
             order: Are there / any / guidelines / for / using the logo?
             accepted:
               - Are there guidelines for using the logo?
+              - Any guidelines for using the logo?
             distractors:
               - Is there
           - prompt: Ask Alex to work in the recommended way.
@@ -446,6 +447,8 @@ lessons:
               - depend on
           - prompt: Tell Ben that he makes the last choice.
             order: The final decision / is / up / to / you.
+            accepted:
+              - Up to you.
             distractors:
               - for
       - id: id-like-you-to-verb
@@ -497,7 +500,7 @@ lessons:
             - <I'd like you to> show people the charger.
         reviews:
           - prompt: Tell Alex to run tomorrow's meeting.
-            order: I'd like / you / to / lead / tomorrow's meeting.
+            order: I'd / like / you / to lead / tomorrow's meeting.
             distractors:
               - that
           - prompt: Ask your trainee to come to the factory with you.
@@ -631,6 +634,8 @@ lessons:
               - take base
           - prompt: Ask for a short check tomorrow.
             order: Can / we / touch / base / tomorrow?
+            accepted:
+              - Touch base tomorrow?
             distractors:
               - the
       - id: feel-free-to

@@ -391,6 +391,9 @@ lessons:
             accepted:
               - Are there downsides to this idea?
               - Are there any downsides?
+              - Are there downsides?
+              - Any downsides to this idea?
+              - Any downsides?
             distractors:
               - Is
           - prompt: Name the bad side of a glass base.
@@ -804,6 +807,8 @@ lessons:
             id: Saya yakin kita bisa menemukan jalan tengah.
         use:
           order: That / sounds like / a fair / compromise.
+          accepted:
+            - Sounds like a fair compromise.
           distractors:
             - commitment
           translation:
@@ -891,6 +896,9 @@ lessons:
             order: Is there / any / common / ground / between the plans?
             accepted:
               - Is there common ground between the plans?
+              - Is there any common ground?
+              - Is there common ground?
+              - Any common ground between the plans?
             distractors:
               - many
       - id: go-along-with

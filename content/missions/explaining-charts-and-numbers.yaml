@@ -174,7 +174,7 @@ lessons:
           accepted:
             - In the second quarter sales were slow.
           distractors:
-            - two
+            - two quarter.
           translation:
             vi: Doanh số ảm đạm trong quý hai.
             ja: 第2四半期は売上が低調でした。
@@ -261,6 +261,7 @@ lessons:
             order: As you / can see, / returns / are rare.
             accepted:
               - Returns are rare, as you can see.
+              - Returns, as you can see, are rare.
             distractors:
               - can look,
   - id: describe-a-trend
@@ -635,6 +636,9 @@ lessons:
               - It cost rough ten thousand dollars.
           - prompt: Say that about a third of buyers come back.
             order: Roughly / a third / of buyers / order again.
+            accepted:
+              - A third of buyers, roughly, order again.
+              - A third of buyers order again, roughly.
             distractors:
               - Rough
       - id: account-for

@@ -749,7 +749,7 @@ lessons:
               - It's not only modern and also practical.
               - It's not only modern but also practically.
           - prompt: Say that you do more than deliver.
-            order: We / not only / deliver lamps / but also / install them.
+            order: We not / only / deliver lamps / but also / install them.
             distractors:
               - installing
 roleplay:

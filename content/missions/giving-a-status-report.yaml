@@ -78,6 +78,8 @@ lessons:
             order: Is / the project / still / on / track?
             accepted:
               - Is the project on track?
+              - Is the project on track still?
+              - Still on track?
             distractors:
               - in
           - prompt: Last week's problem is solved, and the schedule is fine again.
@@ -139,6 +141,8 @@ lessons:
               - make
           - prompt: Admit that very little has moved forward.
             order: We / haven't / made / much / progress.
+            accepted:
+              - Haven't made much progress.
             distractors:
               - many
       - id: ahead-of-schedule

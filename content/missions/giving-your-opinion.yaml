@@ -445,6 +445,8 @@ lessons:
         reviews:
           - prompt: Check that your reasons are clear to everyone.
             order: Does / that / make / sense to everyone?
+            accepted:
+              - Make sense to everyone?
             distractors:
               - makes
           - prompt: Two separate deliveries seem wasteful to you.
@@ -511,7 +513,7 @@ lessons:
             accepted:
               - If we use smaller boxes, shipping will be cheaper.
             distractors:
-              - using
+              - uses
   - id: ask-for-views
     title:
       en: Ask for views and agree

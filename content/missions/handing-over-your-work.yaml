@@ -139,6 +139,8 @@ lessons:
               - taken over
           - prompt: Ask whether he is prepared to start the job.
             order: Are you / ready to / take / over?
+            accepted:
+              - Ready to take over?
             distractors:
               - taking
       - id: ongoing

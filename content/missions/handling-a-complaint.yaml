@@ -179,6 +179,8 @@ lessons:
           accepted:
             - That really sounds frustrating.
             - That sounds frustrating.
+            - Sounds really frustrating.
+            - Sounds frustrating.
           distractors:
             - frustrated.
           translation:
@@ -332,6 +334,8 @@ lessons:
               - look into
           - prompt: Ask Tom to investigate the complaint.
             order: Could you / look / into / this complaint?
+            accepted:
+              - Look into this complaint.
             distractors:
               - up to
       - id: inconvenience
@@ -883,6 +887,7 @@ lessons:
             order: Let me / assure / you / that / this is rare.
             accepted:
               - Let me assure you this is rare.
+              - This is rare, let me assure you.
             distractors:
               - to
       - id: make-up-for

@@ -454,6 +454,8 @@ lessons:
             order: It's / too early / to say / whether / it will last.
             accepted:
               - It's too early to say.
+              - Too early to say whether it will last.
+              - Too early to say.
             distractors:
               - very
       - id: it-depends-on-wh-clause

@@ -91,6 +91,9 @@ lessons:
               - Please interrupt if you have questions.
               - If you have questions, please interrupt.
               - Interrupt if you have questions.
+              - If you have questions, interrupt.
+              - Interrupt if you have questions, please.
+              - If you have questions, interrupt, please.
             distractors:
               - to
       - id: jump-in
@@ -185,6 +188,7 @@ lessons:
           order: Go / ahead / and / ask / your question.
           accepted:
             - Go ahead, ask your question.
+            - Ask your question, go ahead.
           distractors:
             - head
           translation:
@@ -271,6 +275,8 @@ lessons:
               - matter if
           - prompt: Ask for permission to record the call.
             order: Do you / mind / if / I record / this call?
+            accepted:
+              - Mind if I record this call?
             distractors:
               - Are you
   - id: ask-for-clarity

@@ -80,9 +80,9 @@ lessons:
               - to meeting
               - meet
           - prompt: Kevin says "Nice to meet you." Answer him.
-            order: Nice / to / meet / you, too.
+            order: Nice / to / meet you, / too.
             distractors:
-              - met
+              - met you,
       - id: call-me
         kind: phrase
         text: call me
@@ -498,8 +498,10 @@ lessons:
             - Yes. <Are you> Daniel Brooks?
             - Yes, I am. <Are you> the sales manager?
         reviews:
-          - prompt: Ask Maya if she is ready to start.
+          - prompt: Ask Maya if she is ready to start. Ask a full question.
             order: Are / you / ready / to start?
+            accepted:
+              - Are you ready?
             distractors:
               - Do
           - prompt: You think that this man is the designer. Ask him.
@@ -684,6 +686,8 @@ lessons:
         reviews:
           - prompt: Laura is back tomorrow. Say that you will be happy to see her.
             order: I / look / forward / to / seeing her.
+            accepted:
+              - Look forward to seeing her.
             distractors:
               - see her
           - prompt: End your first email to the team.

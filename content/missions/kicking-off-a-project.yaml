@@ -685,6 +685,8 @@ lessons:
         reviews:
           - prompt: Ask if the product can go on sale now.
             order: Are / we / ready / to / launch?
+            accepted:
+              - Ready to launch?
             distractors:
               - launches?
           - prompt: Tell Helen about next month's new product.
@@ -822,6 +824,8 @@ lessons:
               - down budget
           - prompt: Ask how much money remains.
             order: How much / is / left / in / the budget?
+            accepted:
+              - How much is left?
             distractors:
               - How many
       - id: risk

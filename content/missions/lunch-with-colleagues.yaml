@@ -75,9 +75,13 @@ lessons:
             - Do you want to <grab lunch> together?
         reviews:
           - prompt: Say where you eat at noon on most days.
-            order: I usually / grab / lunch / at the cafe.
+            order: I / usually / grab lunch / at the cafe.
+            accepted:
+              - Usually I grab lunch at the cafe.
+              - I grab lunch at the cafe, usually.
+              - I grab lunch at the cafe.
             distractors:
-              - grabs
+              - grabs lunch
           - prompt: Invite Kevin to eat with you at noon.
             choice: Want to grab lunch with me?
             distractors:
@@ -205,6 +209,7 @@ lessons:
               - Not today, maybe next time.
               - Maybe next time, but not today.
               - Maybe next time.
+              - Maybe next time, not today.
             distractors:
               - last
       - id: lets-verb
@@ -395,6 +400,8 @@ lessons:
               - allergy to
           - prompt: Before you order for the team, ask about nuts.
             order: Is / anyone / allergic / to / nuts?
+            accepted:
+              - Anyone allergic to nuts?
             distractors:
               - with
       - id: to-go
@@ -638,6 +645,7 @@ lessons:
             order: The dessert / is / my / treat.
             accepted:
               - My treat is the dessert.
+              - My treat.
             distractors:
               - invite
           - prompt: It is Ben's birthday. Say that you will pay.

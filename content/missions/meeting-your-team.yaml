@@ -117,6 +117,7 @@ lessons:
           order: Our / manager / is / away / today.
           accepted:
             - Today our manager is away.
+            - Our manager today is away.
           distractors:
             - manage
           translation:

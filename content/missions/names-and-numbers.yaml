@@ -201,6 +201,8 @@ lessons:
               - same of
           - prompt: Check a letter with the word "Paul".
             order: Is that / P / as / in / Paul?
+            accepted:
+              - P as in Paul?
             distractors:
               - of
       - id: name-s
@@ -666,6 +668,8 @@ lessons:
             id: Harbor Lighting ditulis disambung semua.
         use:
           order: Is / that / all one / word?
+          accepted:
+            - All one word?
           distractors:
             - words
           translation:
@@ -753,6 +757,8 @@ lessons:
               - send she
           - prompt: Offer to write an email to Mark.
             order: I'll / send / him / an email.
+            accepted:
+              - I'll send an email.
             distractors:
               - he
   - id: give-quantities

@@ -81,6 +81,9 @@ lessons:
               - getting started
           - prompt: Ask the team if they are ready to begin.
             order: Is / everyone / ready to / get / started?
+            accepted:
+              - Everyone ready to get started?
+              - Ready to get started?
             distractors:
               - Are
       - id: take-the-minutes
@@ -256,12 +259,12 @@ lessons:
             distractors:
               - Now what
               - Because of
-          - prompt: Daniel has returned, so suggest a meeting.
-            order: Now that / Daniel / is back, / let's / meet.
+          - prompt: Suggest a meeting, and give Daniel's return as the reason.
+            order: Now that Daniel / is / back, / let's / meet.
             accepted:
               - Let's meet now that Daniel is back.
             distractors:
-              - Now what
+              - Now what Daniel
   - id: state-the-purpose
     title:
       en: State the purpose
@@ -324,6 +327,8 @@ lessons:
             order: Does / everyone / have / a copy of / the agenda?
             accepted:
               - Does everyone have the agenda?
+              - Everyone have a copy of the agenda?
+              - Everyone have the agenda?
             distractors:
               - has
           - prompt: You want the meeting to cover packaging too.

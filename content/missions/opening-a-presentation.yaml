@@ -327,6 +327,8 @@ lessons:
               - outlines about
           - prompt: Ask the speaker for the main options.
             order: Could / you / outline / the options?
+            accepted:
+              - Outline the options.
             distractors:
               - about
       - id: divide-into

@@ -640,6 +640,8 @@ lessons:
             order: Is / anything / missing / from / the delivery?
             accepted:
               - Is anything missing?
+              - Anything missing from the delivery?
+              - Anything missing?
             distractors:
               - miss
       - id: send-back

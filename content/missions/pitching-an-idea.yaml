@@ -257,6 +257,8 @@ lessons:
               - It's time we to update the website.
           - prompt: Urge the team to decide now.
             order: It's / time / we / made / a decision.
+            accepted:
+              - Time we made a decision.
             distractors:
               - making
   - id: propose-a-solution
@@ -359,6 +361,7 @@ lessons:
           order: That's / my idea / in / a / nutshell.
           accepted:
             - In a nutshell that's my idea.
+            - That's, in a nutshell, my idea.
           distractors:
             - the
           translation:

@@ -387,6 +387,8 @@ lessons:
         reviews:
           - prompt: Say that the delay isn't Alex's fault, in your view.
             order: I don't / blame / Alex / for / the delay.
+            accepted:
+              - I don't blame Alex.
             distractors:
               - of
           - prompt: Ask the team to stop accusing one another.

@@ -118,6 +118,7 @@ lessons:
           order: Don't worry, / I'm / on / my way.
           accepted:
             - I'm on my way, don't worry.
+            - Don't worry, on my way.
           distractors:
             - in
           translation:
@@ -207,6 +208,7 @@ lessons:
             accepted:
               - Is there much traffic?
               - Is there traffic downtown?
+              - Much traffic downtown?
             distractors:
               - many
       - id: be-going-to-verb

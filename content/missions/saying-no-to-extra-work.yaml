@@ -204,6 +204,8 @@ lessons:
               - swapped
           - prompt: Say that Kevin has far too many requests.
             order: Kevin / is / swamped / with / requests.
+            accepted:
+              - Kevin is swamped.
             distractors:
               - swamping
       - id: i-wish-i-could-verb
@@ -639,6 +641,7 @@ lessons:
             order: Could you / fit / me / in / before you leave?
             accepted:
               - Before you leave, could you fit me in?
+              - Fit me in before you leave.
             distractors:
               - on
           - prompt: Your calendar is completely full today.

@@ -1002,7 +1002,7 @@ lessons:
             distractors:
               - Do
               - Is
-          - prompt: Ask Ben if he enjoys his work.
+          - prompt: Ask Ben if he enjoys his work. Ask a full question.
             order: Do / you / like / your job?
             distractors:
               - Are

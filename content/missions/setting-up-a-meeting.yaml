@@ -265,7 +265,7 @@ lessons:
               - Shall we to book the Green Room?
               - Do we shall book the Green Room?
           - prompt: The team looks tired. Suggest a short rest, as a question.
-            order: Shall / we / take / a short / break?
+            order: Shall / we / take / a short break?
             distractors:
               - taking
   - id: find-a-time

@@ -82,6 +82,8 @@ lessons:
             order: Could you / take / a / message / for me?
             accepted:
               - Could you take a message?
+              - Take a message for me.
+              - Take a message.
             distractors:
               - make
       - id: out-of-the-office
@@ -329,6 +331,8 @@ lessons:
             order: You can / leave / a message / for him.
             accepted:
               - You can leave a message.
+              - Leave a message for him.
+              - Leave a message.
             distractors:
               - let
           - prompt: You call Helen, but her assistant answers. You have news for Helen.

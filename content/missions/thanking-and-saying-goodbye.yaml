@@ -177,6 +177,8 @@ lessons:
             id: Dengan senang hati, Maya.
         use:
           order: It's / my / pleasure / to / help.
+          accepted:
+            - My pleasure to help.
           distractors:
             - pleased
           translation:
@@ -267,6 +269,7 @@ lessons:
             order: It's / kind / of you / to / say that.
             accepted:
               - It's kind of you.
+              - Kind of you to say that.
             distractors:
               - for you
   - id: mark-a-last-day
@@ -705,6 +708,8 @@ lessons:
             order: Have / a / safe / trip / to Denver!
             accepted:
               - Have a safe trip!
+              - Safe trip to Denver!
+              - Safe trip!
             distractors:
               - safety
           - gap: See you next week, Robert. Have a <safe trip>!
@@ -743,9 +748,9 @@ lessons:
             th: ฉันหวังว่าคุณจะมีความสุขกับเวลาว่างค่ะ
             id: Saya harap Anda menikmati waktu luang Anda.
         use:
-          order: I / hope / we / meet / again.
+          order: I hope / we / meet / again.
           distractors:
-            - wait
+            - I wait
           translation:
             vi: Tôi hy vọng chúng ta sẽ gặp lại.
             ja: またお会いできるといいですね。

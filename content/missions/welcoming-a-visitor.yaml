@@ -432,6 +432,7 @@ lessons:
           order: The meeting / will / begin / shortly.
           accepted:
             - The meeting will shortly begin.
+            - Shortly the meeting will begin.
           distractors:
             - short
           translation:
@@ -519,6 +520,8 @@ lessons:
               - Here's to read something.
           - prompt: A visitor has no pen. Offer one.
             order: Do you / need / something / to / write with?
+            accepted:
+              - Need something to write with?
             distractors:
               - for
   - id: chat-with-a-visitor
@@ -624,6 +627,7 @@ lessons:
           accepted:
             - Come this way, please.
             - This way, please.
+            - Please, this way.
           distractors:
             - to
           translation:
@@ -765,7 +769,7 @@ lessons:
             - Really? <Have you ever visited> Singapore?
             - Me too. <Have you ever been> to Japan?
         reviews:
-          - prompt: Ask if Helen knows Laura from an earlier meeting.
+          - prompt: Ask if Helen knows Laura from an earlier meeting. Ask a full question.
             order: Have / you ever / met / Laura?
             distractors:
               - meet
