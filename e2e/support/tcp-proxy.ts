@@ -35,7 +35,7 @@ export class TcpProxy {
     this.isCut = false;
   }
 
-  /** Resolves when a client sends `marker`. That connection stays open, and forwards nothing more. */
+  /** Resolves when a client sends `marker`. That connection forwards the bytes before it, then stays silent. */
   stallAt(marker: string): Promise<void> {
     return new Promise((onStalled) => (this.pendingStall = { marker, onStalled }));
   }
@@ -58,6 +58,8 @@ export class TcpProxy {
       if (!stall || !chunk.includes(stall.marker)) return void target.write(chunk);
       this.pendingStall = undefined;
       client.off('data', forwardChunk);
+      target.unpipe(client);
+      target.write(chunk.subarray(0, chunk.indexOf(stall.marker)));
       stall.onStalled();
     };
     this.clients.add(client);
