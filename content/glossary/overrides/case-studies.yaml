@@ -36,6 +36,9 @@ michelin-guide-sells-tires:
 microsoft-learn-it-all:
   to.preposition.infinitive: he used _ tackle
   use.verb: he _ to tackle
+mobile-world-earning-trust:
+  call.verb.name: _ the new company
+  poor.adjective.money: _ family
 netflix-price-change-mistake:
   make.verb.perform: _ two painful
 nintendo-game-boy:
