@@ -5,7 +5,7 @@ title:
   ja: 出張する
   es: Un viaje de trabajo
   pt: Uma viagem de trabalho
-  th: เดินทางไปทำงาน
+  th: เดินทางไปติดต่องาน
   id: Perjalanan dinas
 goal:
   en: Book a flight, get through the airport, check in at a hotel and claim your expenses.
@@ -24,7 +24,7 @@ lessons:
       ja: 出張の計画を立てる
       es: Planear un viaje de trabajo
       pt: Planejar uma viagem de trabalho
-      th: วางแผนเดินทางไปทำงาน
+      th: วางแผนเดินทางไปติดต่องาน
       id: Merencanakan perjalanan dinas
     concepts:
       - id: business-trip
@@ -35,7 +35,7 @@ lessons:
           ja: 出張
           es: viaje de trabajo
           pt: viagem de trabalho
-          th: การเดินทางไปทำงาน
+          th: การเดินทางไปติดต่องาน
           id: perjalanan dinas
         explanation:
           vi: '"Đi công tác" là "go on a business trip". Đừng bỏ "on a" sau "go".'
@@ -55,7 +55,7 @@ lessons:
             ja: 来週、出張に行きます。
             es: Me voy de viaje de trabajo la próxima semana.
             pt: Vou fazer uma viagem de trabalho na semana que vem.
-            th: สัปดาห์หน้าผมจะเดินทางไปทำงานครับ
+            th: สัปดาห์หน้าผมจะเดินทางไปติดต่องานครับ
             id: Minggu depan saya akan melakukan perjalanan dinas.
         use:
           prompt: A caller asks for Daniel. He is working in Seattle this week.

@@ -263,6 +263,7 @@ lessons:
               - Three years ago I left that company.
               - I left three years ago.
               - Three years ago I left.
+              - Left that company three years ago.
             distractors:
               - have
   - id: discuss-your-strengths
@@ -514,6 +515,7 @@ lessons:
             order: Are you / used / to / traveling / for work?
             accepted:
               - Are you used to traveling?
+              - Used to traveling for work?
             distractors:
               - traveled
   - id: tell-a-success-story

@@ -360,6 +360,8 @@ lessons:
             id: Gaji saya di bawah standar pasar.
         use:
           order: What's / the market / rate / for managers?
+          accepted:
+            - For managers, what's the market rate?
           distractors:
             - the marketing
           translation:

@@ -637,6 +637,9 @@ lessons:
             order: It's / only / a partial / solution.
             accepted:
               - It's a partial solution.
+              - It's a partial solution only.
+              - Only a partial solution.
+              - A partial solution only.
             distractors:
               - a partly
       - id: patience
@@ -696,6 +699,7 @@ lessons:
             accepted:
               - We ask for patience.
               - We ask a little more patience.
+              - A little more patience.
             distractors:
               - patient.
       - id: so-that-clause

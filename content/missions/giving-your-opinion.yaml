@@ -364,6 +364,8 @@ lessons:
             id: Keunggulan utama rencana ini adalah biayanya yang rendah.
         use:
           order: What's / the advantage / of / selling / online?
+          accepted:
+            - What's the advantage of online selling?
           distractors:
             - sell
           translation:

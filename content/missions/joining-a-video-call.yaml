@@ -643,6 +643,8 @@ lessons:
             order: I'll / zoom / in / on / the photo.
             accepted:
               - I'll zoom in.
+              - I'll zoom the photo in.
+              - I'll zoom the photo.
             distractors:
               - out
       - id: in-the-chat

@@ -687,6 +687,7 @@ lessons:
             order: Are / we / ready / to / launch?
             accepted:
               - Ready to launch?
+              - We ready to launch?
             distractors:
               - launches?
           - prompt: Tell Helen about next month's new product.

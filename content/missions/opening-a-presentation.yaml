@@ -448,7 +448,7 @@ lessons:
           - prompt: Time is short. Suggest covering only the results.
             order: Let's / focus / on / the results.
             distractors:
-              - in
+              - at
       - id: begin-by-ing
         kind: grammar
         text: begin by + -ing

@@ -119,6 +119,7 @@ lessons:
           accepted:
             - I'm on my way, don't worry.
             - Don't worry, on my way.
+            - On my way, don't worry.
           distractors:
             - in
           translation:

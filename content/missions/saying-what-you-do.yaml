@@ -977,7 +977,7 @@ lessons:
             ja: 仕事でよく出張しますか。
             es: ¿Viaja mucho por trabajo?
             pt: Você viaja muito a trabalho?
-            th: คุณเดินทางไปทำงานบ่อยไหมคะ
+            th: คุณเดินทางไปติดต่องานบ่อยไหมคะ
             id: Apakah Anda sering bepergian untuk pekerjaan?
         use:
           prompt: Ask if Harbor Lighting has a factory.

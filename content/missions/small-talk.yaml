@@ -328,6 +328,7 @@ lessons:
             order: I / went / hiking / with my sister.
             accepted:
               - I went hiking.
+              - Went hiking with my sister.
             distractors:
               - to
           - prompt: Invite Emma to walk in the hills.
@@ -648,6 +649,7 @@ lessons:
             order: A game / night / sounds / fun.
             accepted:
               - Sounds fun.
+              - A game sounds fun.
             distractors:
               - hears
       - id: get-back-to-work

@@ -69,7 +69,7 @@ bring up.verb: nuôi dạy; nêu ra | 育てる、持ち出す | criar; menciona
 build on.verb: phát triển dựa trên | 〜を土台にする | basarse en | basear-se em | ต่อยอดจาก | membangun di atas
 build up.verb: tích lũy | 積み上げる | acumular | acumular | สั่งสม | menumpuk
 business card.noun: danh thiếp | 名刺 | tarjeta de presentación | cartão de visita | นามบัตร | kartu nama
-business trip.noun: chuyến công tác | 出張 | viaje de negocios | viagem de negócios | การเดินทางไปทำงาน | perjalanan dinas
+business trip.noun: chuyến công tác | 出張 | viaje de negocios | viagem de negócios | การเดินทางไปติดต่องาน | perjalanan dinas
 by accident.phrase: tình cờ | 偶然に | por accidente | por acaso | โดยบังเอิญ | secara tidak sengaja
 by contrast.phrase: ngược lại | 対照的に | en cambio | em contraste | ในทางกลับกัน | sebaliknya
 by hand.phrase: bằng tay | 手作業で | a mano | à mão | ด้วยมือ | secara manual
