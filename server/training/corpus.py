@@ -63,5 +63,5 @@ def write_opus(samples: FloatArray, path: Path) -> None:
         )
         stream.bit_rate = OPUS_BIT_RATE
         frame = av.AudioFrame.from_ndarray(samples[None], format="flt", layout="mono")
-        frame.sample_rate = SAMPLE_RATE
+        frame.sample_rate, frame.pts = SAMPLE_RATE, 0
         container.mux([*stream.encode(frame), *stream.encode(None)])

@@ -25,8 +25,9 @@ from training.noise import NOISE_TYPES, add_noise
 BENCHMARK_SNR_DECIBELS = 10.0
 SNR_RANGE_DECIBELS = (4, 28)
 EXCERPT_WORD_COUNTS = (1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 12, 14)
-EXCERPT_MARGIN_FRAME_COUNT = 30
+MARGIN_FRAME_COUNTS = (10, 20, 30, 100)
 BABBLE_POOL_SIZE = 60
+ERROR_TYPES = (*ErrorType, ErrorType.MINIMAL_PAIR, ErrorType.OMISSION)
 
 
 class ExampleBuilder:
@@ -56,7 +57,7 @@ class ExampleBuilder:
         random_snr = generator.uniform(*SNR_RANGE_DECIBELS)
         variants: list[tuple[Utterance, FloatArray, float | None, bool]] = []
         if utterance.source == "learner":
-            for snr in (None, BENCHMARK_SNR_DECIBELS, random_snr):
+            for snr in (None, BENCHMARK_SNR_DECIBELS if index % 2 else random_snr):
                 variants.append((utterance, samples, snr, False))
         if utterance.segments:
             for snr in (None, random_snr) if utterance.source == "native" else (None,):
@@ -86,8 +87,8 @@ class ExampleBuilder:
         words = [word.text for word in utterance.words]
         correct_indices = [i for i, word in enumerate(utterance.words) if word.accuracy == 10]
         edits: list[tuple[ErrorType | None, Edit]] = [(None, Edit(words, [*range(len(words))]))]
-        for error_type in (*ErrorType, ErrorType.MINIMAL_PAIR):
-            uses_corpus = is_reference or generator.random() < 0.5
+        for error_type in ERROR_TYPES:
+            uses_corpus = is_reference or generator.random() < 0.6
             editor = self._corpus_editor if uses_corpus else self._dictionary_editor
             if edit := editor.simulate_error(error_type, words, correct_indices, generator):
                 edits.append((error_type, edit))
@@ -112,15 +113,16 @@ def cut_excerpt(
     utterance: Utterance, samples: FloatArray, generator: random.Random
 ) -> tuple[Utterance, FloatArray]:
     """Cut out consecutive words. Where the cut is inside the speech, silence replaces the rest."""
+    margin = generator.choice(MARGIN_FRAME_COUNTS) * HOP_LENGTH
     word_count = min(generator.choice(EXCERPT_WORD_COUNTS), len(utterance.words))
     if utterance.source == "synthetic":
-        return utterance, samples
+        return utterance, np.pad(samples, margin)
     if utterance.source == "learner":
         word_count = min(word_count, generator.randint(1, 3))
     first = generator.randint(0, len(utterance.words) - word_count)
     words = utterance.words[first : first + word_count]
     excerpt = samples[words[0].start_frame * HOP_LENGTH : (words[-1].end_frame + 1) * HOP_LENGTH]
-    return replace(utterance, words=words), np.pad(excerpt, EXCERPT_MARGIN_FRAME_COUNT * HOP_LENGTH)
+    return replace(utterance, words=words), np.pad(excerpt, margin)
 
 
 _builder: ExampleBuilder

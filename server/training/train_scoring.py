@@ -3,6 +3,7 @@
 import argparse
 import json
 import pickle
+import random
 from dataclasses import asdict, dataclass
 from functools import partial
 from pathlib import Path
@@ -26,7 +27,8 @@ BATCH_SIZE = 128
 PREDICTION_BATCH_SIZE = 1024
 LEARNING_RATE = 3e-3
 WEIGHT_DECAY = 0.1
-LOSS_WEIGHTS = (3.0, 1.0, 2.0, 1.0, 1.0)
+# The weight of one label of each `Logits` field.
+LOSS_WEIGHTS = (0.5, 0.4, 0.12, 0.3, 0.5)
 
 
 @dataclass(frozen=True)
@@ -88,7 +90,7 @@ def compute_loss(logits: Logits, labels: list[Tensor], rows: Tensor) -> Tensor:
         loss = functional.binary_cross_entropy_with_logits(
             predicted, expected.nan_to_num(), mask.float(), reduction="sum"
         )
-        losses.append(weight * loss / mask.sum().clamp(min=1))
+        losses.append(weight * loss / rows.numel())
     return torch.stack(losses).sum()
 
 
@@ -104,7 +106,9 @@ def train_networks(dataset: Dataset, sampling_weights: Tensor) -> list[ScoringNe
         optimizer, LEARNING_RATE, STEP_COUNT, pct_start=0.1
     )
     samples = sampling_weights.multinomial(STEP_COUNT * BATCH_SIZE, replacement=True)
-    for rows in samples.split(BATCH_SIZE, dim=1):
+    # Batches of similar lengths need little padding.
+    batches = samples.gather(1, dataset.segment_counts[samples].argsort()).split(BATCH_SIZE, dim=1)
+    for rows in random.sample(batches, len(batches)):
         logits = run_networks(parameters, dataset.get_inputs(rows))
         compute_loss(logits, dataset.labels, rows).backward()
         optimizer.step()
@@ -165,6 +169,7 @@ def main() -> None:
     parser.add_argument("output_directory", type=Path)
     parser.add_argument("--seed-count", type=int, default=2)
     arguments = parser.parse_args()
+    random.seed(0)
     torch.manual_seed(0)
     device = torch.device("cuda" if torch.cuda.is_available() else "cpu")
     examples: list[Example] = pickle.loads(arguments.examples_path.read_bytes())

@@ -12,7 +12,10 @@ from speech.scoring.states import STATE_COUNT, STATES_PER_PHONEME
 
 MIN_SAMPLE_COUNT = SAMPLE_RATE // 2
 MIN_LOG_POSTERIOR = -12.0
+# A breath or hiss behind a noise gate lowers the silence posterior, but not this far.
+CERTAIN_SPEECH_POSTERIOR = 0.05
 MIN_SPEECH_FRAME_COUNT = 10
+MIN_LEVEL_NATS = -8
 MIN_DYNAMIC_RANGE_DECIBELS = 8
 NOISE_PERCENTILE = 15
 DECIBELS_PER_NAT = 10 / np.log(10)
@@ -50,10 +53,10 @@ class AcousticModel:
         log_posteriors, quality = self._session.run(None, {"log_mel": log_mel})
         first_states = np.arange(0, STATE_COUNT, STATES_PER_PHONEME)
         posteriors = np.add.reduceat(np.exp(log_posteriors), first_states, axis=1)
-        is_speech = posteriors[:, -1] < 0.5
-        if is_speech.sum() < MIN_SPEECH_FRAME_COUNT:
+        if np.sum(posteriors[:, -1] < CERTAIN_SPEECH_POSTERIOR) < MIN_SPEECH_FRAME_COUNT:
             return None
 
+        is_speech = posteriors[:, -1] < 0.5
         state_scores = log_posteriors - log_posteriors.max(axis=1, keepdims=True)
         noise = np.percentile(log_mel, NOISE_PERCENTILE, axis=0)
         snr = np.mean(np.log(power[is_speech].mean(axis=0)) - noise)
@@ -61,6 +64,6 @@ class AcousticModel:
             state_scores=np.maximum(state_scores, MIN_LOG_POSTERIOR),
             posteriors=posteriors,
             quality=quality,
-            levels=levels - levels[is_speech].mean(),
+            levels=np.maximum(levels - levels[is_speech].mean(), MIN_LEVEL_NATS),
             snr_decibels=float(snr * DECIBELS_PER_NAT),
         )

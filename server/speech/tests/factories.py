@@ -30,7 +30,7 @@ def encode_audio(samples, container_format="wav", codec="pcm_s16le", rate=SAMPLE
     with av.open(output, "w", format=container_format) as container:
         stream = container.add_stream(codec, rate=rate, layout="mono")
         frame = av.AudioFrame.from_ndarray(samples[None], format="flt", layout="mono")
-        frame.sample_rate = SAMPLE_RATE
+        frame.sample_rate, frame.pts = SAMPLE_RATE, 0
         container.mux([*stream.encode(frame), *stream.encode(None)])
     return output.getvalue()
 

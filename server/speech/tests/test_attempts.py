@@ -49,7 +49,7 @@ def test_celery_worker_scores_speech_with_production_scorer(api_client):
     audio_key = create_audio_key(api_client, encode_audio(synthesize_speech("Please send it.")))
     tasks.load_scorer("speech.scoring.scorer.NeuralScorer")
 
-    with start_worker(app, queues=["scoring"], perform_ping_check=False):
+    with start_worker(app, pool="threads", queues=["scoring"], perform_ping_check=False):
         reply = post_attempt(api_client, audio_key).json()
 
     assert [word["word"] for word in reply["words"]] == ["Please", "send", "it."]
