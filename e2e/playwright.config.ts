@@ -4,7 +4,7 @@ import { RUN_DIRECTORY } from './support/environment';
 
 export default defineConfig({
   testDir: '.',
-  testIgnore: 'screenshots/**',
+  testIgnore: ['screenshots/**', 'benchmarks/**'],
   globalSetup: './support/global-setup.ts',
   outputDir: `${RUN_DIRECTORY}/results`,
   reporter: 'list',

@@ -57,7 +57,9 @@ function playClip(uri: string, range: TimeRange | undefined, signal: AbortSignal
       signal.removeEventListener('abort', stop);
       subscription.remove();
       player.pause();
+      // remove() only unregisters the player. Android runs out of decoders unless each is also released.
       player.remove();
+      player.release();
       resolve(result);
     }
   });

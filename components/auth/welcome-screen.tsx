@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import { Notice } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useSession } from '@/hooks/use-app-context';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { ProviderButtons } from './provider-buttons';
@@ -28,15 +29,15 @@ const GREETING = [
   { text: 'Daniel.', color: 'yellow' },
 ] as const;
 
-const BUBBLE_HEIGHT = 64;
+const BUBBLE_HEIGHT = 48;
 
 function WelcomeScene(): ReactNode {
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const top = useSafeAreaInsets().top + SPACING.lg;
-  const height = Math.max(170, windowHeight - 460);
+  const height = Math.max(190, windowHeight - 460);
   return (
-    <Scene height={height} figureHeight={Math.min(290, height - top - BUBBLE_HEIGHT / 2)}>
+    <Scene height={height} figureHeight={Math.min(290, height - top - BUBBLE_HEIGHT)}>
       <View aria-hidden style={[styles.bubble, { marginTop: top }]}>
         {GREETING.map(({ text, color }) => (
           <GradedText key={text} text={text} color={color} variant="chip" />
@@ -49,6 +50,8 @@ function WelcomeScene(): ReactNode {
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { hasExpired } = useSession();
+  const isFocused = useIsFocused();
+  const isShortScreen = useIsShortScreen();
   const footer = (
     <>
       <Button icon="mail" label={t('welcome.continueWithEmail')} onPress={() => router.push('/sign-in')} />
@@ -58,7 +61,7 @@ export function WelcomeScreen(): ReactNode {
   );
   return (
     <Screen hero={<WelcomeScene />} footer={footer}>
-      <StatusBar style="dark" />
+      {isFocused && <StatusBar style="dark" />}
       <Row>
         <Icon name="record-voice-over" tint="accent" />
         <Text variant="label" tint="accent">
@@ -69,7 +72,7 @@ export function WelcomeScreen(): ReactNode {
       {hasExpired ? (
         <Notice icon="lock-clock" tint="blue" message={t('welcome.sessionExpired')} />
       ) : (
-        <Text tint="neutral">{t('welcome.message')}</Text>
+        !isShortScreen && <Text tint="neutral">{t('welcome.message')}</Text>
       )}
     </Screen>
   );

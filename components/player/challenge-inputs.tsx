@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TileAnswer, TileBank } from '@/components/tiles/tile-board';
@@ -10,6 +11,7 @@ import { RADIUS, SPACING, type TintName } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { useTileBoard } from '@/hooks/use-tile-board';
 import type { Challenge } from '@/lib/api/types';
+import { getMinimumWordCount } from '@/lib/lesson/challenges';
 import type { AnswerCheck } from '@/lib/text/check-answer';
 import { playHaptic } from '@/services/haptics';
 
@@ -82,6 +84,7 @@ export function OptionList({ challenge, selection, check, onChange }: ChallengeI
 
 export function OrderBoard({ challenge, selection, check, onChange }: ChallengeInputProps): ReactNode {
   const styles = useStyles();
+  const { t } = useTranslation();
   const board = useTileBoard({
     labels: challenge.options,
     selection,
@@ -101,6 +104,9 @@ export function OrderBoard({ challenge, selection, check, onChange }: ChallengeI
         <View style={styles.firstLine} />
         <TileAnswer board={board} getTint={getTint} style={styles.answer} />
       </View>
+      <Text variant="caption" tint="neutral" isCentered>
+        {t('lesson.minimumWords', { minimum: getMinimumWordCount(challenge) })}
+      </Text>
       <TileBank board={board} />
     </>
   );
@@ -121,7 +127,7 @@ const useStyles = createThemedStyles((theme) => ({
     backgroundColor: theme.surface,
   },
   optionText: { flex: 1 },
-  answerArea: { marginVertical: SPACING.md, borderBottomWidth: 2, borderBottomColor: theme.border },
+  answerArea: { marginTop: SPACING.sm, borderBottomWidth: 2, borderBottomColor: theme.border },
   firstLine: { position: 'absolute', top: 52, left: 0, right: 0, height: 2, backgroundColor: theme.border },
   answer: { minHeight: 113, paddingBottom: 7 },
 }));

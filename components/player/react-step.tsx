@@ -34,7 +34,7 @@ export function ReactStep({ run, exercise }: ExerciseProps<ReactExercise>): Reac
     </SpeakSheet>
   );
   return (
-    <ScreenBody panel={panel}>
+    <ScreenBody panel={panel} isPinnedToEnd>
       <QuestionVideo ref={video} step={step} unitId={unitId} onAsked={() => setIsAsked(true)} />
       {!panel && (
         <Text tint="neutral" isCentered>

@@ -4,11 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, LoadError, Skeleton } from '@/components/ui/states';
 import { goBack } from '@/hooks/use-back';
 import { useDueConcepts } from '@/hooks/use-due-concepts';
+import { useHasElapsed } from '@/hooks/use-has-elapsed';
 import { useOpenRun } from '@/hooks/use-run';
 import { useSpeakingSkip } from '@/hooks/use-speaking-skip';
 import { buildReviewExercise } from '@/lib/lesson/exercises';
 
 import { PLAYER_SKELETON, PlayerFallback, RunPlayer } from './run-player';
+
+/** On a stalled connection, the review starts with the items that have loaded by then. */
+const LOAD_WAIT_MS = 3000;
 
 function ReviewFallback(): ReactNode {
   const { t } = useTranslation();
@@ -28,10 +32,12 @@ function ReviewFallback(): ReactNode {
 
 export function ReviewScreen(): ReactNode {
   const { concepts, isLoading } = useDueConcepts();
+  const hasWaited = useHasElapsed(LOAD_WAIT_MS);
   const { isSkippedToday } = useSpeakingSkip();
-  const exercises = isLoading
-    ? undefined
-    : concepts.map((concept) => buildReviewExercise(concept, !isSkippedToday));
+  const exercises =
+    isLoading && !hasWaited
+      ? undefined
+      : concepts.map((concept) => buildReviewExercise(concept, !isSkippedToday));
   const run = useOpenRun('review', 'review', exercises);
 
   if (run) return <RunPlayer run={run} />;

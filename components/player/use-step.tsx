@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { ScreenBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useLearner } from '@/hooks/use-app-context';
-import { checkChallenge } from '@/lib/lesson/challenges';
+import { canCheckChallenge, checkChallenge } from '@/lib/lesson/challenges';
 import type { UseExercise } from '@/lib/lesson/exercises';
 import type { AnswerCheck } from '@/lib/text/check-answer';
 import { playHaptic } from '@/services/haptics';
@@ -46,7 +46,11 @@ export function UseStep({ run, exercise, onComplete }: ExerciseProps<UseExercise
     />
   );
   const footer = (
-    <Button label={t('common.check')} isDisabled={selection.length === 0} onPress={checkSelection} />
+    <Button
+      label={t('common.check')}
+      isDisabled={!canCheckChallenge(challenge, selection)}
+      onPress={checkSelection}
+    />
   );
   return (
     <ScreenBody panel={check && panel} footer={!check && footer}>

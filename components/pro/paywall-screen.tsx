@@ -9,6 +9,7 @@ import { Notice, Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { goBack } from '@/hooks/use-back';
 import { useIsPro } from '@/hooks/use-is-pro';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useProgress } from '@/hooks/use-progress';
 import { useProducts, usePurchase, useRestore } from '@/hooks/use-purchases';
 import { PRODUCT_PERIODS, type ProductId } from '@/services/purchase-service';
@@ -39,6 +40,8 @@ function ActivePro(): ReactNode {
 function ProOffer({ reason }: { reason: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const { rules } = useProgress();
+  // The prices must be in view beside the button that charges them.
+  const isShortScreen = useIsShortScreen();
   const products = useProducts();
   const purchase = usePurchase();
   const restore = useRestore();
@@ -89,12 +92,13 @@ function ProOffer({ reason }: { reason: string | undefined }): ReactNode {
         title={t(`pro.limit.${limitName}.title`, { limit })}
         message={t(`pro.limit.${limitName}.message`, { limit })}
       />
-      <ProBenefits />
+      {!isShortScreen && <ProBenefits />}
       {products.data && productId ? (
         <PlanOptions products={products.data} selectedId={productId} onSelect={setChosenId} />
       ) : (
         !hasLoadError && <Skeleton heights={PLAN_SKELETON} />
       )}
+      {isShortScreen && <ProBenefits />}
     </Screen>
   );
 }

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Emblem } from '@/components/ui/emblem';
 import { Text } from '@/components/ui/text';
 import { COLORS, SPACING } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
 export function ProHeading({ title, message }: { title: string; message: string }): ReactNode {
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.heading}>
-      <Emblem icon="workspace-premium" color={COLORS.primary} size={88} />
+      {!isShortScreen && <Emblem icon="workspace-premium" color={COLORS.primary} size={88} />}
       <Text variant="title" isCentered>
         {title}
       </Text>

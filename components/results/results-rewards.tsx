@@ -29,10 +29,6 @@ export function ResultsRewards({ run, finish }: { run: Run; finish: RunFinish })
   const reward = calculateRunReward(progress.rules, run, recordings);
   const coins = useCountUp(reward.coins);
   const xp = useCountUp(reward.xp);
-  const newBadges = (useBadges().data ?? []).filter(
-    ({ id }) =>
-      !finish.previousBadgeIds.includes(id) && progress.badges.some(({ badgeId }) => badgeId === id),
-  );
 
   return (
     <>
@@ -59,9 +55,14 @@ export function ResultsRewards({ run, finish }: { run: Run; finish: RunFinish })
           message={t('results.streakExtended', { count: streak })}
         />
       )}
-      {newBadges.map((badge) => (
-        <BadgeCard key={badge.id} badge={badge} overline={t('results.newBadge')} />
-      ))}
     </>
   );
+}
+
+export function NewBadges({ finish }: { finish: RunFinish }): ReactNode {
+  const { t } = useTranslation();
+  const earnedIds = useProgress().badges.map(({ badgeId }) => badgeId);
+  return (useBadges().data ?? [])
+    .filter(({ id }) => earnedIds.includes(id) && !finish.previousBadgeIds.includes(id))
+    .map((badge) => <BadgeCard key={badge.id} badge={badge} overline={t('results.newBadge')} />);
 }

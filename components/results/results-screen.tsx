@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FollowUpTemplateRow } from '@/components/course/follow-up-template-row';
+import { Transcript } from '@/components/player/transcript';
 import { ScoreRing } from '@/components/speech/score-ring';
 import { ScoredWords } from '@/components/speech/scored-words';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon';
+import { SectionHeader } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useActivityLink } from '@/hooks/use-activity-link';
 import { leaveResults, useHardwareBack } from '@/hooks/use-back';
 import { useCourses, useMissionOf } from '@/hooks/use-content';
+import { useConversationPlayback } from '@/hooks/use-conversation-playback';
 import { useIsPro } from '@/hooks/use-is-pro';
 import { useLocale } from '@/hooks/use-locale';
 import { useProgress } from '@/hooks/use-progress';
@@ -24,8 +27,7 @@ import { isAdDue } from '@/lib/progress/entitlement';
 import { findNextActivity } from '@/lib/progress/unlocking';
 
 import { Confetti } from './confetti';
-import { ConversationPlayback } from './conversation-playback';
-import { ResultsRewards } from './results-rewards';
+import { NewBadges, ResultsRewards } from './results-rewards';
 
 const RING_SIZE = 136;
 
@@ -71,6 +73,7 @@ function Results({ run, finish }: { run: Run; finish: RunFinish }): ReactNode {
   const nextLink = useActivityLink(nextActivity);
   const practiceWords = listPracticeWords(run, useRecordings());
   const isPro = useIsPro();
+  const { activeRecordingId, toggle: togglePlayback } = useConversationPlayback(run);
 
   function leave(next?: string): void {
     if (run.kind === 'lesson' && isAdDue(progress, isPro))
@@ -94,6 +97,15 @@ function Results({ run, finish }: { run: Run; finish: RunFinish }): ReactNode {
     <Screen footer={footer}>
       <ResultsHeading run={run} />
       {run.kind !== 'drill' && <ResultsRewards run={run} finish={finish} />}
+      {run.kind === 'roleplay' && (
+        <Button
+          variant="surface"
+          icon={activeRecordingId ? 'stop' : 'play-arrow'}
+          label={t(activeRecordingId ? 'roleplay.stopPlayback' : 'roleplay.playConversation')}
+          onPress={togglePlayback}
+        />
+      )}
+      <NewBadges finish={finish} />
       {practiceWords.length > 0 && (
         <Card>
           <Text variant="overline" tint="neutral">
@@ -102,8 +114,13 @@ function Results({ run, finish }: { run: Run; finish: RunFinish }): ReactNode {
           <ScoredWords words={practiceWords} />
         </Card>
       )}
-      {run.kind === 'roleplay' && mission && <FollowUpTemplateRow mission={mission} />}
-      {run.kind === 'roleplay' && <ConversationPlayback run={run} />}
+      {run.kind === 'roleplay' && (
+        <>
+          {mission && <FollowUpTemplateRow mission={mission} />}
+          <SectionHeader title={t('roleplay.yourConversation')} />
+          <Transcript run={run} activeRecordingId={activeRecordingId} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -77,7 +77,7 @@ export function Tile({ label, tint, isDisabled, onPress, onDrop, ref }: TileProp
 export function TilePlaceholder({ label }: { label: string }): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.slot, styles.tile]}>
+    <View aria-hidden style={[styles.slot, styles.tile, styles.placeholder]}>
       <Text variant="large" style={[styles.label, styles.hidden]}>
         {label}
       </Text>
@@ -95,8 +95,8 @@ const useStyles = createThemedStyles((theme) => ({
     justifyContent: 'center',
     paddingHorizontal: 14,
     borderRadius: RADIUS.tile,
-    backgroundColor: theme.surfaceVariant,
   },
+  placeholder: { backgroundColor: theme.isDark ? theme.surface : theme.surfaceVariant },
   raised: {
     backgroundColor: theme.isDark ? theme.surfaceVariant : theme.surface,
     boxShadow: `0 2px 0 ${theme.border}`,

@@ -72,6 +72,8 @@ test('the empty state of each screen', async ({ phone, page, account }) => {
 test('speaking offline, and the late score', async ({ phone, page, context, account }) => {
   const lesson = await loadLesson(account);
   const own = findExercise({ ...lesson, exercises: lesson.exercises.slice(-1) }, 'own');
+  await phone.launchAs(account);
+  await phone.expectText('Start your first mission');
   await phone.launchAt(account, lesson, lesson.exercises.length - 1);
   await phone.expectText('Try it from memory');
   await context.setOffline(true);

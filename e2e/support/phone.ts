@@ -101,7 +101,7 @@ export class Phone {
     await this.getButton(this.t('speak.record')).hover();
     await this.page.mouse.down();
     await this.expectText(this.t('speak.releaseToFinish'));
-    await this.page.waitForTimeout(Math.max(1100, durationMs - 300));
+    await this.page.waitForTimeout(Math.max(1100, durationMs - 400));
     await whileHolding?.();
     await this.page.mouse.up();
   }

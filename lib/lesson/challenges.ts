@@ -13,3 +13,18 @@ export function checkChallenge(
     ? { isCorrect: true }
     : { isCorrect: false, wrongIndex: 0 };
 }
+
+function countWords(text: string): number {
+  return text.trim().split(/\s+/).length;
+}
+
+/** The length of an ordering challenge's shortest answer. A clipped sentence is held back, not marked wrong. */
+export function getMinimumWordCount({ answers }: Challenge): number {
+  return Math.min(...answers.map(countWords));
+}
+
+export function canCheckChallenge(challenge: Challenge, selection: readonly number[]): boolean {
+  if (selection.length === 0) return false;
+  const text = selection.map((index) => challenge.options[index]).join(' ');
+  return challenge.type !== 'order' || countWords(text) >= getMinimumWordCount(challenge);
+}

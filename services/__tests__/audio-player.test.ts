@@ -12,6 +12,7 @@ function createNativePlayer() {
     play: jest.fn(),
     pause: jest.fn(),
     remove: jest.fn(),
+    release: jest.fn(),
     seekTo: jest.fn(async () => undefined),
   };
   jest.mocked(ExpoAudio.createAudioPlayer).mockReturnValueOnce(player as unknown as ExpoAudio.AudioPlayer);
@@ -62,7 +63,7 @@ it('stops a clip when the next one starts', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(await result).toBe('stopped');
-  expect(first.remove).toHaveBeenCalled();
+  expect(first.release).toHaveBeenCalled();
 });
 
 it('fails a clip that never loads', async () => {

@@ -1,4 +1,4 @@
-import { checkChallenge } from '@/lib/lesson/challenges';
+import { canCheckChallenge, checkChallenge } from '@/lib/lesson/challenges';
 import {
   buildLessonExercises,
   buildRoleplayExercises,
@@ -73,4 +73,15 @@ it('accepts the published answer to every review challenge', () => {
   );
 
   expect(unsolved).toEqual([]);
+});
+
+it('lets the published answer to every challenge be submitted', () => {
+  const challenges = concepts.flatMap(({ steps, reviews }) => [
+    ...steps.flatMap((step) => (step.type === 'use' ? step.challenge : [])),
+    ...reviews,
+  ]);
+
+  expect(challenges.filter((challenge) => !canCheckChallenge(challenge, solveChallenge(challenge)))).toEqual(
+    [],
+  );
 });

@@ -35,7 +35,7 @@ it('offers a retry, and no way forward, when the Hear audio fails', async () => 
   expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
 });
 
-it('accepts an order whose identical tiles are swapped', async () => {
+async function openOrderChallenge() {
   const lesson = createLesson('lesson-1');
   const challenge = createChallenge('order', {
     type: 'order',
@@ -46,6 +46,19 @@ it('accepts an order whose identical tiles are swapped', async () => {
   server.routes['GET /lessons/lesson-1'] = () => lesson;
   await renderApp('/lesson/lesson-1');
   await playUntil('use');
+}
+
+it('holds back an order that is shorter than every answer', async () => {
+  await openOrderChallenge();
+
+  for (const label of ['I', 'can', 'join']) pressBankTile(label, 0);
+
+  expect(screen.getByText('Use at least 5 words')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Check' })).toBeDisabled();
+});
+
+it('accepts an order whose identical tiles are swapped', async () => {
+  await openOrderChallenge();
 
   pressBankTile('I', 1);
   for (const label of ['think', 'I', 'can', 'join']) pressBankTile(label, 0);
