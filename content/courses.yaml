@@ -14,7 +14,7 @@
     ja: 出社初日から初めての出張まで、職場で毎日使う英語を学びます。
     es: Inglés cotidiano para la oficina, desde su primer día hasta su primer viaje de negocios.
     pt: Inglês para o dia a dia do escritório, do primeiro dia à primeira viagem a trabalho.
-    th: ภาษาอังกฤษที่ใช้ทุกวันในออฟฟิศ ตั้งแต่วันแรกจนถึงการเดินทางไปทำงานครั้งแรก
+    th: ภาษาอังกฤษที่ใช้ทุกวันในออฟฟิศ ตั้งแต่วันแรกจนถึงการเดินทางไปติดต่องานครั้งแรก
     id: Bahasa Inggris sehari-hari di kantor, dari hari pertama hingga perjalanan dinas pertama Anda.
   units:
     - id: first-week

@@ -260,8 +260,6 @@ lessons:
         reviews:
           - prompt: Nina found two hotels. Ask Daniel to choose.
             order: Which / hotel / do you / prefer?
-            accepted:
-              - Which do you prefer?
             distractors:
               - are you
           - gap: Laura <prefers> direct flights.
@@ -762,8 +760,6 @@ lessons:
               - It delays three hours by car.
           - prompt: Ask about the travel time to the station.
             order: How long / does / it / take / to get there?
-            accepted:
-              - How long does it take?
             distractors:
               - takes
   - id: claim-your-expenses
@@ -952,8 +948,6 @@ lessons:
               - Ben pays me back yesterday.
           - prompt: Ask Sofia if you can get your taxi money.
             order: Can / you / pay me back / for the taxi?
-            accepted:
-              - Can you pay me back?
             distractors:
               - pay back me
       - id: must-verb

@@ -388,9 +388,6 @@ lessons:
         reviews:
           - prompt: Say that the team will finish the order very soon.
             order: We're / almost / done / with / the order.
-            accepted:
-              - We're almost done.
-              - Almost done with the order.
             distractors:
               - do
           - gap: There is only one page left, so the report is <almost done>.
@@ -578,8 +575,6 @@ lessons:
         reviews:
           - prompt: Sofia is late. Suggest that the meeting starts when she comes.
             order: Let's / wait for / Sofia / to arrive.
-            accepted:
-              - Let's wait for Sofia.
             distractors:
               - wait to
           - gap: I'm running late, so please don't <wait for> me.
@@ -707,9 +702,6 @@ lessons:
             order: Please / let / us / know / your decision.
             accepted:
               - Let us know your decision, please.
-              - Let us know your decision.
-              - Please let us know.
-              - Let us know.
             distractors:
               - to
       - id: not-yet

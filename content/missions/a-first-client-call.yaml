@@ -83,9 +83,6 @@ lessons:
             order: Please / feel free / to reach out / to / our team.
             accepted:
               - Feel free to reach out to our team, please.
-              - Feel free to reach out to our team.
-              - Please feel free to reach out.
-              - Feel free to reach out.
             distractors:
               - reaching
       - id: on-behalf-of
@@ -449,8 +446,6 @@ lessons:
               - Your college makes great reputation.
           - prompt: Warn your team about the effect of late orders.
             order: Late orders / could / hurt / our reputation.
-            accepted:
-              - Late orders hurt our reputation.
             distractors:
               - hurts
       - id: help-object-verb
@@ -827,7 +822,6 @@ lessons:
             order: This quote / is good / for / thirty days.
             accepted:
               - For thirty days this quote is good.
-              - This quote is good thirty days.
             distractors:
               - during
       - id: sample

@@ -138,8 +138,6 @@ lessons:
               - backward
           - prompt: Ask about someone's education and past work.
             order: Tell / me / about / your background.
-            accepted:
-              - Tell me your background.
             distractors:
               - Say
       - id: degree
@@ -261,9 +259,6 @@ lessons:
             order: I / left / that company / three years / ago.
             accepted:
               - Three years ago I left that company.
-              - I left three years ago.
-              - Three years ago I left.
-              - Left that company three years ago.
             distractors:
               - have
   - id: discuss-your-strengths
@@ -333,8 +328,6 @@ lessons:
             order: Daniel's / biggest / strength / is / his energy.
             accepted:
               - His energy is Daniel's biggest strength.
-              - Daniel's strength is his energy.
-              - His energy is Daniel's strength.
             distractors:
               - strong
       - id: weakness
@@ -513,9 +506,6 @@ lessons:
               - communicated
           - prompt: Ask whether travel is normal for her.
             order: Are you / used / to / traveling / for work?
-            accepted:
-              - Are you used to traveling?
-              - Used to traveling for work?
             distractors:
               - traveled
   - id: tell-a-success-story

@@ -84,7 +84,6 @@ lessons:
             order: Please / list / your main / achievements.
             accepted:
               - List your main achievements, please.
-              - List your main achievements.
             distractors:
               - achieves.
       - id: meet-a-target

@@ -382,8 +382,6 @@ lessons:
         reviews:
           - prompt: Ask if someone wants to offer help.
             order: Would / anyone / like / to volunteer?
-            accepted:
-              - Anyone like to volunteer?
             distractors:
               - voluntary?
           - prompt: Ben offered to take the photos. Thank him.
@@ -422,9 +420,6 @@ lessons:
             id: Saya akan menindaklanjuti dengan pihak pabrik hari Senin.
         use:
           order: Can you / follow / up / on / that order?
-          accepted:
-            - Can you follow up that order?
-            - Can you follow that order up?
           distractors:
             - of
           translation:
@@ -576,13 +571,7 @@ lessons:
           - prompt: Ask for a very short version of the plan.
             order: Can you / sum / it / up / in one sentence?
             accepted:
-              - Can you sum up in one sentence?
-              - Can you sum it up?
-              - Can you sum up?
               - In one sentence, can you sum it up?
-              - Sum it up in one sentence.
-              - Sum up in one sentence.
-              - Sum it up.
             distractors:
               - down
           - prompt: Begin your final summary.
@@ -624,7 +613,6 @@ lessons:
           order: Let's / wrap / up / the meeting / here.
           accepted:
             - Let's wrap the meeting up here.
-            - Let's wrap up here.
           distractors:
             - out
           translation:
@@ -710,8 +698,6 @@ lessons:
               - circulates
           - prompt: The prices are secret. Ask people not to pass them around.
             order: Please don't / circulate / these / prices.
-            accepted:
-              - Please don't circulate prices.
             distractors:
               - circulation
       - id: be-supposed-to-verb

@@ -79,10 +79,6 @@ lessons:
             order: Please / show / me around / the office.
             accepted:
               - Show me around the office, please.
-              - Please show me around.
-              - Show me around the office.
-              - Show me around, please.
-              - Show me around.
             distractors:
               - look
           - prompt: Two visitors want to see the factory. Offer a tour.

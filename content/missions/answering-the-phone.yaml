@@ -81,10 +81,6 @@ lessons:
               - telling
           - prompt: You are Kevin. Answer your phone and give your name.
             order: Hello, / this / is / Kevin speaking.
-            accepted:
-              - Hello, Kevin speaking.
-              - This is Kevin speaking.
-              - Kevin speaking.
             distractors:
               - Kevin speak
       - id: how-can-i-help-you
@@ -137,8 +133,6 @@ lessons:
         reviews:
           - prompt: A customer calls. Offer your help.
             order: How can / I / help you / this morning?
-            accepted:
-              - How can I help you?
             distractors:
               - What can
           - prompt: You greet a caller. Ask politely what he needs.
@@ -331,12 +325,6 @@ lessons:
         reviews:
           - prompt: Ask a caller to wait.
             order: Can you / hold on / for / a second?
-            accepted:
-              - Can you hold on?
-              - Can you hold on a second?
-              - Hold on for a second.
-              - Hold on a second.
-              - Hold on.
             distractors:
               - hold in
           - prompt: You need time to look for a file. Keep the caller on the line.

@@ -258,8 +258,6 @@ lessons:
               - forgot
           - prompt: Remind Daniel about his signature.
             order: Don't / forget / to sign / the form.
-            accepted:
-              - Don't forget to sign.
             distractors:
               - signing
   - id: explain-a-mistake
@@ -449,8 +447,6 @@ lessons:
               - on a hurry
           - prompt: Laura is walking very fast. Ask if she has little time.
             order: Are / you / in / a / hurry?
-            accepted:
-              - In a hurry?
             distractors:
               - Do
       - id: was-were-ing
@@ -696,8 +692,6 @@ lessons:
             order: I'll be / more / careful / from now on.
             accepted:
               - From now on, I'll be more careful.
-              - I'll be careful from now on.
-              - From now on, I'll be careful.
             distractors:
               - since now on
           - gap: <From now on>, please put the date in every file name.

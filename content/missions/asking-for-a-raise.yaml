@@ -637,8 +637,6 @@ lessons:
               - I've think it over, and I accept.
           - prompt: Give someone time to consider it.
             order: Take a few / days to / think it / over.
-            accepted:
-              - Think it over.
             distractors:
               - thinking it
       - id: take-effect

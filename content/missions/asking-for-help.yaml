@@ -146,10 +146,6 @@ lessons:
               - give her hand
           - prompt: Ask the room for help with the chairs.
             order: Can someone / give / me / a hand / with these chairs?
-            accepted:
-              - Can someone give me a hand?
-              - Can someone give a hand with these chairs?
-              - Give me a hand with these chairs.
             distractors:
               - your hand
       - id: bother
@@ -203,7 +199,6 @@ lessons:
             order: Please / don't / bother / him now.
             accepted:
               - Don't bother him now, please.
-              - Don't bother him now.
             distractors:
               - bothering
           - prompt: You need to ask Sofia a second question. Begin politely.
@@ -339,8 +334,6 @@ lessons:
               - are stucking
           - prompt: Ask Ben if he can't continue with the design. Ask a full question.
             order: Are / you / stuck / on the design?
-            accepted:
-              - Are you stuck?
             distractors:
               - Do
       - id: spreadsheet
@@ -392,10 +385,6 @@ lessons:
         reviews:
           - prompt: Ask Daniel for the file with the numbers.
             order: Could you / send / me / the spreadsheet?
-            accepted:
-              - Could you send the spreadsheet?
-              - Send me the spreadsheet.
-              - Send the spreadsheet.
             distractors:
               - sending
           - prompt: Your file of orders has 500 rows. Describe it.
@@ -623,8 +612,6 @@ lessons:
             id: Saya sangat menghargai bantuan Anda.
         use:
           order: We / appreciate / your / time.
-          accepted:
-            - Appreciate your time.
           distractors:
             - for
           translation:
@@ -712,9 +699,6 @@ lessons:
           - prompt: Tell a new colleague that there is no wrong time to phone you.
             order: Just / call / my extension / anytime.
             accepted:
-              - Call my extension anytime.
-              - Just call anytime.
-              - Call anytime.
               - Anytime, just call my extension.
             distractors:
               - anything

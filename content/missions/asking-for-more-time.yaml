@@ -144,8 +144,6 @@ lessons:
               - subestimated
           - prompt: Warn Alex that packing takes longer than people think.
             order: Don't / underestimate / the time / for / packing.
-            accepted:
-              - Don't underestimate packing.
             distractors:
               - about
       - id: heads-up
@@ -424,8 +422,6 @@ lessons:
             id: Seberapa fleksibel Greenwood soal tanggal pengiriman?
         use:
           order: Thanks / for / being / so / flexible.
-          accepted:
-            - Thanks for being flexible.
           distractors:
             - flexibility.
           translation:
@@ -645,8 +641,6 @@ lessons:
               - drafted
           - prompt: Ask Laura to check your unfinished version.
             order: Could you / take a look / at / my / draft?
-            accepted:
-              - Take a look at my draft.
             distractors:
               - to
       - id: commit-to
@@ -698,8 +692,6 @@ lessons:
         reviews:
           - prompt: Report the factory's firm promise.
             order: The factory / has / committed to / two thousand lamps.
-            accepted:
-              - The factory committed to two thousand lamps.
             distractors:
               - committed with
           - prompt: Promise firmly that you will finish by Friday.

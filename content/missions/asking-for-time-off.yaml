@@ -83,7 +83,6 @@ lessons:
           - prompt: Nina doesn't work tomorrow. Say something nice.
             order: Enjoy / your / day off, / Nina!
             accepted:
-              - Enjoy your day off!
               - Nina, enjoy your day off!
             distractors:
               - day of
@@ -332,8 +331,6 @@ lessons:
         reviews:
           - prompt: Ask Daniel for the date of his summer trip.
             order: When / are you / going / on / vacation?
-            accepted:
-              - When are you on vacation?
             distractors:
               - of
           - gap: Robert went <on vacation> with his family.
@@ -460,8 +457,6 @@ lessons:
               - I have many days left.
           - prompt: Ask Emma about your vacation days.
             order: How many / days / do I / have left?
-            accepted:
-              - How many do I have left?
             distractors:
               - How much
       - id: how-long-question
@@ -844,8 +839,6 @@ lessons:
               - I'll make care of it.
           - prompt: Ask Sofia to look after the payments.
             order: Could you / take / care / of / the payments?
-            accepted:
-              - Take care of the payments.
             distractors:
               - on
       - id: automatic-reply

@@ -79,8 +79,6 @@ lessons:
         reviews:
           - prompt: You missed the end of Daniel's sentence. Tell him.
             order: I / didn't / catch / the last word.
-            accepted:
-              - Didn't catch the last word.
             distractors:
               - caught
           - prompt: Laura said a time very quickly. Tell her politely.
@@ -208,8 +206,6 @@ lessons:
               - slowly more
           - prompt: Ask Emma to say the number again at a lower speed.
             order: Can you / say / it / more slowly?
-            accepted:
-              - Say it more slowly.
             distractors:
               - more slower
       - id: could-you-verb
@@ -263,8 +259,6 @@ lessons:
         reviews:
           - prompt: Politely ask Robert to point to the page.
             order: Could / you / show / me / the page?
-            accepted:
-              - Could you show the page?
             distractors:
               - showing
           - prompt: Politely ask a customer to give you a moment.
@@ -403,7 +397,6 @@ lessons:
             order: Laura / explains / things / very clearly.
             accepted:
               - Laura very clearly explains things.
-              - Laura explains very clearly.
             distractors:
               - explain
       - id: for-example
@@ -644,8 +637,6 @@ lessons:
         reviews:
           - prompt: Ask Daniel to put the address on paper.
             order: Could you / write down / the / address?
-            accepted:
-              - Write down the address.
             distractors:
               - write under
           - prompt: The codes are hard to remember. Say what you want to do.
@@ -687,8 +678,6 @@ lessons:
           order: Thanks, / I've / got / it now.
           accepted:
             - I've got it now, thanks.
-            - Thanks, got it now.
-            - Got it now, thanks.
           distractors:
             - get
           translation:

@@ -198,7 +198,6 @@ lessons:
             order: All / the rooms / are / taken.
             accepted:
               - The rooms are all taken.
-              - The rooms are taken.
             distractors:
               - took
           - prompt: Someone already has the desk by the window. Tell Ben.
@@ -516,9 +515,6 @@ lessons:
               - enough times
           - prompt: Ask if you need to print more.
             order: Do we / have / enough / copies?
-            accepted:
-              - Do we have enough?
-              - Enough copies?
             distractors:
               - of
   - id: solve-a-booking-clash
@@ -583,7 +579,6 @@ lessons:
             order: I / am / double-booked / at three.
             accepted:
               - At three I am double-booked.
-              - I am double-booked.
             distractors:
               - double-book
           - prompt: Sales and Finance both have the Blue Room at two.

@@ -75,8 +75,6 @@ lessons:
         reviews:
           - prompt: Tell Maya that your calculator is hers to use.
             order: You / can / borrow / my calculator.
-            accepted:
-              - Borrow my calculator.
             distractors:
               - lend
           - prompt: You need Ben's ruler. Ask him.
@@ -202,7 +200,6 @@ lessons:
           - prompt: Ask Emma to come to your desk for a short time.
             order: Please / come here / for a / minute.
             accepted:
-              - Come here for a minute.
               - Come here for a minute, please.
             distractors:
               - during a
@@ -393,7 +390,6 @@ lessons:
           - prompt: Pass Daniel his coffee. Use a three-word phrase that starts with "Here".
             order: Here / you / go, / Daniel.
             accepted:
-              - Here you go.
               - Daniel, here you go.
             distractors:
               - have,
@@ -447,8 +443,6 @@ lessons:
         reviews:
           - prompt: You lost your key. Ask Nina for an extra one.
             order: Is there / a / spare / key?
-            accepted:
-              - Is there a spare?
             distractors:
               - spared
           - prompt: You have two chargers and need only one. Offer the other.
@@ -677,10 +671,6 @@ lessons:
             id: Tidak masalah, saya punya satu lagi.
         use:
           order: That's / no / problem / at all.
-          accepted:
-            - No problem at all.
-            - That's no problem.
-            - No problem.
           distractors:
             - not
           translation:
@@ -767,9 +757,6 @@ lessons:
               - Who's
           - prompt: You see a laptop on the table. Ask about its owner.
             order: Whose laptop / is / that / on the table?
-            accepted:
-              - Whose laptop is that?
-              - Whose laptop is on the table?
             distractors:
               - Who laptop
 roleplay:

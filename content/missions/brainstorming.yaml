@@ -390,8 +390,6 @@ lessons:
               - promise
           - prompt: Say that colleges could become good customers.
             order: Colleges / are / a / promising / market.
-            accepted:
-              - Colleges are promising.
             distractors:
               - promised
       - id: worth-a-try
@@ -444,8 +442,6 @@ lessons:
         reviews:
           - prompt: Ask if the team should test the idea.
             order: Is / this idea / worth / a / try?
-            accepted:
-              - Worth a try?
             distractors:
               - Does
           - prompt: Encourage Alex to test his unusual plan.

@@ -254,8 +254,6 @@ lessons:
         reviews:
           - prompt: Tell Laura that you have no energy.
             order: I / feel / very / tired.
-            accepted:
-              - I feel tired.
             distractors:
               - me
           - prompt: Your stomach is upset. Tell Daniel.
@@ -394,8 +392,6 @@ lessons:
               - look a doctor
           - prompt: Ask Emma if she wants medical help.
             order: Do you / want to / see / a doctor?
-            accepted:
-              - Want to see a doctor?
             distractors:
               - look
       - id: get-some-rest
@@ -637,9 +633,6 @@ lessons:
             order: Please / don't / cancel / the meeting.
             accepted:
               - Don't cancel the meeting, please.
-              - Don't cancel the meeting.
-              - Please don't cancel.
-              - Don't cancel.
             distractors:
               - canceled
           - prompt: The trainer is sick, so there is no class. Say what you must do.
@@ -680,7 +673,6 @@ lessons:
           order: I hope / you / get / well / soon.
           accepted:
             - I hope you soon get well.
-            - Get well soon.
           distractors:
             - good
           translation:
@@ -768,8 +760,6 @@ lessons:
               - should to tell
           - prompt: Advise a sick colleague not to come in.
             order: You / shouldn't / come / to the office.
-            accepted:
-              - You shouldn't come.
             distractors:
               - coming
   - id: follow-up-by-email
@@ -1010,7 +1000,6 @@ lessons:
             order: Ben is / away / because he has / a cold.
             accepted:
               - Because he has a cold, Ben is away.
-              - Because he has a cold.
             distractors:
               - why he has
           - prompt: Write why you can't join the call.

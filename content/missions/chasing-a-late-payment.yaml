@@ -445,8 +445,6 @@ lessons:
               - Our cash flow should improves in June.
           - prompt: Say why small shops need prompt payment.
             order: Small shops / depend / on / steady / cash flow.
-            accepted:
-              - Small shops depend on cash flow.
             distractors:
               - of
       - id: said-that-reported-speech

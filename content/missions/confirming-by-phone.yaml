@@ -82,8 +82,6 @@ lessons:
               - confirm about
           - prompt: Say that you will make the order certain by email.
             order: I'll / confirm / the order / by email.
-            accepted:
-              - I'll confirm by email.
             distractors:
               - about
       - id: appointment
@@ -174,8 +172,6 @@ lessons:
             id: Apakah rapat kita besok tetap jadi?
         use:
           order: Are / we / still on / for Friday?
-          accepted:
-            - Still on for Friday?
           distractors:
             - yet on
           translation:
@@ -330,7 +326,6 @@ lessons:
             accepted:
               - In Portland delivery is free.
               - Delivery in Portland is free.
-              - Delivery is free.
             distractors:
               - Deliver
           - prompt: Some boxes arrive for Tom. Tell him.
@@ -370,8 +365,6 @@ lessons:
             id: Biar saya bacakan ulang pesanan Anda.
         use:
           order: Could you / read / it / back / to me?
-          accepted:
-            - Could you read it back?
           distractors:
             - behind
           translation:
@@ -459,7 +452,6 @@ lessons:
             order: All / the prices / are / correct.
             accepted:
               - The prices are all correct.
-              - The prices are correct.
               - The prices all are correct.
             distractors:
               - correctly
@@ -651,8 +643,6 @@ lessons:
               - anything other
           - prompt: You answered one question. Ask if the caller needs more.
             order: Can I / help / with / anything else?
-            accepted:
-              - Anything else?
             distractors:
               - anything other
       - id: in-writing

@@ -81,8 +81,6 @@ lessons:
               - delegating
           - prompt: Ask Maya what she can give to other people.
             order: Which / tasks / can / you / delegate?
-            accepted:
-              - Which can you delegate?
             distractors:
               - delegation?
       - id: take-on
@@ -320,9 +318,6 @@ lessons:
         reviews:
           - prompt: Ask if there is advice about using the logo.
             order: Are there / any / guidelines / for / using the logo?
-            accepted:
-              - Are there guidelines for using the logo?
-              - Any guidelines for using the logo?
             distractors:
               - Is there
           - prompt: Ask Alex to work in the recommended way.
@@ -447,8 +442,6 @@ lessons:
               - depend on
           - prompt: Tell Ben that he makes the last choice.
             order: The final decision / is / up / to / you.
-            accepted:
-              - Up to you.
             distractors:
               - for
       - id: id-like-you-to-verb
@@ -634,8 +627,6 @@ lessons:
               - take base
           - prompt: Ask for a short check tomorrow.
             order: Can / we / touch / base / tomorrow?
-            accepted:
-              - Touch base tomorrow?
             distractors:
               - the
       - id: feel-free-to

@@ -334,8 +334,6 @@ lessons:
               - concerning
           - prompt: Tell Sofia that you understand her worry.
             order: I understand / your / concern / about / the price.
-            accepted:
-              - I understand your concern.
             distractors:
               - concerned
       - id: downside
@@ -388,12 +386,6 @@ lessons:
         reviews:
           - prompt: Ask if the idea has any bad points.
             order: Are / there / any / downsides / to this idea?
-            accepted:
-              - Are there downsides to this idea?
-              - Are there any downsides?
-              - Are there downsides?
-              - Any downsides to this idea?
-              - Any downsides?
             distractors:
               - Is
           - prompt: Name the bad side of a glass base.
@@ -807,8 +799,6 @@ lessons:
             id: Saya yakin kita bisa menemukan jalan tengah.
         use:
           order: That / sounds like / a fair / compromise.
-          accepted:
-            - Sounds like a fair compromise.
           distractors:
             - commitment
           translation:
@@ -894,11 +884,6 @@ lessons:
               - ground common
           - prompt: Ask whether the two plans share anything.
             order: Is there / any / common / ground / between the plans?
-            accepted:
-              - Is there common ground between the plans?
-              - Is there any common ground?
-              - Is there common ground?
-              - Any common ground between the plans?
             distractors:
               - many
       - id: go-along-with

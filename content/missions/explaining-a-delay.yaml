@@ -84,7 +84,6 @@ lessons:
             accepted:
               - The truck broke down, unfortunately.
               - The truck unfortunately broke down.
-              - Unfortunately, the truck broke.
             distractors:
               - broken
       - id: shipment
@@ -141,8 +140,6 @@ lessons:
               - shipped
           - prompt: Say what is in the delivery.
             order: This shipment / contains / three hundred / lamps.
-            accepted:
-              - This shipment contains lamps.
             distractors:
               - contain
       - id: held-up
@@ -636,10 +633,7 @@ lessons:
           - prompt: Admit that your idea fixes only some of the problem.
             order: It's / only / a partial / solution.
             accepted:
-              - It's a partial solution.
               - It's a partial solution only.
-              - Only a partial solution.
-              - A partial solution only.
             distractors:
               - a partly
       - id: patience
@@ -696,10 +690,6 @@ lessons:
               - patiently
           - prompt: Ask the client to wait a bit longer.
             order: We ask / for / a little more / patience.
-            accepted:
-              - We ask for patience.
-              - We ask a little more patience.
-              - A little more patience.
             distractors:
               - patient.
       - id: so-that-clause

@@ -918,8 +918,6 @@ lessons:
             id: Bagaimana proyeksi untuk kuartal depan?
         use:
           order: Sofia / has / updated / the sales / forecast.
-          accepted:
-            - Sofia updated the sales forecast.
           distractors:
             - prevision.
           translation:

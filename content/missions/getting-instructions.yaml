@@ -639,8 +639,6 @@ lessons:
               - double-checking
           - prompt: Ask Daniel to look at the address one more time.
             order: Could / you / double-check / the address?
-            accepted:
-              - Double-check the address.
             distractors:
               - to
       - id: signature

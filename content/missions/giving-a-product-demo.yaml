@@ -572,8 +572,6 @@ lessons:
             order: There are / real / benefits / for your staff.
             accepted:
               - For your staff there are real benefits.
-              - There are benefits for your staff.
-              - For your staff there are benefits.
             distractors:
               - benefit
       - id: warranty

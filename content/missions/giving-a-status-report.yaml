@@ -77,9 +77,7 @@ lessons:
           - prompt: Ask if the project is still going as planned.
             order: Is / the project / still / on / track?
             accepted:
-              - Is the project on track?
               - Is the project on track still?
-              - Still on track?
             distractors:
               - in
           - prompt: Last week's problem is solved, and the schedule is fine again.
@@ -141,8 +139,6 @@ lessons:
               - make
           - prompt: Admit that very little has moved forward.
             order: We / haven't / made / much / progress.
-            accepted:
-              - Haven't made much progress.
             distractors:
               - many
       - id: ahead-of-schedule

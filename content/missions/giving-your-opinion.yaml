@@ -447,8 +447,6 @@ lessons:
         reviews:
           - prompt: Check that your reasons are clear to everyone.
             order: Does / that / make / sense to everyone?
-            accepted:
-              - Make sense to everyone?
             distractors:
               - makes
           - prompt: Two separate deliveries seem wasteful to you.

@@ -139,8 +139,6 @@ lessons:
               - taken over
           - prompt: Ask whether he is prepared to start the job.
             order: Are you / ready to / take / over?
-            accepted:
-              - Ready to take over?
             distractors:
               - taking
       - id: ongoing
@@ -452,7 +450,6 @@ lessons:
             order: My access / ends / on / Friday.
             accepted:
               - On Friday my access ends.
-              - My access ends Friday.
             distractors:
               - in
       - id: whenever-whoever
@@ -556,9 +553,6 @@ lessons:
             id: Saya perlu membereskan beberapa urusan kecil yang tersisa.
         use:
           order: I don't want / to leave / any / loose / ends.
-          accepted:
-            - I don't want to leave loose ends.
-            - I don't want any loose ends.
           distractors:
             - lose
           translation:

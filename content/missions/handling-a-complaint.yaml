@@ -83,8 +83,6 @@ lessons:
               - I'd like to make a complain.
           - prompt: Ask who deals with unhappy clients.
             order: Who / handles / customer / complaints?
-            accepted:
-              - Who handles complaints?
             distractors:
               - complains?
       - id: damaged
@@ -178,9 +176,6 @@ lessons:
           order: That / sounds / really / frustrating.
           accepted:
             - That really sounds frustrating.
-            - That sounds frustrating.
-            - Sounds really frustrating.
-            - Sounds frustrating.
           distractors:
             - frustrated.
           translation:
@@ -334,8 +329,6 @@ lessons:
               - look into
           - prompt: Ask Tom to investigate the complaint.
             order: Could you / look / into / this complaint?
-            accepted:
-              - Look into this complaint.
             distractors:
               - up to
       - id: inconvenience
@@ -885,9 +878,6 @@ lessons:
               - assured with me
           - prompt: Tell Helen firmly that this is rare.
             order: Let me / assure / you / that / this is rare.
-            accepted:
-              - Let me assure you this is rare.
-              - This is rare, let me assure you.
             distractors:
               - to
       - id: make-up-for

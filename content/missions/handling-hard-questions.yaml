@@ -452,10 +452,6 @@ lessons:
               - It's still too early to saying.
           - prompt: Say that you can't judge the trend yet.
             order: It's / too early / to say / whether / it will last.
-            accepted:
-              - It's too early to say.
-              - Too early to say whether it will last.
-              - Too early to say.
             distractors:
               - very
       - id: it-depends-on-wh-clause
@@ -643,7 +639,6 @@ lessons:
           - prompt: Say that the data is on your side.
             order: All / the evidence / supports / our decision.
             accepted:
-              - The evidence supports our decision.
               - The evidence all supports our decision.
             distractors:
               - support

@@ -86,14 +86,6 @@ lessons:
               - Interrupt me if you have questions, please.
               - Interrupt me, please, if you have questions.
               - If you have questions, interrupt me, please.
-              - Interrupt me if you have questions.
-              - If you have questions, interrupt me.
-              - Please interrupt if you have questions.
-              - If you have questions, please interrupt.
-              - Interrupt if you have questions.
-              - If you have questions, interrupt.
-              - Interrupt if you have questions, please.
-              - If you have questions, interrupt, please.
             distractors:
               - to
       - id: jump-in
@@ -146,8 +138,6 @@ lessons:
         reviews:
           - prompt: Ask to add something at this moment.
             order: Could / I / jump / in / here?
-            accepted:
-              - Could I jump in?
             distractors:
               - on
           - prompt: Tell Alex that he can speak at any time.
@@ -186,9 +176,6 @@ lessons:
             id: Maaf, Anda duluan. Silakan.
         use:
           order: Go / ahead / and / ask / your question.
-          accepted:
-            - Go ahead, ask your question.
-            - Ask your question, go ahead.
           distractors:
             - head
           translation:
@@ -275,8 +262,6 @@ lessons:
               - matter if
           - prompt: Ask for permission to record the call.
             order: Do you / mind / if / I record / this call?
-            accepted:
-              - Mind if I record this call?
             distractors:
               - Are you
   - id: ask-for-clarity

@@ -133,8 +133,6 @@ lessons:
         reviews:
           - prompt: Someone calls you "Mr. King". Offer your first name.
             order: You / can / call / me / Robert.
-            accepted:
-              - Call me Robert.
             distractors:
               - say
           - prompt: Your name is Katherine. You like the short name Kate.
@@ -500,8 +498,6 @@ lessons:
         reviews:
           - prompt: Ask Maya if she is ready to start. Ask a full question.
             order: Are / you / ready / to start?
-            accepted:
-              - Are you ready?
             distractors:
               - Do
           - prompt: You think that this man is the designer. Ask him.
@@ -686,8 +682,6 @@ lessons:
         reviews:
           - prompt: Laura is back tomorrow. Say that you will be happy to see her.
             order: I / look / forward / to / seeing her.
-            accepted:
-              - Look forward to seeing her.
             distractors:
               - see her
           - prompt: End your first email to the team.

@@ -506,8 +506,6 @@ lessons:
         reviews:
           - prompt: Daniel's connection is bad. Suggest a different room.
             order: You could / try / moving / to another room.
-            accepted:
-              - Try moving to another room.
             distractors:
               - moved
           - gap: If the link doesn't open, try <using> a different computer.
@@ -641,10 +639,6 @@ lessons:
               - Should I give zoom on the price?
           - prompt: Say that you will make the photo bigger.
             order: I'll / zoom / in / on / the photo.
-            accepted:
-              - I'll zoom in.
-              - I'll zoom the photo in.
-              - I'll zoom the photo.
             distractors:
               - out
       - id: in-the-chat

@@ -133,8 +133,6 @@ lessons:
         reviews:
           - prompt: Say that the team needs goals that everyone understands.
             order: We / need / three / clear / objectives.
-            accepted:
-              - We need clear objectives.
             distractors:
               - objections.
           - prompt: The team did what it planned to do. Report it.
@@ -685,9 +683,6 @@ lessons:
         reviews:
           - prompt: Ask if the product can go on sale now.
             order: Are / we / ready / to / launch?
-            accepted:
-              - Ready to launch?
-              - We ready to launch?
             distractors:
               - launches?
           - prompt: Tell Helen about next month's new product.
@@ -825,8 +820,6 @@ lessons:
               - down budget
           - prompt: Ask how much money remains.
             order: How much / is / left / in / the budget?
-            accepted:
-              - How much is left?
             distractors:
               - How many
       - id: risk

@@ -79,7 +79,6 @@ lessons:
             accepted:
               - Usually I grab lunch at the cafe.
               - I grab lunch at the cafe, usually.
-              - I grab lunch at the cafe.
             distractors:
               - grabs lunch
           - prompt: Invite Kevin to eat with you at noon.
@@ -206,10 +205,7 @@ lessons:
           - prompt: Say no for today, but leave the future open.
             order: Not today, / but / maybe / next / time.
             accepted:
-              - Not today, maybe next time.
               - Maybe next time, but not today.
-              - Maybe next time.
-              - Maybe next time, not today.
             distractors:
               - last
       - id: lets-verb
@@ -265,8 +261,6 @@ lessons:
             order: Let's / sit / outside / in the sun.
             accepted:
               - Let's sit in the sun outside.
-              - Let's sit outside.
-              - Let's sit in the sun.
             distractors:
               - sitting
           - prompt: The restaurant is close. Suggest going on foot.
@@ -400,8 +394,6 @@ lessons:
               - allergy to
           - prompt: Before you order for the team, ask about nuts.
             order: Is / anyone / allergic / to / nuts?
-            accepted:
-              - Anyone allergic to nuts?
             distractors:
               - with
       - id: to-go
@@ -589,8 +581,6 @@ lessons:
               - split the count
           - prompt: Say how your team always pays at lunch.
             order: We / always / split / the bill.
-            accepted:
-              - We split the bill.
             distractors:
               - the account
       - id: my-treat
@@ -645,7 +635,6 @@ lessons:
             order: The dessert / is / my / treat.
             accepted:
               - My treat is the dessert.
-              - My treat.
             distractors:
               - invite
           - prompt: It is Ben's birthday. Say that you will pay.

@@ -75,8 +75,6 @@ lessons:
         reviews:
           - prompt: Say that you like the people at your new job.
             order: I / like / my / new / colleagues.
-            accepted:
-              - I like my colleagues.
             distractors:
               - colleges
           - prompt: Nina works at your company. Tell a visitor.
@@ -205,7 +203,6 @@ lessons:
             order: I can / introduce / you / to / our designer.
             accepted:
               - I can introduce our designer to you.
-              - I can introduce you.
             distractors:
               - at
       - id: this-is-name
@@ -260,8 +257,6 @@ lessons:
             order: This / is / Robert, / our director.
             accepted:
               - This is our director, Robert.
-              - This is Robert.
-              - This is our director.
             distractors:
               - are
           - prompt: Tom is next to you. Introduce him to Maya.
@@ -397,8 +392,6 @@ lessons:
               - reports to
           - prompt: Tell Maya that Laura is the manager of both of you.
             order: We / both / report / to / Laura.
-            accepted:
-              - We report to Laura.
             distractors:
               - at
       - id: work-with
@@ -586,8 +579,6 @@ lessons:
               - friends
           - prompt: Say something nice about the people in Sales.
             order: The sales / people / are / very / friendly.
-            accepted:
-              - The sales people are friendly.
             distractors:
               - friend
       - id: helpful
@@ -641,7 +632,6 @@ lessons:
             order: Your / advice / is / really / helpful.
             accepted:
               - Your advice really is helpful.
-              - Your advice is helpful.
             distractors:
               - helpless
           - prompt: Sofia answers all your questions. Describe her.
@@ -767,8 +757,6 @@ lessons:
               - there
           - prompt: Laura has a small team. Describe it.
             order: Her / team / is / quite / small.
-            accepted:
-              - Her team is small.
             distractors:
               - She
 roleplay:

@@ -75,8 +75,6 @@ lessons:
         reviews:
           - prompt: Your name is hard to write. Offer to give the letters.
             order: Let me / spell / it / for you.
-            accepted:
-              - Let me spell it.
             distractors:
               - spelling
           - prompt: Ask for the letters in a street name.
@@ -201,8 +199,6 @@ lessons:
               - same of
           - prompt: Check a letter with the word "Paul".
             order: Is that / P / as / in / Paul?
-            accepted:
-              - P as in Paul?
             distractors:
               - of
       - id: name-s
@@ -668,8 +664,6 @@ lessons:
             id: Harbor Lighting ditulis disambung semua.
         use:
           order: Is / that / all one / word?
-          accepted:
-            - All one word?
           distractors:
             - words
           translation:
@@ -757,8 +751,6 @@ lessons:
               - send she
           - prompt: Offer to write an email to Mark.
             order: I'll / send / him / an email.
-            accepted:
-              - I'll send an email.
             distractors:
               - he
   - id: give-quantities

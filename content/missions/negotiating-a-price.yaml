@@ -139,8 +139,6 @@ lessons:
               - isn't afford
           - prompt: Ask about the client's limit.
             order: How much / can / you / afford / to spend?
-            accepted:
-              - How much can you afford?
             distractors:
               - spending?
       - id: competitive
@@ -687,8 +685,6 @@ lessons:
               - met half
           - prompt: Tell the client that you will give up some ground, too.
             order: I'm willing / to / meet / you / halfway.
-            accepted:
-              - I'm willing to meet halfway.
             distractors:
               - half
       - id: provided-that-clause
@@ -821,8 +817,6 @@ lessons:
               - Are these term acceptable to you?
           - prompt: Say that Sofia must check the conditions.
             order: Sofia needs / to review / the terms / of the contract.
-            accepted:
-              - Sofia needs to review the terms.
             distractors:
               - reviewing
       - id: draw-up

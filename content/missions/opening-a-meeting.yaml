@@ -81,9 +81,6 @@ lessons:
               - getting started
           - prompt: Ask the team if they are ready to begin.
             order: Is / everyone / ready to / get / started?
-            accepted:
-              - Everyone ready to get started?
-              - Ready to get started?
             distractors:
               - Are
       - id: take-the-minutes
@@ -325,10 +322,6 @@ lessons:
         reviews:
           - prompt: Check that people have the list of topics.
             order: Does / everyone / have / a copy of / the agenda?
-            accepted:
-              - Does everyone have the agenda?
-              - Everyone have a copy of the agenda?
-              - Everyone have the agenda?
             distractors:
               - has
           - prompt: You want the meeting to cover packaging too.

@@ -82,8 +82,6 @@ lessons:
               - We had a small audition.
           - prompt: Give a new speaker some advice.
             order: Always / look / at / your audience.
-            accepted:
-              - Look at your audience.
             distractors:
               - to see
       - id: delighted
@@ -327,8 +325,6 @@ lessons:
               - outlines about
           - prompt: Ask the speaker for the main options.
             order: Could / you / outline / the options?
-            accepted:
-              - Outline the options.
             distractors:
               - about
       - id: divide-into

@@ -134,8 +134,6 @@ lessons:
         reviews:
           - prompt: Ask Nina about the person who buys pens and paper.
             order: Who / orders / the / office supplies?
-            accepted:
-              - Who orders office supplies?
             distractors:
               - order
           - gap: We need pens, folders and other <supplies>.
@@ -638,10 +636,6 @@ lessons:
               - Is missing the last page.
           - prompt: Nina is checking the delivery. Ask if it is complete.
             order: Is / anything / missing / from / the delivery?
-            accepted:
-              - Is anything missing?
-              - Anything missing from the delivery?
-              - Anything missing?
             distractors:
               - miss
       - id: send-back
@@ -698,7 +692,6 @@ lessons:
             order: Please / send / it / back.
             accepted:
               - Send it back, please.
-              - Send it back.
             distractors:
               - sending
           - gap: Last week we <sent back> two broken keyboards.

@@ -257,8 +257,6 @@ lessons:
               - It's time we to update the website.
           - prompt: Urge the team to decide now.
             order: It's / time / we / made / a decision.
-            accepted:
-              - Time we made a decision.
             distractors:
               - making
   - id: propose-a-solution
@@ -447,8 +445,6 @@ lessons:
               - Does this plan really cost-effective?
           - prompt: Describe your idea as good value.
             order: It's / a / cost-effective / way / to keep clients.
-            accepted:
-              - It's cost-effective.
             distractors:
               - an
       - id: which-for-a-whole-clause

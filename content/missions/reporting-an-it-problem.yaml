@@ -259,8 +259,6 @@ lessons:
               - won't loading
           - prompt: You can't get paper out of the machine. Report it.
             order: The printer / won't / print / anything.
-            accepted:
-              - The printer won't print.
             distractors:
               - prints
   - id: report-a-login-problem
@@ -503,8 +501,6 @@ lessons:
         reviews:
           - prompt: The app closes again and again. Report it.
             order: The app / keeps / closing / by itself.
-            accepted:
-              - The app keeps closing.
             distractors:
               - close
           - prompt: You lose the internet every few minutes. Tell Kevin.
@@ -640,8 +636,6 @@ lessons:
               - installation
           - prompt: Ask for permission to add a program.
             order: Can I / install / this program / on my laptop?
-            accepted:
-              - Can I install this program?
             distractors:
               - installing
       - id: restart
@@ -694,9 +688,6 @@ lessons:
         reviews:
           - prompt: Ask Kevin if you must turn the laptop off and on.
             order: Do I / need to / restart / my laptop?
-            accepted:
-              - Do I need to restart?
-              - Do I restart my laptop?
             distractors:
               - restarting
           - prompt: The update is ready. Tell Ben the next step.
@@ -889,7 +880,6 @@ lessons:
             order: Where can I / plug / in / my laptop?
             accepted:
               - Where can I plug my laptop in?
-              - Where can I plug in?
             distractors:
               - 'on'
           - prompt: Ben's headphones are not connected. Tell him what to do.

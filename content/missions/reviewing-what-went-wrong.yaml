@@ -143,8 +143,6 @@ lessons:
               - overlooked
           - prompt: Ask if the team has missed something.
             order: Have / we / overlooked / anything / important?
-            accepted:
-              - Have we overlooked anything?
             distractors:
               - overlook
       - id: turn-out
@@ -197,8 +195,6 @@ lessons:
         reviews:
           - prompt: Say that the job was more difficult than you expected.
             order: The job / turned / out / to be / harder.
-            accepted:
-              - The job turned out harder.
             distractors:
               - off
           - prompt: You learned later that Sofia was right.
@@ -387,8 +383,6 @@ lessons:
         reviews:
           - prompt: Say that the delay isn't Alex's fault, in your view.
             order: I don't / blame / Alex / for / the delay.
-            accepted:
-              - I don't blame Alex.
             distractors:
               - of
           - prompt: Ask the team to stop accusing one another.
@@ -618,8 +612,6 @@ lessons:
             id: Bagaimana kita bisa mencegah hal ini terjadi lagi?
         use:
           order: A checklist / will / prevent us / from / forgetting steps.
-          accepted:
-            - A checklist will prevent us forgetting steps.
           distractors:
             - to
           translation:

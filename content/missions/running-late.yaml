@@ -76,7 +76,6 @@ lessons:
           - prompt: Tell a customer that Laura is not here yet.
             order: I'm afraid / Laura / is running / late.
             accepted:
-              - Laura is running late.
               - Laura is running late, I'm afraid.
             distractors:
               - lately
@@ -118,8 +117,6 @@ lessons:
           order: Don't worry, / I'm / on / my way.
           accepted:
             - I'm on my way, don't worry.
-            - Don't worry, on my way.
-            - On my way, don't worry.
           distractors:
             - in
           translation:
@@ -206,10 +203,6 @@ lessons:
               - the traffics
           - prompt: Ask Daniel about the roads downtown.
             order: Is there / much / traffic / downtown?
-            accepted:
-              - Is there much traffic?
-              - Is there traffic downtown?
-              - Much traffic downtown?
             distractors:
               - many
       - id: be-going-to-verb
@@ -397,8 +390,6 @@ lessons:
               - delays
           - prompt: Tell a customer that the truck will be an hour late.
             order: The truck / is / delayed / by an hour.
-            accepted:
-              - The truck is delayed.
             distractors:
               - delay
       - id: get-there

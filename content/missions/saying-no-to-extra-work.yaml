@@ -204,8 +204,6 @@ lessons:
               - swapped
           - prompt: Say that Kevin has far too many requests.
             order: Kevin / is / swamped / with / requests.
-            accepted:
-              - Kevin is swamped.
             distractors:
               - swamping
       - id: i-wish-i-could-verb
@@ -446,8 +444,6 @@ lessons:
         reviews:
           - prompt: Ask if the company pays for extra hours.
             order: Do / we / get paid / for / overtime?
-            accepted:
-              - Do we get paid overtime?
             distractors:
               - overtimes?
           - prompt: Say how much extra Alex worked.
@@ -641,7 +637,6 @@ lessons:
             order: Could you / fit / me / in / before you leave?
             accepted:
               - Before you leave, could you fit me in?
-              - Fit me in before you leave.
             distractors:
               - on
           - prompt: Your calendar is completely full today.

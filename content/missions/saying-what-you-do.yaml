@@ -83,7 +83,6 @@ lessons:
             order: What / do you / do / at Harbor Lighting?
             accepted:
               - At Harbor Lighting, what do you do?
-              - What do you do?
             distractors:
               - doing
       - id: work-for
@@ -496,9 +495,6 @@ lessons:
         reviews:
           - prompt: Say what Daniel does.
             order: He / sells / lamps / to hotels.
-            accepted:
-              - He sells lamps.
-              - He sells to hotels.
             distractors:
               - sell
           - prompt: Say what Emma does.

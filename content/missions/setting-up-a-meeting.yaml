@@ -82,8 +82,6 @@ lessons:
               - I can arranging a visit for you.
           - prompt: Say that Nina planned a taxi for the client.
             order: Nina / arranged / a taxi / for / the client.
-            accepted:
-              - Nina arranged a taxi.
             distractors:
               - arranging
       - id: discuss
@@ -137,8 +135,6 @@ lessons:
         reviews:
           - prompt: Ask Tom for a talk about the problem.
             order: Can / we / discuss / this / problem?
-            accepted:
-              - Can we discuss this?
             distractors:
               - about
           - gap: Yesterday we <discussed> the plan with Robert.
@@ -367,8 +363,6 @@ lessons:
             id: Apakah Selasa pagi cocok untuk Anda?
         use:
           order: What time / is / convenient / for / you?
-          accepted:
-            - What time is convenient?
           distractors:
             - are
           translation:
@@ -456,8 +450,6 @@ lessons:
               - I'm glad you could made it.
           - prompt: Ask if Ben can come to the training.
             order: Can / Ben / make it / to / the training?
-            accepted:
-              - Can Ben make it?
             distractors:
               - makes it
       - id: how-about-time
@@ -646,9 +638,6 @@ lessons:
               - I'm sorry, I don't can attend the meeting.
           - prompt: Ask about the number of people at yesterday's training.
             order: How many / people / attended / the training?
-            accepted:
-              - How many attended the training?
-              - How many people attended?
             distractors:
               - How much
       - id: in-person
@@ -840,8 +829,6 @@ lessons:
               - Shall we reschedule at Wednesday?
           - prompt: Tell the team that Emma changed the training date.
             order: Emma / rescheduled / the training / for / June.
-            accepted:
-              - Emma rescheduled the training.
             distractors:
               - rescheduling
       - id: come-up

@@ -81,8 +81,6 @@ lessons:
               - goes
           - prompt: Ask Maya about her new job.
             order: How's / it / going / in Operations?
-            accepted:
-              - How's it going?
             distractors:
               - go
       - id: pretty-good
@@ -261,9 +259,6 @@ lessons:
               - isn't this
           - prompt: Say that the day is lovely, and invite Nina to agree.
             order: It's / a lovely day, / isn't / it?
-            accepted:
-              - Isn't it a lovely day?
-              - A lovely day, isn't it?
             distractors:
               - doesn't
   - id: talk-about-the-weekend
@@ -326,9 +321,6 @@ lessons:
         reviews:
           - prompt: Tell Ben about last Sunday.
             order: I / went / hiking / with my sister.
-            accepted:
-              - I went hiking.
-              - Went hiking with my sister.
             distractors:
               - to
           - prompt: Invite Emma to walk in the hills.
@@ -455,7 +447,6 @@ lessons:
           - prompt: You are fine. Tell Emma, then return her question.
             order: I'm fine, / thanks. / How / about you?
             accepted:
-              - I'm fine. How about you?
               - Thanks, I'm fine. How about you?
             distractors:
               - with you
@@ -511,7 +502,6 @@ lessons:
             order: The movie / was / really / funny.
             accepted:
               - The movie really was funny.
-              - The movie was funny.
             distractors:
               - were
           - prompt: Tell Emma about the stores last Saturday.
@@ -647,9 +637,6 @@ lessons:
               - is sound fun
           - prompt: Ben plans a game night. React to the idea.
             order: A game / night / sounds / fun.
-            accepted:
-              - Sounds fun.
-              - A game sounds fun.
             distractors:
               - hears
       - id: get-back-to-work
@@ -702,8 +689,6 @@ lessons:
         reviews:
           - prompt: Your break is over. Say so.
             order: It's / time / to get back to / work.
-            accepted:
-              - Time to get back to work.
             distractors:
               - job
           - prompt: End a chat with your manager politely.

@@ -80,10 +80,6 @@ lessons:
               - catch a message
           - prompt: Ask Nina to write down what any caller says.
             order: Could you / take / a / message / for me?
-            accepted:
-              - Could you take a message?
-              - Take a message for me.
-              - Take a message.
             distractors:
               - make
       - id: out-of-the-office
@@ -136,7 +132,6 @@ lessons:
           - prompt: Robert is away this morning. Tell a caller.
             order: He's / out of / the office / until noon.
             accepted:
-              - He's out of the office.
               - Until noon, he's out of the office.
             distractors:
               - out from
@@ -178,7 +173,6 @@ lessons:
         use:
           order: Can I / call / you / back / after lunch?
           accepted:
-            - Can I call back after lunch?
             - After lunch, can I call you back?
           distractors:
             - to
@@ -329,10 +323,6 @@ lessons:
         reviews:
           - prompt: Daniel is out. Tell a caller what she can do.
             order: You can / leave / a message / for him.
-            accepted:
-              - You can leave a message.
-              - Leave a message for him.
-              - Leave a message.
             distractors:
               - let
           - prompt: You call Helen, but her assistant answers. You have news for Helen.
@@ -457,9 +447,6 @@ lessons:
               - hurry
           - prompt: Ask a caller if her problem needs a quick answer.
             order: Is / this / an / urgent / problem?
-            accepted:
-              - Is this problem urgent?
-              - Is this urgent?
             distractors:
               - a
       - id: ask-someone-to-verb
@@ -515,7 +502,6 @@ lessons:
             order: Please / ask / Sofia / to / email me.
             accepted:
               - Ask Sofia to email me, please.
-              - Ask Sofia to email me.
             distractors:
               - emails me
           - prompt: You want Ben in the Blue Room. Tell Nina.

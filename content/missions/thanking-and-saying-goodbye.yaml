@@ -138,7 +138,6 @@ lessons:
             order: Your / support / means / a lot / to me.
             accepted:
               - To me, your support means a lot.
-              - Your support means a lot.
             distractors:
               - mean
           - gap: I really appreciate your <support> during my first month.
@@ -177,8 +176,6 @@ lessons:
             id: Dengan senang hati, Maya.
         use:
           order: It's / my / pleasure / to / help.
-          accepted:
-            - My pleasure to help.
           distractors:
             - pleased
           translation:
@@ -267,9 +264,6 @@ lessons:
               - It's kind from you to invite me.
           - prompt: Laura says good things about your work. Thank her.
             order: It's / kind / of you / to / say that.
-            accepted:
-              - It's kind of you.
-              - Kind of you to say that.
             distractors:
               - for you
   - id: mark-a-last-day
@@ -706,10 +700,6 @@ lessons:
         reviews:
           - prompt: Daniel is leaving for the factory in Denver. Say goodbye.
             order: Have / a / safe / trip / to Denver!
-            accepted:
-              - Have a safe trip!
-              - Safe trip to Denver!
-              - Safe trip!
             distractors:
               - safety
           - gap: See you next week, Robert. Have a <safe trip>!

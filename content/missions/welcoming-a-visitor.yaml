@@ -335,7 +335,6 @@ lessons:
             order: Have / a seat / while / I call / Daniel.
             accepted:
               - While I call Daniel, have a seat.
-              - Have a seat.
             distractors:
               - a sit
       - id: help-yourself
@@ -389,8 +388,6 @@ lessons:
         reviews:
           - prompt: Offer a visitor the fruit on the table.
             order: Help / yourself / to / the fruit.
-            accepted:
-              - Help yourself.
             distractors:
               - you
           - gap: There are sandwiches in the Green Room. Help <yourself to> one.
@@ -520,8 +517,6 @@ lessons:
               - Here's to read something.
           - prompt: A visitor has no pen. Offer one.
             order: Do you / need / something / to / write with?
-            accepted:
-              - Need something to write with?
             distractors:
               - for
   - id: chat-with-a-visitor
@@ -584,8 +579,6 @@ lessons:
         reviews:
           - prompt: Ask Helen when she flies home.
             order: What time / is / your / flight / home?
-            accepted:
-              - What time is your flight?
             distractors:
               - fly
           - gap: Helen's <flight> arrives at nine thirty.
@@ -626,8 +619,6 @@ lessons:
           order: Please / come / this / way.
           accepted:
             - Come this way, please.
-            - This way, please.
-            - Please, this way.
           distractors:
             - to
           translation:

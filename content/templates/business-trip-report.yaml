@@ -5,7 +5,7 @@ title:
   ja: 出張報告を書く
   es: Informar sobre un viaje de trabajo
   pt: Relatar uma viagem de trabalho
-  th: รายงานการเดินทางไปทำงาน
+  th: รายงานการเดินทางไปติดต่องาน
   id: Melaporkan perjalanan dinas
 subject: Report on my trip to {city}
 greeting:

@@ -52,6 +52,7 @@ def test_fixture_content_is_valid(content):
         ("reviews.0.gap", "<Nice> to <meet> you.", "reviews[0].gap: must have exactly one"),
         ("reviews.1.order", "Nice to / meet you, too.", "reviews[1].order: has 2 tiles"),
         ("reviews.1.accepted", ["Too nice to meet you."], "reviews[1].accepted[0]: 'Too nice"),
+        ("reviews.1.accepted", ["Nice to meet."], "reviews[1].accepted[0]: 'Nice to meet.'"),
     ],
 )
 def test_concept_error_names_file_and_field(content, field_path, value, expected):

@@ -13,10 +13,12 @@ MIN_REVEALING_WORD_COUNT = 4
 
 
 def can_build(sentence: str, tiles: Sequence[str]) -> bool:
-    """Return whether some of `tiles`, each used at most once, spell `sentence`."""
+    """Return whether `tiles`, each used exactly once, spell `sentence`."""
 
     def consume(remainder: str, available: Counter[str]) -> bool:
-        return not remainder or any(
+        if not remainder:
+            return not available
+        return any(
             consume(remainder.removeprefix(tile), available - Counter([tile]))
             for tile in available
             if remainder.startswith(tile)
@@ -71,7 +73,7 @@ def check_order(challenge: ChallengeSource, *, is_review: bool) -> Iterator[Fiel
         yield "translation", "is required in an order challenge"
     for index, sentence in enumerate(challenge.accepted):
         if not can_build(sentence, tiles):
-            yield f"accepted[{index}]", f"{sentence!r} cannot be built from the tiles"
+            yield f"accepted[{index}]", f"{sentence!r} is not an order of all the tiles"
 
 
 def check_hint(challenge: ChallengeSource, *, is_review: bool) -> Iterator[FieldError]:
