@@ -394,7 +394,7 @@ lessons:
               - Is my carry-in too big?
               - Is my carry-on too much big?
           - prompt: Tell the security officer where your laptop is.
-            order: My laptop / is / in / my carry-on.
+            order: My / laptop is / in / my carry-on.
             distractors:
               - at
       - id: gate
@@ -448,7 +448,7 @@ lessons:
           - prompt: You heard an announcement. Ask if you board somewhere else now.
             order: Did / our / gate / change?
             distractors:
-              - door
+              - changed
           - gap: The flight to Seattle is boarding at <gate> nine.
             distractors:
               - port
@@ -634,7 +634,7 @@ lessons:
             - Yes, here's my <reservation> number.
         reviews:
           - prompt: Your trip is one day later now. Call the hotel.
-            order: I need / to / change / my / reservation.
+            order: I / need to / change / my / reservation.
             distractors:
               - reserve
           - gap: The hotel is full. Do you have a <reservation>?
@@ -759,7 +759,7 @@ lessons:
               - It take three hours by car.
               - It delays three hours by car.
           - prompt: Ask about the travel time to the station.
-            order: How long / does / it / take / to get there?
+            order: How long / does / it / take to / get there?
             distractors:
               - takes
   - id: claim-your-expenses
@@ -947,9 +947,9 @@ lessons:
               - Ben paid back me yesterday.
               - Ben pays me back yesterday.
           - prompt: Ask Sofia if you can get your taxi money.
-            order: Can / you / pay me back / for the taxi?
+            order: Can / you / pay me back for / the taxi?
             distractors:
-              - pay back me
+              - pay back me for
       - id: must-verb
         kind: grammar
         text: must + verb

@@ -58,7 +58,7 @@ lessons:
             th: เมื่อวานฉันทำงานเสร็จสามชิ้นค่ะ
             id: Saya menyelesaikan tiga tugas kemarin.
         use:
-          order: This / task / is / very / urgent.
+          order: This / task / is / very urgent.
           distractors:
             - tasks
           translation:
@@ -236,11 +236,9 @@ lessons:
             th: ฉันส่งแบบฟอร์มให้โซเฟียเรียบร้อยแล้วค่ะ
             id: Saya sudah mengirim formulirnya kepada Sofia.
         use:
-          order: Tom has / already / packed / the lamps.
-          accepted:
-            - Tom has packed the lamps already.
+          order: Tom / has already / packed the / lamps.
           distractors:
-            - pack
+            - pack the
           translation:
             vi: Tom đã đóng gói đèn xong rồi.
             ja: トムさんはもうランプを梱包しました。
@@ -333,9 +331,11 @@ lessons:
               - I'm work on it.
               - I working on it.
           - prompt: Ask Ben about his task right now.
-            order: What / are / you / working / on?
+            order: What / are you / working / on?
+            accepted:
+              - On what are you working?
             distractors:
-              - do
+              - do you
       - id: almost-done
         kind: phrase
         text: almost done
@@ -387,9 +387,9 @@ lessons:
             - I'm <almost done> with it.
         reviews:
           - prompt: Say that the team will finish the order very soon.
-            order: We're / almost / done / with / the order.
+            order: We're almost / done with / the / order.
             distractors:
-              - do
+              - do with
           - gap: There is only one page left, so the report is <almost done>.
             distractors:
               - almost do
@@ -425,9 +425,9 @@ lessons:
             th: ในรายการสิ่งที่ต้องทำของฉันมีห้าอย่างค่ะ
             id: Ada lima hal dalam daftar tugas saya.
         use:
-          order: I'll / add / that / to / my to-do list.
+          order: I'll / add / that to / my to-do list.
           distractors:
-            - at
+            - that at
           translation:
             vi: Tôi sẽ thêm việc đó vào danh sách việc cần làm.
             ja: それをやることリストに加えます。
@@ -612,9 +612,9 @@ lessons:
             th: คุณได้รับคำตอบกลับจากเฮเลนหรือยังครับ
             id: Apakah Anda mendapat kabar balasan dari Helen?
         use:
-          order: I'm waiting / to / hear back / from / the factory.
+          order: I'm waiting / to / hear back from / the factory.
           distractors:
-            - listen back
+            - listen back from
           translation:
             vi: Tôi đang chờ hồi âm từ nhà máy.
             ja: 工場からの返事を待っています。
@@ -699,9 +699,7 @@ lessons:
               - Could you let know Tom?
               - Could you let Tom knows?
           - prompt: Ask a client to tell you her decision.
-            order: Please / let / us / know / your decision.
-            accepted:
-              - Let us know your decision, please.
+            order: Please let / us / know your / decision.
             distractors:
               - to
       - id: not-yet

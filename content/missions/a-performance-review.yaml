@@ -81,7 +81,7 @@ lessons:
               - That's quite an achieve.
               - That's quite a achievement.
           - prompt: Ask someone to name her main successes.
-            order: Please / list / your main / achievements.
+            order: Please / list your / main / achievements.
             accepted:
               - List your main achievements, please.
             distractors:
@@ -140,7 +140,7 @@ lessons:
               - meet
               - arrived
           - prompt: Say that you expect to reach the goal.
-            order: We're / on track / to meet / the target.
+            order: We're on / track / to meet / the target.
             distractors:
               - for meet
       - id: proud-of
@@ -176,6 +176,7 @@ lessons:
           order: What / are you / most / proud / of?
           accepted:
             - Of what are you most proud?
+            - What are you proud of most?
           distractors:
             - pride
           translation:
@@ -262,7 +263,7 @@ lessons:
               - I've learned a lot over the past two years ago.
               - I learn a lot over past two years.
           - prompt: Say how many clients you have added lately, and in what period.
-            order: We've added / ten clients / over the past / three months.
+            order: We've added ten clients / over the / past / three months.
             accepted:
               - Over the past three months we've added ten clients.
             distractors:
@@ -452,6 +453,8 @@ lessons:
               - Am I meeting your expects?
           - prompt: Ask what your manager wants next year.
             order: What / are / your expectations / for next year?
+            accepted:
+              - For next year, what are your expectations?
             distractors:
               - is
       - id: i-wish-i-had-participle
@@ -551,9 +554,9 @@ lessons:
             th: เป้าหมายอาชีพระยะยาวของคุณคืออะไรครับ
             id: Apa tujuan karier jangka panjang Anda?
         use:
-          order: Let's / make / a / long-term / plan.
+          order: Let's / make / a long-term / plan.
           distractors:
-            - large-term
+            - a large-term
           translation:
             vi: Hãy lập một kế hoạch dài hạn.
             ja: 長期的な計画を立てましょう。
@@ -727,7 +730,7 @@ lessons:
             th: ฉันอยากเจรจาต่อรองให้เก่งขึ้นค่ะ
             id: Saya ingin lebih mahir bernegosiasi.
         use:
-          order: You're / getting better / at / delegating.
+          order: You're / getting / better at / delegating.
           distractors:
             - delegate.
           translation:

@@ -57,7 +57,7 @@ lessons:
             th: เราต้องได้ข้อสรุปก่อนมื้อเที่ยงค่ะ
             id: Kita perlu mencapai keputusan sebelum makan siang.
         use:
-          order: Have / we / reached / a decision / about the price?
+          order: Have / we / reached / a decision about the price?
           distractors:
             - to
           translation:
@@ -195,7 +195,7 @@ lessons:
             - My only <objection> is that students are away then.
         reviews:
           - prompt: Say that Sofia accepts the price.
-            order: Sofia / has / no / objection / to the price.
+            order: Sofia / has / no / objection to / the price.
             distractors:
               - not
           - prompt: You are happy to invite Helen. Say so formally.
@@ -235,7 +235,7 @@ lessons:
             th: เราตกลงที่จะขายโนวาในราคาหกสิบดอลลาร์ค่ะ
             id: Kita sepakat untuk menjual Nova seharga enam puluh dolar.
         use:
-          order: Ben / has agreed / to / design / the poster.
+          order: Ben / has agreed / to / design the poster.
           distractors:
             - with
           translation:
@@ -419,9 +419,9 @@ lessons:
             th: ฉันจะติดตามเรื่องกับโรงงานในวันจันทร์ค่ะ
             id: Saya akan menindaklanjuti dengan pihak pabrik hari Senin.
         use:
-          order: Can you / follow / up / on / that order?
+          order: Can you / follow / up on / that order?
           distractors:
-            - of
+            - up of
           translation:
             vi: Anh theo dõi tiếp đơn hàng đó được không?
             ja: その注文のその後を確認してもらえますか。
@@ -572,6 +572,7 @@ lessons:
             order: Can you / sum / it / up / in one sentence?
             accepted:
               - In one sentence, can you sum it up?
+              - Can you, in one sentence, sum it up?
             distractors:
               - down
           - prompt: Begin your final summary.
@@ -610,9 +611,7 @@ lessons:
             th: เกือบเที่ยงแล้ว เราควรปิดประชุมครับ
             id: Sudah hampir tengah hari, jadi sebaiknya kita sudahi.
         use:
-          order: Let's / wrap / up / the meeting / here.
-          accepted:
-            - Let's wrap the meeting up here.
+          order: Let's / wrap / up / the meeting here.
           distractors:
             - out
           translation:

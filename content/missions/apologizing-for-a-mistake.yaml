@@ -133,7 +133,7 @@ lessons:
             - I'm sorry, it was <my fault>.
         reviews:
           - prompt: Say that the order is late because of you.
-            order: The late order / is / my / fault.
+            order: The late / order is / my / fault.
             distractors:
               - wrong
           - prompt: Ben says sorry, but you caused the problem. Tell him.
@@ -171,7 +171,7 @@ lessons:
             th: ฉันขออภัยที่ส่งไฟล์ผิดค่ะ
             id: Saya meminta maaf karena mengirim berkas yang salah.
         use:
-          order: We / apologize / for / the late / reply.
+          order: We / apologize for / the late / reply.
           distractors:
             - are
           translation:
@@ -257,9 +257,9 @@ lessons:
               - forgets to
               - forgot
           - prompt: Remind Daniel about his signature.
-            order: Don't / forget / to sign / the form.
+            order: Don't / forget / to sign the / form.
             distractors:
-              - signing
+              - to signing the
   - id: explain-a-mistake
     title:
       en: Explain what went wrong
@@ -500,9 +500,11 @@ lessons:
             - Tom and I <were counting> boxes.
         reviews:
           - prompt: Ask Ben about his work at the moment of the crash.
-            order: What / were / you / working / on?
+            order: What / were you / working / on?
+            accepted:
+              - On what were you working?
             distractors:
-              - was
+              - was you
           - prompt: Say what you were in the middle of when the laptop froze.
             choice: I was writing an email.
             distractors:
@@ -550,7 +552,7 @@ lessons:
             th: ฉันจะส่งไฟล์ที่ถูกต้องให้ทันทีค่ะ
             id: Saya akan segera mengirim berkas yang benar.
         use:
-          order: I'll / fix / it / right / away.
+          order: I'll / fix / it right / away.
           distractors:
             - far
           translation:

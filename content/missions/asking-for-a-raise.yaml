@@ -138,9 +138,9 @@ lessons:
               - salaries
               - paid
           - prompt: Ask how often pay is reviewed.
-            order: How often / is / my salary / reviewed?
+            order: How often / is my / salary / reviewed?
             distractors:
-              - does
+              - does my
       - id: responsibilities
         kind: noun
         text: responsibilities
@@ -325,7 +325,7 @@ lessons:
               - contribute to
               - contribution at
           - prompt: Thank someone for noticing what you add.
-            order: Thank you / for recognizing / my / contribution.
+            order: Thank you for / recognizing / my / contribution.
             distractors:
               - contribute.
       - id: market-rate
@@ -447,7 +447,7 @@ lessons:
               - This offer reflect your experience.
               - This offer is reflected your experience.
           - prompt: Say that job titles ought to match the work.
-            order: A job title / should / reflect / the actual work.
+            order: A job title should / reflect / the actual / work.
             distractors:
               - reflects
       - id: given-noun
@@ -727,6 +727,8 @@ lessons:
             id: Apa yang diperlukan untuk mendapat delapan persen?
         use:
           order: What / would / it / take / to change your mind?
+          accepted:
+            - To change your mind, what would it take?
           distractors:
             - takes
           translation:

@@ -137,6 +137,8 @@ lessons:
         reviews:
           - prompt: You need to phone your family. Tell a colleague.
             order: I have / to / make / a personal call.
+            accepted:
+              - I have a personal call to make.
             distractors:
               - a call personal
           - gap: Sorry, it's a <personal> matter, not a work problem.
@@ -174,9 +176,7 @@ lessons:
             th: วันนี้ผมต้องกลับก่อนเวลาครับ
             id: Hari ini saya harus pulang lebih awal.
         use:
-          order: Can / I / leave / early / on Friday?
-          accepted:
-            - On Friday, can I leave early?
+          order: Can / I leave / early on / Friday?
           distractors:
             - fast
           translation:
@@ -264,11 +264,11 @@ lessons:
               - Is okay if I take a longer lunch?
               - Is it okay if I taking a longer lunch?
           - prompt: Ask for permission to begin work at ten.
-            order: Is / it / okay / if / I start / at ten?
+            order: Is / it / okay / if / I start at ten?
             accepted:
               - If I start at ten, is it okay?
             distractors:
-              - I starting
+              - I starting at ten
   - id: plan-a-vacation
     title:
       en: Plan a vacation
@@ -368,7 +368,7 @@ lessons:
             th: วันจันทร์หน้าเป็นวันหยุดราชการครับ
             id: Senin depan adalah hari libur nasional.
         use:
-          order: The office / is / closed / on public holidays.
+          order: The / office is / closed / on public holidays.
           accepted:
             - On public holidays, the office is closed.
           distractors:
@@ -561,7 +561,7 @@ lessons:
             th: ฉันส่งคำขอลาพักร้อนไปเมื่อวานค่ะ
             id: Saya mengirim permohonan cuti saya kemarin.
         use:
-          order: Did you / get / my request / for / time off?
+          order: Did you / get my / request / for / time off?
           distractors:
             - to
           translation:
@@ -700,9 +700,9 @@ lessons:
             - At least ten days <in advance>.
         reviews:
           - prompt: Say that you always buy tickets early.
-            order: I always / buy / tickets / in advance.
+            order: I always / buy / tickets in / advance.
             distractors:
-              - in advanced
+              - tickets in advanced
           - gap: Summer is busy, so we plan our vacations <in advance>.
             distractors:
               - on advance
@@ -740,9 +740,7 @@ lessons:
             th: ฉันอาจจะต้องใช้เวลาอีกหนึ่งวันค่ะ
             id: Saya mungkin akan perlu satu hari lagi.
         use:
-          order: We / might / be / very busy / in July.
-          accepted:
-            - In July we might be very busy.
+          order: We / might / be / very busy in July.
           distractors:
             - to
           translation:
@@ -891,9 +889,9 @@ lessons:
             - I've already written an <automatic reply>.
         reviews:
           - prompt: Mark's email says that he is away. Tell Laura.
-            order: His / automatic reply / says / he's away.
+            order: His / automatic reply / says he's / away.
             distractors:
-              - say
+              - say he's
           - gap: Put your return date in your <automatic reply>.
             distractors:
               - automatic replay
@@ -929,7 +927,7 @@ lessons:
             th: หากมีคำถามด่วน กรุณาติดต่อลอร่าค่ะ
             id: Untuk pertanyaan mendesak, silakan hubungi Laura.
         use:
-          order: You / can / contact / me / by email.
+          order: You / can / contact / me by email.
           distractors:
             - with
           translation:
@@ -1017,7 +1015,7 @@ lessons:
               - Helen called during you were out.
               - Helen called while you out.
           - prompt: Ben is going on a trip. Offer to do his work, and say when.
-            order: I'll / cover for you / while / you're / away.
+            order: I'll cover for you / while / you're / away.
             accepted:
               - While you're away, I'll cover for you.
             distractors:

@@ -205,9 +205,9 @@ lessons:
               - more slower
               - slowly more
           - prompt: Ask Emma to say the number again at a lower speed.
-            order: Can you / say / it / more slowly?
+            order: Can / you / say it more / slowly?
             distractors:
-              - more slower
+              - slower
       - id: could-you-verb
         kind: grammar
         text: Could you + verb
@@ -394,9 +394,7 @@ lessons:
               - explain you the system
               - explain the system you
           - prompt: Say that Laura makes things easy to understand.
-            order: Laura / explains / things / very clearly.
-            accepted:
-              - Laura very clearly explains things.
+            order: Laura / explains / things very / clearly.
             distractors:
               - explain
       - id: for-example
@@ -585,6 +583,8 @@ lessons:
               - did you speak
           - prompt: Check that you heard the right room. Ask a full question.
             order: Did you / say / the Blue / Room?
+            accepted:
+              - The Blue Room, did you say?
             distractors:
               - said
       - id: write-down

@@ -255,7 +255,7 @@ lessons:
             - <What if we made> them much shorter?
         reviews:
           - prompt: Suggest asking customers for pictures.
-            order: What / if / we asked / customers / for photos?
+            order: What / if / we asked / customers for photos?
             distractors:
               - How
           - prompt: Gently suggest a red model.
@@ -668,7 +668,7 @@ lessons:
             th: ข้อดีข้อเสียของแต่ละไอเดียคืออะไรคะ
             id: Apa kelebihan dan kekurangan setiap ide?
         use:
-          order: Both / plans / have / pros / and cons.
+          order: Both plans / have / pros / and cons.
           distractors:
             - and contras.
           translation:

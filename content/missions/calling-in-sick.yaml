@@ -306,6 +306,9 @@ lessons:
           accepted:
             - Stay home until Monday, please.
             - Until Monday, please stay home.
+            - Please, until Monday, stay home.
+            - Stay home, please, until Monday.
+            - Until Monday, stay home, please.
           distractors:
             - house
           translation:
@@ -630,11 +633,11 @@ lessons:
             - I'll call him and <cancel> it.
         reviews:
           - prompt: Tell Daniel to keep the meeting.
-            order: Please / don't / cancel / the meeting.
+            order: Please / don't cancel / the / meeting.
             accepted:
               - Don't cancel the meeting, please.
             distractors:
-              - canceled
+              - don't canceled
           - prompt: The trainer is sick, so there is no class. Say what you must do.
             choice: We need to cancel the class.
             distractors:
@@ -670,7 +673,7 @@ lessons:
             th: ไม่ต้องห่วงเรื่องงานครับ หายไว ๆ นะครับ
             id: Jangan khawatirkan pekerjaan. Semoga lekas sembuh!
         use:
-          order: I hope / you / get / well / soon.
+          order: I hope you / get / well / soon.
           accepted:
             - I hope you soon get well.
           distractors:
@@ -944,9 +947,9 @@ lessons:
               - back
               - is back
           - prompt: Ask when Maya returns to work.
-            order: When / will / Maya / be / back?
+            order: When / will Maya / be / back?
             distractors:
-              - does
+              - does Maya
       - id: because-reason
         kind: grammar
         text: because + reason
@@ -997,11 +1000,11 @@ lessons:
             - <Because> I have a doctor's appointment.
         reviews:
           - prompt: Explain why Ben is away.
-            order: Ben is / away / because he has / a cold.
+            order: Ben is away / because / he has / a cold.
             accepted:
               - Because he has a cold, Ben is away.
             distractors:
-              - why he has
+              - why
           - prompt: Write why you can't join the call.
             choice: I can't join because I'm sick.
             distractors:

@@ -80,7 +80,7 @@ lessons:
               - delegation
               - delegating
           - prompt: Ask Maya what she can give to other people.
-            order: Which / tasks / can / you / delegate?
+            order: Which / tasks / can you / delegate?
             distractors:
               - delegation?
       - id: take-on
@@ -317,9 +317,9 @@ lessons:
             - I'll send you our <guidelines> and some examples.
         reviews:
           - prompt: Ask if there is advice about using the logo.
-            order: Are there / any / guidelines / for / using the logo?
+            order: Are there / any / guidelines for / using the logo?
             distractors:
-              - Is there
+              - Have there
           - prompt: Ask Alex to work in the recommended way.
             choice: Please follow the safety guidelines.
             distractors:
@@ -356,7 +356,7 @@ lessons:
             th: จำไว้นะคะว่าคลังสินค้าปิดห้าโมง
             id: Ingatlah bahwa gudang tutup pukul lima.
         use:
-          order: Thanks, I'll / keep / that / in / mind.
+          order: Thanks, I'll / keep that / in / mind.
           distractors:
             - on
           translation:
@@ -626,7 +626,9 @@ lessons:
               - touch basis
               - take base
           - prompt: Ask for a short check tomorrow.
-            order: Can / we / touch / base / tomorrow?
+            order: Can / we touch / base / tomorrow?
+            accepted:
+              - Tomorrow, can we touch base?
             distractors:
               - the
       - id: feel-free-to
@@ -680,7 +682,7 @@ lessons:
           - prompt: Tell Alex that he is welcome to ask Kevin.
             order: Feel / free / to ask / Kevin for help.
             distractors:
-              - freely
+              - for ask
           - prompt: Invite Ben to use your desk while you are away.
             choice: Feel free to use my desk.
             distractors:

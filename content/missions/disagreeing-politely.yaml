@@ -141,9 +141,9 @@ lessons:
               - convince
               - convinces
           - prompt: Say that you doubt the lower price will help.
-            order: I'm / not / convinced / that a discount / will help.
+            order: I'm / not / convinced that / a discount will help.
             distractors:
-              - convincing
+              - convincing that
       - id: up-to-a-point
         kind: phrase
         text: up to a point
@@ -333,9 +333,9 @@ lessons:
               - concerned
               - concerning
           - prompt: Tell Sofia that you understand her worry.
-            order: I understand / your / concern / about / the price.
+            order: I understand / your / concern about / the price.
             distractors:
-              - concerned
+              - concerned about
       - id: downside
         kind: noun
         text: downside
@@ -385,9 +385,9 @@ lessons:
             - There's one <downside>. People will always expect it.
         reviews:
           - prompt: Ask if the idea has any bad points.
-            order: Are / there / any / downsides / to this idea?
+            order: Are / there / any / downsides to / this idea?
             distractors:
-              - Is
+              - Do
           - prompt: Name the bad side of a glass base.
             choice: The downside is that glass breaks easily.
             distractors:
@@ -424,7 +424,7 @@ lessons:
             th: ฉันคิดว่ากำหนดส่งนั้นไม่น่าจะทำได้จริงค่ะ
             id: Saya rasa tenggat itu tidak realistis.
         use:
-          order: We need / a / more / realistic / plan.
+          order: We need / a more / realistic / plan.
           distractors:
             - reality
           translation:
@@ -510,7 +510,7 @@ lessons:
               - ask
               - for ask
           - prompt: Suggest that one big order is less complicated.
-            order: Wouldn't / it / be / simpler / to place one order?
+            order: Wouldn't / it / be / simpler to / place one order?
             distractors:
               - more
   - id: offer-an-alternative
@@ -749,7 +749,7 @@ lessons:
             - <I'd rather> not, because Laura isn't here.
         reviews:
           - prompt: Say that you prefer to keep the same supplier.
-            order: I'd / rather / not / change / suppliers.
+            order: I'd / rather not / change / suppliers.
             distractors:
               - to
           - prompt: Ask Daniel which he prefers.
@@ -883,7 +883,7 @@ lessons:
               - common floor
               - ground common
           - prompt: Ask whether the two plans share anything.
-            order: Is there / any / common / ground / between the plans?
+            order: Is there / any / common / ground between / the plans?
             distractors:
               - many
       - id: go-along-with

@@ -80,7 +80,7 @@ lessons:
               - fill out
               - filled off
           - prompt: There are two forms. Ask which one to use.
-            order: Which form / should / I / fill / out?
+            order: Which form / should I / fill / out?
             distractors:
               - to
       - id: after-that
@@ -172,9 +172,9 @@ lessons:
             th: ช่วยแนบรายการราคาไปกับอีเมลด้วยครับ
             id: Tolong lampirkan daftar harga pada emailnya.
         use:
-          order: I / attached / a photo / to / my message.
+          order: I / attached / a photo to / my message.
           distractors:
-            - at
+            - a photo at
           translation:
             vi: Tôi đã đính kèm một tấm ảnh vào tin nhắn.
             ja: メッセージに写真を添付しました。
@@ -258,11 +258,11 @@ lessons:
               - pressing
               - presses
           - prompt: Tell a colleague where the order number goes.
-            order: Write / the order number / at / the top.
+            order: Write the / order number / at / the top.
             accepted:
               - At the top, write the order number.
             distractors:
-              - Writing
+              - Writing the
   - id: ask-about-deadlines
     title:
       en: Ask when it is due
@@ -360,9 +360,9 @@ lessons:
             th: รายงานครบกำหนดส่งวันจันทร์ครับ
             id: Laporannya harus diserahkan hari Senin.
         use:
-          order: When / is / the order form / due?
+          order: When / is the / order form / due?
           distractors:
-            - does
+            - does the
           translation:
             vi: Khi nào đơn đặt hàng đến hạn nộp?
             ja: 注文書の期限はいつですか。
@@ -500,7 +500,7 @@ lessons:
             - I'm busy <until> two. Is three okay?
         reviews:
           - prompt: Laura's meeting ends at four. Tell a caller.
-            order: She's / in / a meeting / until / four.
+            order: She's in / a meeting / until / four.
             accepted:
               - Until four, she's in a meeting.
             distractors:
@@ -690,8 +690,10 @@ lessons:
         reviews:
           - prompt: Show a client where to sign.
             order: Your / signature / goes / here.
+            accepted:
+              - Here goes your signature.
             distractors:
-              - signed
+              - go
           - prompt: Robert didn't sign the letter. Tell Nina.
             choice: There's no signature on the letter.
             distractors:

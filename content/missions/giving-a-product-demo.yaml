@@ -113,7 +113,7 @@ lessons:
             th: โคมไฟนี้มีคุณสมบัติใหม่สามอย่างค่ะ
             id: Lampu ini punya tiga fitur baru.
         use:
-          order: Which / feature / do students / use / most?
+          order: Which / feature / do students / use most?
           distractors:
             - future
           translation:
@@ -255,9 +255,9 @@ lessons:
               - is designed to
               - are designing to
           - prompt: Explain the purpose of the thick box.
-            order: The box / is designed / to / prevent / damage.
+            order: The box / is / designed to / prevent damage.
             distractors:
-              - for
+              - designed for
   - id: show-how-it-works
     title:
       en: Show how it works
@@ -569,7 +569,7 @@ lessons:
               - Another benefits is its small size.
               - Another beneficial is its small size.
           - prompt: Say that the staff gain something, too.
-            order: There are / real / benefits / for your staff.
+            order: There / are real / benefits / for your staff.
             accepted:
               - For your staff there are real benefits.
             distractors:
@@ -661,9 +661,9 @@ lessons:
             th: อะไรทำให้โคมไฟนี้โดดเด่นครับ
             id: Apa yang membuat lampu ini menonjol?
         use:
-          order: The Nova / stands / out / from / other lamps.
+          order: The Nova / stands / out from / other lamps.
           distractors:
-            - up
+            - up from
           translation:
             vi: Đèn Nova nổi bật so với các loại đèn khác.
             ja: ノヴァは他のランプより際立っています。
@@ -747,7 +747,7 @@ lessons:
               - It's not only modern and also practical.
               - It's not only modern but also practically.
           - prompt: Say that you do more than deliver.
-            order: We not / only / deliver lamps / but also / install them.
+            order: We / not only deliver / lamps / but also / install them.
             distractors:
               - installing
 roleplay:

@@ -141,7 +141,7 @@ lessons:
               - personal
               - personality
           - prompt: Say that you yourself never buy lamps on the internet.
-            order: Personally, I / never / buy / lamps / online.
+            order: Personally, I / never / buy / lamps online.
             distractors:
               - Personal, I
       - id: point-of-view
@@ -256,7 +256,7 @@ lessons:
             - <I don't think> we should. Hotels still love it.
         reviews:
           - prompt: Say softly that the price is okay.
-            order: I don't / think / the price / is / a problem.
+            order: I don't / think the price / is / a problem.
             distractors:
               - be
           - prompt: You feel that the ad needs more work. Say so gently.
@@ -327,11 +327,11 @@ lessons:
               - base on
               - based of
           - prompt: Ask Daniel what supports his opinion.
-            order: What / is / your opinion / based / on?
+            order: What / is / your opinion based / on?
             accepted:
               - On what is your opinion based?
             distractors:
-              - base
+              - your opinion base
       - id: advantage
         kind: noun
         text: advantage
@@ -363,7 +363,7 @@ lessons:
             th: ข้อดีหลักของแผนนี้คือต้นทุนต่ำค่ะ
             id: Keunggulan utama rencana ini adalah biayanya yang rendah.
         use:
-          order: What's / the advantage / of / selling / online?
+          order: What's / the advantage of / selling / online?
           accepted:
             - What's the advantage of online selling?
           distractors:
@@ -509,7 +509,7 @@ lessons:
               - starting
               - would start
           - prompt: Predict the result of using smaller boxes.
-            order: Shipping / will be cheaper / if / we / use / smaller boxes.
+            order: Shipping will be cheaper / if / we / use / smaller boxes.
             accepted:
               - If we use smaller boxes, shipping will be cheaper.
             distractors:
@@ -554,9 +554,9 @@ lessons:
             th: คุณแดเนียล มีความเห็นอย่างไรเรื่องแบบใหม่คะ
             id: Daniel, bagaimana pandangan Anda tentang desain baru itu?
         use:
-          order: I'd love / to hear / your / take / on this.
+          order: I'd love / to hear / your / take on / this.
           distractors:
-            - taking
+            - taking on
           translation:
             vi: Tôi rất muốn nghe ý kiến của anh về việc này.
             ja: この件についてのお考えをぜひ聞きたいです。
@@ -634,9 +634,9 @@ lessons:
             - Personally, I'm <in favor of> selling online.
         reviews:
           - prompt: Start a vote on the second plan.
-            order: Who / is / in favor / of / the second plan?
+            order: Who / is / in favor of / the second plan?
             distractors:
-              - to
+              - in favor to
           - prompt: You support a change of supplier.
             choice: I'm in favor of changing suppliers.
             distractors:
@@ -696,7 +696,7 @@ lessons:
               - good point
               - a well point
           - prompt: Praise what Laura said earlier on the subject of quality.
-            order: Laura / made / a good / point / about quality.
+            order: Laura / made / a good / point about / quality.
             distractors:
               - did
       - id: so-do-i-neither-do-i

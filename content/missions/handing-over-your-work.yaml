@@ -138,9 +138,9 @@ lessons:
               - overtook
               - taken over
           - prompt: Ask whether he is prepared to start the job.
-            order: Are you / ready to / take / over?
+            order: Are / you ready / to take / over?
             distractors:
-              - taking
+              - to taking
       - id: ongoing
         kind: adjective
         text: ongoing
@@ -171,7 +171,7 @@ lessons:
             th: นี่คือรายการโครงการที่ฉันกำลังทำอยู่ค่ะ
             id: Ini daftar proyek saya yang sedang berjalan.
         use:
-          order: We have / an / ongoing / problem / with Falcon.
+          order: We have an / ongoing / problem / with Falcon.
           accepted:
             - With Falcon we have an ongoing problem.
           distractors:
@@ -447,7 +447,7 @@ lessons:
               - Who has access the shared inbox?
               - Who has excess to the shared inbox?
           - prompt: Say that you will lose your permissions on Friday.
-            order: My access / ends / on / Friday.
+            order: My / access ends / on / Friday.
             accepted:
               - On Friday my access ends.
             distractors:
@@ -552,9 +552,9 @@ lessons:
             th: ฉันต้องสะสางงานที่ยังค้างอีกสองสามอย่างค่ะ
             id: Saya perlu membereskan beberapa urusan kecil yang tersisa.
         use:
-          order: I don't want / to leave / any / loose / ends.
+          order: I don't want / to leave / any loose / ends.
           distractors:
-            - lose
+            - any lose
           translation:
             vi: Tôi không muốn để lại việc gì dang dở.
             ja: やり残しを一つも残したくありません。
@@ -726,7 +726,7 @@ lessons:
             th: ถ้าฉันเป็นคุณ จะโทรหาคุณเฮเลนก่อนค่ะ
             id: Kalau saya jadi Anda, saya akan menelepon Helen dulu.
         use:
-          order: If I / were / you, / I'd visit / the warehouse.
+          order: If I / were / you, / I'd visit the warehouse.
           accepted:
             - I'd visit the warehouse if I were you.
           distractors:

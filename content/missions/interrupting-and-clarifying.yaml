@@ -86,6 +86,7 @@ lessons:
               - Interrupt me if you have questions, please.
               - Interrupt me, please, if you have questions.
               - If you have questions, interrupt me, please.
+              - Please, if you have questions, interrupt me.
             distractors:
               - to
       - id: jump-in
@@ -137,9 +138,9 @@ lessons:
             - Let me <jump in>. I checked this morning.
         reviews:
           - prompt: Ask to add something at this moment.
-            order: Could / I / jump / in / here?
+            order: Could / I / jump / in here?
             distractors:
-              - on
+              - jumping
           - prompt: Tell Alex that he can speak at any time.
             choice: Just jump in when you have an idea.
             distractors:
@@ -262,6 +263,8 @@ lessons:
               - matter if
           - prompt: Ask for permission to record the call.
             order: Do you / mind / if / I record / this call?
+            accepted:
+              - If I record this call, do you mind?
             distractors:
               - Are you
   - id: ask-for-clarity
@@ -323,9 +326,9 @@ lessons:
             - To <clarify>, the lamp is ready, but the box isn't.
         reviews:
           - prompt: Say that one thing needs to be clearer.
-            order: I'd like / to / clarify / one / thing.
+            order: I'd like / to / clarify one / thing.
             distractors:
-              - about
+              - clarifying one
           - prompt: The dates in Helen's email are confusing.
             choice: I'll ask her to clarify the dates.
             distractors:
@@ -362,9 +365,9 @@ lessons:
             th: ช่วยเจาะจงกว่านี้อีกนิดได้ไหมครับ
             id: Bisakah Anda sedikit lebih spesifik?
         use:
-          order: Can you / give me / a / specific / example?
+          order: Can you / give me / a specific / example?
           distractors:
-            - specifically
+            - a specifically
           translation:
             vi: Anh cho tôi một ví dụ cụ thể được không?
             ja: 具体的な例を挙げてもらえますか。
@@ -634,7 +637,7 @@ lessons:
           - prompt: Apologize because you talked about something else.
             order: Sorry, I / went / off / topic.
             distractors:
-              - of
+              - out
           - prompt: Warn people that your question isn't about the agenda.
             choice: This is off topic, but who has my charger?
             distractors:
@@ -694,7 +697,7 @@ lessons:
               - misunderstand
               - understanding
           - prompt: Explain that people were confused about the date.
-            order: There / was / a misunderstanding / about / the date.
+            order: There / was / a misunderstanding about / the date.
             distractors:
               - had
       - id: what-i-mean-is-clause
@@ -728,7 +731,7 @@ lessons:
             th: ที่ผมหมายถึงคือเราควรเริ่มจากเล็ก ๆ ครับ
             id: Maksud saya adalah kita sebaiknya mulai dari yang kecil.
         use:
-          order: What I / mean / is / that we need proof.
+          order: What I / mean / is that / we need proof.
           distractors:
             - What my
           translation:

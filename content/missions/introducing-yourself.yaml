@@ -132,7 +132,7 @@ lessons:
             - You can <call me> Samantha, thanks.
         reviews:
           - prompt: Someone calls you "Mr. King". Offer your first name.
-            order: You / can / call / me / Robert.
+            order: You / can / call / me Robert.
             distractors:
               - say
           - prompt: Your name is Katherine. You like the short name Kate.
@@ -443,11 +443,11 @@ lessons:
               - apartment
               - departure
           - prompt: Ask Ben which part of the company he is in.
-            order: Which / department / are / you / in?
+            order: Which / department / are you / in?
             accepted:
               - In which department are you?
             distractors:
-              - do
+              - do you
       - id: are-you
         kind: grammar
         text: Are you + ...?

@@ -75,12 +75,9 @@ lessons:
             - Do you want to <grab lunch> together?
         reviews:
           - prompt: Say where you eat at noon on most days.
-            order: I / usually / grab lunch / at the cafe.
-            accepted:
-              - Usually I grab lunch at the cafe.
-              - I grab lunch at the cafe, usually.
+            order: I usually / grab / lunch at / the cafe.
             distractors:
-              - grabs lunch
+              - grabs
           - prompt: Invite Kevin to eat with you at noon.
             choice: Want to grab lunch with me?
             distractors:
@@ -203,9 +200,7 @@ lessons:
               - maybe after time
               - maybe last time
           - prompt: Say no for today, but leave the future open.
-            order: Not today, / but / maybe / next / time.
-            accepted:
-              - Maybe next time, but not today.
+            order: Not / today, but maybe / next / time.
             distractors:
               - last
       - id: lets-verb
@@ -258,9 +253,7 @@ lessons:
             - <Let's get> some noodles.
         reviews:
           - prompt: It is sunny. Suggest a table in the garden.
-            order: Let's / sit / outside / in the sun.
-            accepted:
-              - Let's sit in the sun outside.
+            order: Let's / sit / outside in / the sun.
             distractors:
               - sitting
           - prompt: The restaurant is close. Suggest going on foot.
@@ -444,9 +437,9 @@ lessons:
             - <To go>, please. I have a meeting.
         reviews:
           - prompt: Order a sandwich for the office. End with "please".
-            order: One sandwich / to / go, / please.
+            order: One / sandwich to / go, / please.
             distractors:
-              - for
+              - sandwich for
           - prompt: You want to take your soup back to the office.
             choice: A tomato soup to go, please.
             distractors:
@@ -580,9 +573,9 @@ lessons:
               - break the bill
               - split the count
           - prompt: Say how your team always pays at lunch.
-            order: We / always / split / the bill.
+            order: We always / split / the / bill.
             distractors:
-              - the account
+              - splits
       - id: my-treat
         kind: phrase
         text: my treat
@@ -759,9 +752,9 @@ lessons:
               - How much is
               - How many are
           - prompt: Ask about the price of the soup.
-            order: How / much / is / the soup?
+            order: How / much is / the / soup?
             distractors:
-              - many
+              - many is
 roleplay:
   - speaker: daniel
     text: Maya, let's grab lunch at the cafe.

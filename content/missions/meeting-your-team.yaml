@@ -112,7 +112,7 @@ lessons:
             th: ลอร่าเป็นผู้จัดการคนใหม่ของคุณครับ
             id: Laura adalah manajer baru Anda.
         use:
-          order: Our / manager / is / away / today.
+          order: Our / manager / is away / today.
           accepted:
             - Today our manager is away.
             - Our manager today is away.
@@ -203,6 +203,7 @@ lessons:
             order: I can / introduce / you / to / our designer.
             accepted:
               - I can introduce our designer to you.
+              - I can introduce to you our designer.
             distractors:
               - at
       - id: this-is-name
@@ -482,9 +483,9 @@ lessons:
             th: ผู้ชายที่อยู่ริมหน้าต่างคือใครคะ
             id: Siapa pria di dekat jendela itu?
         use:
-          order: Who / is / your / team leader?
+          order: Who / is your / team / leader?
           distractors:
-            - are
+            - are your
           translation:
             vi: Trưởng nhóm của bạn là ai?
             ja: あなたのチームリーダーは誰ですか。
@@ -578,7 +579,7 @@ lessons:
               - friendship
               - friends
           - prompt: Say something nice about the people in Sales.
-            order: The sales / people / are / very / friendly.
+            order: The sales people / are / very / friendly.
             distractors:
               - friend
       - id: helpful
@@ -632,6 +633,8 @@ lessons:
             order: Your / advice / is / really / helpful.
             accepted:
               - Your advice really is helpful.
+              - Really, your advice is helpful.
+              - Your advice is helpful, really.
             distractors:
               - helpless
           - prompt: Sofia answers all your questions. Describe her.

@@ -258,7 +258,7 @@ lessons:
               - You've been here before, isn't it?
               - You've been here before, didn't you?
           - prompt: Say that the workshops are full, then add a short question that invites agreement.
-            order: The workshops / are / crowded, / aren't / they?
+            order: The workshops / are crowded, / aren't / they?
             distractors:
               - isn't
   - id: find-shared-interests
@@ -324,9 +324,9 @@ lessons:
               - was involve in
               - involved in
           - prompt: Ask who took part in the design.
-            order: Who / was / involved / in / the design?
+            order: Who / was / involved in / the design?
             distractors:
-              - involve
+              - involve in
       - id: have-in-common
         kind: phrase
         text: have in common

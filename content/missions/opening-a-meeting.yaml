@@ -170,9 +170,9 @@ lessons:
             th: ผมพลาดการประชุมครั้งที่แล้ว ช่วยเล่าให้ฟังหน่อยได้ไหมครับ
             id: Saya melewatkan rapat terakhir. Bisa ceritakan apa yang terlewat?
         use:
-          order: Let me / fill / you / in / on the details.
+          order: Let me / fill / you / in on / the details.
           distractors:
-            - out
+            - out on
           translation:
             vi: Để tôi cập nhật chi tiết cho anh.
             ja: 詳しい経緯をお伝えしますね。
@@ -257,7 +257,7 @@ lessons:
               - Now what
               - Because of
           - prompt: Suggest a meeting, and give Daniel's return as the reason.
-            order: Now that Daniel / is / back, / let's / meet.
+            order: Now that Daniel / is / back, / let's meet.
             accepted:
               - Let's meet now that Daniel is back.
             distractors:
@@ -359,9 +359,9 @@ lessons:
             th: จุดประสงค์ของการประชุมนี้คือการเลือกราคาค่ะ
             id: Tujuan rapat ini adalah memilih harga.
         use:
-          order: What's / the main / purpose / of / tomorrow's call?
+          order: What's / the main / purpose of / tomorrow's call?
           distractors:
-            - propose
+            - propose of
           translation:
             vi: Mục đích chính của cuộc gọi ngày mai là gì?
             ja: 明日の電話の主な目的は何ですか。
@@ -544,7 +544,7 @@ lessons:
             th: หัวข้อแรกในวาระการประชุมคือบรรจุภัณฑ์ค่ะ
             id: Butir pertama dalam agenda adalah kemasan.
         use:
-          order: We have / ten minutes / for / each / item.
+          order: We have ten minutes / for / each / item.
           accepted:
             - For each item we have ten minutes.
           distractors:
@@ -722,11 +722,11 @@ lessons:
             th: มาฟังคุณโซเฟียก่อนเลือกราคากันครับ
             id: Mari dengarkan Sofia sebelum memilih harga.
         use:
-          order: Please read / the agenda / before / coming / to the meeting.
+          order: Please read the agenda / before / coming to / the meeting.
           accepted:
             - Before coming to the meeting, please read the agenda.
           distractors:
-            - to come
+            - come to
           translation:
             vi: Vui lòng đọc chương trình trước khi đến họp.
             ja: 会議に来る前に議題を読んでください。

@@ -323,7 +323,7 @@ lessons:
               - proposed us
               - proposal
           - prompt: Ask for the details of a colleague's idea.
-            order: What exactly / are / you / proposing?
+            order: What / exactly are / you / proposing?
             distractors:
               - propose?
       - id: in-a-nutshell
@@ -444,7 +444,7 @@ lessons:
               - Is this plan really cost performance?
               - Does this plan really cost-effective?
           - prompt: Describe your idea as good value.
-            order: It's / a / cost-effective / way / to keep clients.
+            order: It's / a / cost-effective / way to / keep clients.
             distractors:
               - an
       - id: which-for-a-whole-clause
@@ -630,7 +630,7 @@ lessons:
               - Our hard work is paying on.
               - Our hard work is pay off.
           - prompt: Ask when the project will bring a return.
-            order: How soon / will / the project / pay off?
+            order: How soon / will the / project / pay off?
             distractors:
               - pays off?
       - id: on-board

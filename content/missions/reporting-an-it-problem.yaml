@@ -169,11 +169,9 @@ lessons:
             th: แล็ปท็อปของฉันค้างทุกเช้าค่ะ
             id: Laptop saya macet setiap pagi.
         use:
-          order: The video / freezes / during / long calls.
-          accepted:
-            - During long calls the video freezes.
+          order: The video / freezes during / long / calls.
           distractors:
-            - freeze
+            - freeze during
           translation:
             vi: Hình bị đơ trong các cuộc gọi dài.
             ja: 長い通話の間に映像が固まります。
@@ -320,7 +318,7 @@ lessons:
             - Yes, I can <log in> again.
         reviews:
           - prompt: Ask Kevin for the way into the system from home.
-            order: How do I / log / in / from home?
+            order: How do / I log / in / from home?
             accepted:
               - From home, how do I log in?
             distractors:
@@ -446,7 +444,7 @@ lessons:
               - message error
               - error massage
           - prompt: Say that the warning appears again and again.
-            order: I see / the same / error message / every time.
+            order: I see the / same / error message / every time.
             accepted:
               - Every time I see the same error message.
             distractors:
@@ -500,9 +498,9 @@ lessons:
             - Yes, I <keep getting> the same message.
         reviews:
           - prompt: The app closes again and again. Report it.
-            order: The app / keeps / closing / by itself.
+            order: The app / keeps / closing by / itself.
             distractors:
-              - close
+              - closes by
           - prompt: You lose the internet every few minutes. Tell Kevin.
             choice: I keep losing the internet.
             distractors:
@@ -548,11 +546,9 @@ lessons:
             th: โปรแกรมล่มเมื่อเช้านี้ค่ะ
             id: Programnya mati mendadak tadi pagi.
         use:
-          order: My computer / crashed / during / the meeting.
-          accepted:
-            - During the meeting my computer crashed.
+          order: My computer / crashed during / the / meeting.
           distractors:
-            - fell
+            - fell during
           translation:
             vi: Máy tính của tôi bị sập trong cuộc họp.
             ja: 会議中にパソコンが落ちました。
@@ -635,7 +631,7 @@ lessons:
               - installs
               - installation
           - prompt: Ask for permission to add a program.
-            order: Can I / install / this program / on my laptop?
+            order: Can I / install / this program on / my laptop?
             distractors:
               - installing
       - id: restart
@@ -727,11 +723,9 @@ lessons:
             th: ฉันคลิกปุ่มแล้วมันก็หยุดค่ะ
             id: Saya mengeklik tombolnya, lalu programnya berhenti.
         use:
-          order: The problem / started / two days / ago.
-          accepted:
-            - Two days ago the problem started.
+          order: The problem / started two / days / ago.
           distractors:
-            - starts
+            - starts two
           translation:
             vi: Sự cố bắt đầu cách đây hai ngày.
             ja: 問題は2日前に始まりました。
@@ -881,7 +875,7 @@ lessons:
             accepted:
               - Where can I plug my laptop in?
             distractors:
-              - 'on'
+              - plugging
           - prompt: Ben's headphones are not connected. Tell him what to do.
             choice: Just plug them in.
             distractors:
@@ -917,11 +911,7 @@ lessons:
             th: สำรองไฟล์ของคุณไว้เสมอนะครับ
             id: Selalu cadangkan file Anda.
         use:
-          order: We / back / up / our data / every night.
-          accepted:
-            - We back our data up every night.
-            - Every night we back up our data.
-            - Every night we back our data up.
+          order: We / back / up / our data every night.
           distractors:
             - down
           translation:

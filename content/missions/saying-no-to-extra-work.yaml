@@ -115,7 +115,7 @@ lessons:
             th: ฉันมีงานอยู่ในมือเยอะแล้วค่ะ
             id: Sudah banyak yang sedang saya tangani.
         use:
-          order: There's / too much / on / my plate / right now.
+          order: There's too / much on / my plate / right now.
           accepted:
             - Right now there's too much on my plate.
           distractors:
@@ -443,7 +443,7 @@ lessons:
             - Not without <overtime>, and the team is tired.
         reviews:
           - prompt: Ask if the company pays for extra hours.
-            order: Do / we / get paid / for / overtime?
+            order: Do / we / get paid for / overtime?
             distractors:
               - overtimes?
           - prompt: Say how much extra Alex worked.
@@ -483,10 +483,9 @@ lessons:
             th: ฉันทำเสร็จวันนี้ไม่ได้ เว้นแต่จะมีคนช่วยค่ะ
             id: Saya tidak bisa selesai hari ini kecuali ada yang membantu.
         use:
-          order: I'll do it / on Monday / unless / it's / urgent.
+          order: I'll do it on Monday / unless / it's / urgent.
           accepted:
             - Unless it's urgent, I'll do it on Monday.
-            - On Monday I'll do it, unless it's urgent.
           distractors:
             - without
           translation:
@@ -584,7 +583,7 @@ lessons:
           - prompt: Tell Daniel that you dislike saying no to him.
             order: I hate / to / turn / you / down.
             distractors:
-              - back.
+              - turning
       - id: fit-in
         kind: verb
         text: fit in
@@ -634,7 +633,7 @@ lessons:
             - I can <fit in> half an hour tomorrow.
         reviews:
           - prompt: Ask Laura to find time for you before she leaves.
-            order: Could you / fit / me / in / before you leave?
+            order: Could you fit / me / in / before you leave?
             accepted:
               - Before you leave, could you fit me in?
             distractors:
@@ -674,7 +673,7 @@ lessons:
             th: ระหว่างนี้คุณใช้รายงานของเดือนที่แล้วได้ค่ะ
             id: Sementara itu, Anda bisa memakai laporan bulan lalu.
         use:
-          order: In / the meantime, / Alex can answer / your questions.
+          order: In / the meantime, / Alex can answer your / questions.
           accepted:
             - Alex can answer your questions in the meantime.
           distractors:

@@ -80,11 +80,9 @@ lessons:
               - you do
               - are you do
           - prompt: Ask Sofia about her job at the company.
-            order: What / do you / do / at Harbor Lighting?
-            accepted:
-              - At Harbor Lighting, what do you do?
+            order: What / do you / do at / Harbor Lighting?
             distractors:
-              - doing
+              - doing at
       - id: work-for
         kind: verb
         text: work for
@@ -171,9 +169,9 @@ lessons:
             th: ภรรยากับผมทำงานด้านการขายครับ
             id: Saya dan istri saya bekerja di bidang penjualan.
         use:
-          order: Five / people / work / in / marketing.
+          order: Five / people / work in / marketing.
           distractors:
-            - to
+            - work to
           translation:
             vi: Có năm người làm ở bộ phận tiếp thị.
             ja: 5人がマーケティング部門で働いています。
@@ -318,9 +316,9 @@ lessons:
             - I'm <responsible for> training new people.
         reviews:
           - prompt: Ask who looks after the computers.
-            order: Who / is / responsible / for / the computers?
+            order: Who / is / responsible for / the computers?
             distractors:
-              - of
+              - responsible of
           - prompt: Emma finds new people for the company. Describe her duty.
             choice: She's responsible for hiring.
             distractors:
@@ -442,9 +440,9 @@ lessons:
               - customer
               - customs
           - prompt: Say that someone who buys from you is on the phone.
-            order: A / customer / is / on the phone.
+            order: A / customer is / on / the phone.
             distractors:
-              - custom
+              - custom is
       - id: he-she-verb-s
         kind: grammar
         text: he, she + verb-s
@@ -494,7 +492,7 @@ lessons:
             - He <draws> new lamps for us.
         reviews:
           - prompt: Say what Daniel does.
-            order: He / sells / lamps / to hotels.
+            order: He / sells / lamps to / hotels.
             distractors:
               - sell
           - prompt: Say what Emma does.
@@ -543,11 +541,9 @@ lessons:
             th: ฉันเริ่มงานตอนแปดโมงครึ่งค่ะ
             id: Saya mulai bekerja pukul setengah sembilan.
         use:
-          order: Tom / starts / work / at six.
-          accepted:
-            - At six Tom starts work.
+          order: Tom / starts / work at / six.
           distractors:
-            - job
+            - job at
           translation:
             vi: Tom bắt đầu làm việc lúc sáu giờ.
             ja: トムは6時に仕事を始めます。
@@ -631,9 +627,7 @@ lessons:
               - check her email
               - looks her email
           - prompt: Say that you leave your inbox closed on Sundays.
-            order: I never / check / email / on Sundays.
-            accepted:
-              - On Sundays I never check email.
+            order: I never / check / email on / Sundays.
             distractors:
               - checks
       - id: once-a-week
@@ -685,10 +679,9 @@ lessons:
             - About <once a week>, on Tuesdays.
         reviews:
           - prompt: Every Friday you stay home to work. Say how often.
-            order: I work / from home / once / a week.
+            order: I work from / home / once / a week.
             accepted:
               - Once a week I work from home.
-              - I work once a week from home.
             distractors:
               - one
           - prompt: You write a report every Thursday. Say how often.
@@ -728,7 +721,7 @@ lessons:
             th: ปกติผมโทรหาลูกค้าตอนเช้าครับ
             id: Saya biasanya menelepon pelanggan pada pagi hari.
         use:
-          order: I usually / take / the bus / to work.
+          order: I usually / take / the bus to / work.
           distractors:
             - taking
           translation:
@@ -825,7 +818,7 @@ lessons:
           - prompt: Say that the company has something new to sell.
             order: We / have / a new / product.
             distractors:
-              - produce
+              - products
       - id: be-based-in
         kind: phrase
         text: be based in
@@ -874,9 +867,9 @@ lessons:
             - The company <is based in> Tokyo.
         reviews:
           - prompt: Say where the factory team works.
-            order: The factory team / is based / in / Denver.
+            order: The factory team / is / based in / Denver.
             distractors:
-              - 'on'
+              - based on
           - prompt: Your usual office is in Chicago. Tell a customer.
             choice: I'm based in Chicago.
             distractors:

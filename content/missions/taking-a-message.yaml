@@ -79,7 +79,7 @@ lessons:
               - take message
               - catch a message
           - prompt: Ask Nina to write down what any caller says.
-            order: Could you / take / a / message / for me?
+            order: Could you / take / a / message for me?
             distractors:
               - make
       - id: out-of-the-office
@@ -171,7 +171,7 @@ lessons:
             th: ผมโทรกลับมาตอนบ่ายได้ครับ
             id: Saya bisa menelepon lagi sore nanti.
         use:
-          order: Can I / call / you / back / after lunch?
+          order: Can I call / you / back / after lunch?
           accepted:
             - After lunch, can I call you back?
           distractors:
@@ -322,7 +322,7 @@ lessons:
             - Okay. Could I <leave a message>?
         reviews:
           - prompt: Daniel is out. Tell a caller what she can do.
-            order: You can / leave / a message / for him.
+            order: You can / leave / a message for / him.
             distractors:
               - let
           - prompt: You call Helen, but her assistant answers. You have news for Helen.
@@ -502,6 +502,8 @@ lessons:
             order: Please / ask / Sofia / to / email me.
             accepted:
               - Ask Sofia to email me, please.
+              - Ask Sofia to please email me.
+              - Ask Sofia, please, to email me.
             distractors:
               - emails me
           - prompt: You want Ben in the Blue Room. Tell Nina.
@@ -552,6 +554,7 @@ lessons:
           order: Please / pass / it on / to Daniel.
           accepted:
             - Pass it on to Daniel, please.
+            - Pass it on, please, to Daniel.
           distractors:
             - on it
           translation:
@@ -636,9 +639,9 @@ lessons:
               - reach with
               - arrive
           - prompt: Ask a caller for the best number for Daniel to use.
-            order: Where / can / Daniel / reach you?
+            order: Where / can Daniel / reach / you?
             distractors:
-              - arrive you?
+              - arrive
       - id: as-soon-as-possible
         kind: phrase
         text: as soon as possible
@@ -688,7 +691,7 @@ lessons:
             - <As soon as possible>, please.
         reviews:
           - prompt: Ask Tom to send the boxes very quickly.
-            order: Send / the boxes / as soon / as / possible.
+            order: Send the boxes / as soon / as / possible.
             accepted:
               - As soon as possible, send the boxes.
             distractors:
@@ -730,7 +733,7 @@ lessons:
             th: เดี๋ยวฉันจะบอกเขาหลังเขาประชุมเสร็จค่ะ
             id: Saya akan memberitahunya setelah rapatnya.
         use:
-          order: I'll / put / a note / on her desk.
+          order: I'll / put / a note on / her desk.
           distractors:
             - to
           translation:

@@ -82,7 +82,7 @@ lessons:
               - I grateful for your advice.
               - I'm grateful by your advice.
           - prompt: Say that the whole team wants to thank Tom.
-            order: Everyone / is / grateful / to / Tom.
+            order: Everyone / is / grateful to / Tom.
             distractors:
               - are
       - id: support
@@ -135,9 +135,7 @@ lessons:
             - With a lot of <support> from Tom.
         reviews:
           - prompt: Tell Daniel that his help is important to you.
-            order: Your / support / means / a lot / to me.
-            accepted:
-              - To me, your support means a lot.
+            order: Your / support / means / a lot to me.
             distractors:
               - mean
           - gap: I really appreciate your <support> during my first month.
@@ -175,9 +173,9 @@ lessons:
             th: ผมยินดีครับ คุณมายา
             id: Dengan senang hati, Maya.
         use:
-          order: It's / my / pleasure / to / help.
+          order: It's / my / pleasure to / help.
           distractors:
-            - pleased
+            - pleased to
           translation:
             vi: Tôi rất hân hạnh được giúp.
             ja: 喜んでお手伝いします。
@@ -263,9 +261,9 @@ lessons:
               - It's kind of you invite me.
               - It's kind from you to invite me.
           - prompt: Laura says good things about your work. Thank her.
-            order: It's / kind / of you / to / say that.
+            order: It's / kind / of you to / say that.
             distractors:
-              - for you
+              - from you to
   - id: mark-a-last-day
     title:
       en: Speak on a colleague's last day
@@ -508,11 +506,9 @@ lessons:
             - I've known him <for> six months.
         reviews:
           - prompt: Say how long Daniel has been at the company.
-            order: Daniel / has been / here / for five years.
-            accepted:
-              - For five years, Daniel has been here.
+            order: Daniel has / been / here for / five years.
             distractors:
-              - since five years
+              - here since
           - gap: Greenwood has been our client <since> we opened.
             distractors:
               - for
@@ -558,7 +554,7 @@ lessons:
             th: ติดต่อกันไว้นะคะ คุณทอม
             id: Mari tetap berkabar, Tom.
         use:
-          order: Please / keep / in / touch / with us.
+          order: Please / keep / in / touch with us.
           accepted:
             - Keep in touch with us, please.
           distractors:
@@ -738,9 +734,11 @@ lessons:
             th: ฉันหวังว่าคุณจะมีความสุขกับเวลาว่างค่ะ
             id: Saya harap Anda menikmati waktu luang Anda.
         use:
-          order: I hope / we / meet / again.
+          order: I / hope / we / meet again.
+          accepted:
+            - We meet again, I hope.
           distractors:
-            - I wait
+            - wait
           translation:
             vi: Tôi hy vọng chúng ta sẽ gặp lại.
             ja: またお会いできるといいですね。
