@@ -263,7 +263,7 @@ lessons:
               - I've learned a lot over the past two years ago.
               - I learn a lot over past two years.
           - prompt: Say how many clients you have added lately, and in what period.
-            order: We've added ten clients / over the / past / three months.
+            order: We've added ten clients / over / the past three / months.
             accepted:
               - Over the past three months we've added ten clients.
             distractors:
