@@ -80,9 +80,7 @@ lessons:
               - Thank you for reach out.
               - Thank you for reaching out us.
           - prompt: Invite a client to contact you.
-            order: Please / feel free / to reach out / to / our team.
-            accepted:
-              - Feel free to reach out to our team, please.
+            order: Please feel / free to / reach out to / our team.
             distractors:
               - reaching
       - id: on-behalf-of
@@ -259,9 +257,9 @@ lessons:
               - I understand that moving in June.
               - I'm understand that you're moving in June.
           - prompt: Mention what you heard about their contract.
-            order: I understand that / your / contract / ends soon.
+            order: I / understand that your / contract / ends soon.
             distractors:
-              - I understand what
+              - understand what your
   - id: present-your-company
     title:
       en: Present your company
@@ -631,9 +629,9 @@ lessons:
               - We current have two thousand students.
               - We currently had two thousand students.
           - prompt: Ask who their supplier is now.
-            order: Who / do you / currently work / with?
+            order: Who / do / you currently / work with?
             distractors:
-              - works
+              - works with?
       - id: have-in-mind
         kind: phrase
         text: have in mind

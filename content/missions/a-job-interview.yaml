@@ -449,6 +449,7 @@ lessons:
             order: I can / make good decisions / under / pressure.
             accepted:
               - Under pressure I can make good decisions.
+              - I can, under pressure, make good decisions.
             distractors:
               - below
       - id: be-used-to-ing
@@ -506,6 +507,8 @@ lessons:
               - communicated
           - prompt: Ask whether travel is normal for her.
             order: Are you / used / to / traveling / for work?
+            accepted:
+              - For work, are you used to traveling?
             distractors:
               - traveled
   - id: tell-a-success-story
@@ -633,7 +636,7 @@ lessons:
               - We want someone who does the initiative.
               - We want someone who take the initiative.
           - prompt: Say that Alex made a checklist without being asked.
-            order: Alex / took / the initiative / to create / a checklist.
+            order: Alex / took / the initiative to / create / a checklist.
             distractors:
               - taken
       - id: as-a-result
@@ -821,9 +824,10 @@ lessons:
               - Is the position still opening?
               - Does the position still open?
           - prompt: Say when you want to hire someone.
-            order: We hope / to fill / the position / by June.
+            order: We hope / to fill the / position / by June.
             accepted:
               - By June we hope to fill the position.
+              - We hope by June to fill the position.
             distractors:
               - until
       - id: a-good-fit
@@ -999,7 +1003,7 @@ lessons:
               - How's it like to visit the factory?
               - What's like to visit the factory?
           - prompt: Ask about the experience of leading Sales.
-            order: What / is it like / to lead / the sales team?
+            order: What / is it / like to lead / the sales team?
             distractors:
               - How
 roleplay:

@@ -117,6 +117,8 @@ lessons:
             id: Meja Anda ada di lantai tiga.
         use:
           order: Finance / is / on / the fourth / floor.
+          accepted:
+            - On the fourth floor is Finance.
           distractors:
             - in
           translation:
@@ -256,11 +258,9 @@ lessons:
             - <There are> two cafes on this street.
         reviews:
           - prompt: Tell Maya how many people sit on this floor.
-            order: There are / thirty people / on / this floor.
-            accepted:
-              - On this floor there are thirty people.
+            order: There / are / thirty / people on this floor.
             distractors:
-              - There is
+              - is
           - prompt: Tell Maya about the three free desks.
             choice: There are three free desks.
             distractors:
@@ -306,9 +306,7 @@ lessons:
             th: โต๊ะของฉันอยู่ข้างหน้าต่างค่ะ
             id: Meja saya di sebelah jendela.
         use:
-          order: The kitchen / is / next / to / the elevator.
-          accepted:
-            - Next to the elevator is the kitchen.
+          order: The kitchen is / next / to / the elevator.
           distractors:
             - of
           translation:
@@ -488,7 +486,7 @@ lessons:
             th: ชั้นนี้มีเครื่องพิมพ์ไหมคะ
             id: Apakah ada printer di lantai ini?
         use:
-          order: Is / there / a cafe / near here?
+          order: Is / there / a / cafe near here?
           distractors:
             - Have
           translation:
@@ -634,7 +632,7 @@ lessons:
             - In the <break room>, down the hall.
         reviews:
           - prompt: Kevin is having coffee. Say where he is.
-            order: Kevin / is / in / the break / room.
+            order: Kevin is / in / the break / room.
             distractors:
               - broken
           - prompt: Invite Maya to have tea with you.
@@ -672,7 +670,7 @@ lessons:
             th: ทางออกฉุกเฉินที่ใกล้ที่สุดอยู่ที่ไหนคะ
             id: Di mana pintu darurat terdekat?
         use:
-          order: This door / is / an / emergency / exit.
+          order: This door is / an / emergency / exit.
           distractors:
             - a
           translation:

@@ -81,6 +81,8 @@ lessons:
               - telling
           - prompt: You are Kevin. Answer your phone and give your name.
             order: Hello, / this / is / Kevin speaking.
+            accepted:
+              - This is Kevin speaking, hello.
             distractors:
               - Kevin speak
       - id: how-can-i-help-you
@@ -132,7 +134,7 @@ lessons:
             - Certainly. <How can I help you> today?
         reviews:
           - prompt: A customer calls. Offer your help.
-            order: How can / I / help you / this morning?
+            order: How can / I / help / you this morning?
             distractors:
               - What can
           - prompt: You greet a caller. Ask politely what he needs.
@@ -324,9 +326,9 @@ lessons:
             - I think so. Please <hold on>.
         reviews:
           - prompt: Ask a caller to wait.
-            order: Can you / hold on / for / a second?
+            order: Can / you hold / on for / a second?
             distractors:
-              - hold in
+              - in for
           - prompt: You need time to look for a file. Keep the caller on the line.
             choice: Hold on, please.
             distractors:
@@ -362,9 +364,7 @@ lessons:
             th: ฉันต่อสายไปแผนกขายให้ได้ค่ะ
             id: Saya bisa menyambungkan Anda ke bagian Penjualan.
         use:
-          order: Please / put / me / through / to Tom.
-          accepted:
-            - Put me through to Tom, please.
+          order: Please put / me / through / to Tom.
           distractors:
             - with
           translation:
@@ -552,6 +552,8 @@ lessons:
             id: Maaf, dia tidak bisa dihubungi saat ini.
         use:
           order: Is / Ms. Miller / available / this afternoon?
+          accepted:
+            - This afternoon, is Ms. Miller available?
           distractors:
             - Does
           translation:
@@ -691,6 +693,7 @@ lessons:
             order: I'm / afraid / you have / the wrong number.
             accepted:
               - You have the wrong number, I'm afraid.
+              - You have, I'm afraid, the wrong number.
             distractors:
               - of
           - prompt: Gently tell a caller that Tom is not in today.

@@ -145,9 +145,9 @@ lessons:
               - give she a hand
               - give her hand
           - prompt: Ask the room for help with the chairs.
-            order: Can someone / give / me / a hand / with these chairs?
+            order: Can / someone give / me / a hand with / these chairs?
             distractors:
-              - your hand
+              - an arm with
       - id: bother
         kind: verb
         text: bother
@@ -237,9 +237,9 @@ lessons:
             th: ช่วยฉันเรื่องรายงานนี้ได้ไหมคะ
             id: Bisakah Anda membantu saya dengan laporan ini?
         use:
-          order: I can / help you / with / the numbers.
+          order: I can / help / you with / the numbers.
           distractors:
-            - help to you
+            - to you with
           translation:
             vi: Tôi có thể giúp bạn phần số liệu.
             ja: 数字の部分を手伝えますよ。
@@ -333,7 +333,7 @@ lessons:
               - are stick
               - are stucking
           - prompt: Ask Ben if he can't continue with the design. Ask a full question.
-            order: Are / you / stuck / on the design?
+            order: Are / you / stuck on / the design?
             distractors:
               - Do
       - id: spreadsheet
@@ -384,9 +384,9 @@ lessons:
             - They're all in Sofia's <spreadsheet>.
         reviews:
           - prompt: Ask Daniel for the file with the numbers.
-            order: Could you / send / me / the spreadsheet?
+            order: Could / you send / me / the spreadsheet?
             distractors:
-              - sending
+              - you sending
           - prompt: Your file of orders has 500 rows. Describe it.
             choice: It's a big spreadsheet.
             distractors:
@@ -423,7 +423,7 @@ lessons:
             th: ขอผมลองดูหน่อยครับ
             id: Biar saya lihat sebentar.
         use:
-          order: Could you / take / a look / at / my screen?
+          order: Could / you take / a look / at / my screen?
           distractors:
             - to
           translation:
@@ -697,7 +697,7 @@ lessons:
               - anything
               - any times
           - prompt: Tell a new colleague that there is no wrong time to phone you.
-            order: Just / call / my extension / anytime.
+            order: Just call / my / extension / anytime.
             accepted:
               - Anytime, just call my extension.
             distractors:

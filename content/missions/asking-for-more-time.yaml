@@ -143,7 +143,7 @@ lessons:
               - overestimated
               - subestimated
           - prompt: Warn Alex that packing takes longer than people think.
-            order: Don't / underestimate / the time / for / packing.
+            order: Don't / underestimate / the time for / packing.
             distractors:
               - about
       - id: heads-up
@@ -197,7 +197,7 @@ lessons:
           - prompt: Suggest warning Helen early.
             order: Let's / give / Helen / a / heads-up.
             distractors:
-              - say
+              - giving
           - prompt: Ask Grace to warn you early about any change.
             choice: Give me a heads-up if anything changes.
             distractors:
@@ -326,9 +326,9 @@ lessons:
             - I'll call and <push it back> by a week.
         reviews:
           - prompt: Report that the test now happens two days later.
-            order: We / pushed back / the test / by two days.
+            order: We / pushed back / the test by / two days.
             distractors:
-              - pulled back
+              - pushing back
           - prompt: The review moves from the fifth to the ninth.
             choice: The review was pushed back to the ninth.
             distractors:
@@ -387,7 +387,7 @@ lessons:
               - expanded
               - extension
           - prompt: Thank Robert for giving you more time.
-            order: Thank you / for / extending / the deadline.
+            order: Thank you for / extending / the / deadline.
             distractors:
               - extend
       - id: flexible
@@ -421,7 +421,9 @@ lessons:
             th: กรีนวูดยืดหยุ่นเรื่องวันส่งของแค่ไหนคะ
             id: Seberapa fleksibel Greenwood soal tanggal pengiriman?
         use:
-          order: Thanks / for / being / so / flexible.
+          order: Thanks / for / being so / flexible.
+          accepted:
+            - For being so flexible, thanks.
           distractors:
             - flexibility.
           translation:
@@ -503,9 +505,9 @@ lessons:
             - <I was wondering if> you could wait until Monday.
         reviews:
           - prompt: Ask very politely whether Friday is acceptable.
-            order: I was / wondering / if / Friday / would be okay.
+            order: I was / wondering if / Friday / would be okay.
             distractors:
-              - wandering
+              - wandering if
           - prompt: Ask Robert very politely for another week.
             choice: I was wondering if you could give us another week.
             distractors:
@@ -640,7 +642,7 @@ lessons:
               - drafts
               - drafted
           - prompt: Ask Laura to check your unfinished version.
-            order: Could you / take a look / at / my / draft?
+            order: Could / you take a look / at / my / draft?
             distractors:
               - to
       - id: commit-to
@@ -731,9 +733,7 @@ lessons:
             th: ภายในเดือนตุลาคม เราจะทดสอบโคมไฟครบทุกดวงแล้วค่ะ
             id: Paling lambat Oktober, kita sudah selesai menguji setiap lampu.
         use:
-          order: Ben / will / have / written the manual / by Friday.
-          accepted:
-            - By Friday, Ben will have written the manual.
+          order: Ben / will / have / written the / manual by Friday.
           distractors:
             - has
           translation:

@@ -57,9 +57,9 @@ lessons:
             th: ผมต้องจองห้องสำหรับวันพฤหัสบดีครับ
             id: Saya perlu memesan ruang untuk hari Kamis.
         use:
-          order: Can you / book / the Blue Room / for me?
+          order: Can / you book / the Blue Room for / me?
           distractors:
-            - booking
+            - you booking
           translation:
             vi: Bạn đặt Phòng Xanh Dương giúp tôi được không?
             ja: ブルールームを予約してもらえますか。
@@ -143,7 +143,7 @@ lessons:
               - conferences room
               - rooms conference
           - prompt: Say where you forgot your laptop.
-            order: I left / my laptop / in the / conference room.
+            order: I / left / my laptop in the / conference room.
             distractors:
               - room conference
       - id: taken
@@ -198,6 +198,7 @@ lessons:
             order: All / the rooms / are / taken.
             accepted:
               - The rooms are all taken.
+              - The rooms all are taken.
             distractors:
               - took
           - prompt: Someone already has the desk by the window. Tell Ben.
@@ -237,11 +238,11 @@ lessons:
             th: เราต้องใช้ตั้งแต่บ่ายสองถึงสี่โมงครับ
             id: Kami memerlukannya dari pukul dua sampai pukul empat.
         use:
-          order: The room / is free / from nine / to eleven.
+          order: The / room is free / from / nine to eleven.
           accepted:
             - From nine to eleven, the room is free.
           distractors:
-            - since nine
+            - since
           translation:
             vi: Phòng trống từ chín giờ đến mười một giờ.
             ja: その部屋は9時から11時まで空いています。
@@ -336,7 +337,7 @@ lessons:
           - prompt: Report a problem with the machine for slides.
             order: The / projector / won't / start.
             distractors:
-              - project
+              - starts.
       - id: seat
         kind: verb
         text: seat
@@ -514,7 +515,7 @@ lessons:
               - enough of time
               - enough times
           - prompt: Ask if you need to print more.
-            order: Do we / have / enough / copies?
+            order: Do / we / have enough / copies?
             distractors:
               - of
   - id: solve-a-booking-clash
@@ -576,11 +577,9 @@ lessons:
             - Sorry, the room is <double-booked> today.
         reviews:
           - prompt: You have two meetings at three. Tell Laura.
-            order: I / am / double-booked / at three.
-            accepted:
-              - At three I am double-booked.
+            order: I / am / double-booked at / three.
             distractors:
-              - double-book
+              - double-book at
           - prompt: Sales and Finance both have the Blue Room at two.
             choice: The Blue Room is double-booked.
             distractors:
@@ -617,7 +616,7 @@ lessons:
             th: เราขอสลับห้องกับคุณได้ไหมครับ
             id: Bisakah kami bertukar ruang dengan Anda?
         use:
-          order: Let's / switch / seats / for a minute.
+          order: Let's / switch / seats for / a minute.
           distractors:
             - of
           translation:

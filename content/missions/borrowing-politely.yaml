@@ -198,11 +198,11 @@ lessons:
               - during a minute
               - for minute
           - prompt: Ask Emma to come to your desk for a short time.
-            order: Please / come here / for a / minute.
+            order: Please / come here for / a / minute.
             accepted:
               - Come here for a minute, please.
             distractors:
-              - during a
+              - come here during
       - id: can-i-verb
         kind: grammar
         text: Can I + verb
@@ -302,9 +302,9 @@ lessons:
             th: ผมให้คุณยืมแล็ปท็อปของผมได้ครับ
             id: Saya bisa meminjamkan laptop saya kepada Anda.
         use:
-          order: Can you / lend / me / a pencil?
+          order: Can / you lend / me / a pencil?
           distractors:
-            - borrow
+            - you borrow
           translation:
             vi: Bạn cho tôi mượn một cây bút chì được không?
             ja: 鉛筆を貸してもらえますか。
@@ -443,6 +443,8 @@ lessons:
         reviews:
           - prompt: You lost your key. Ask Nina for an extra one.
             order: Is there / a / spare / key?
+            accepted:
+              - Is there a key spare?
             distractors:
               - spared
           - prompt: You have two chargers and need only one. Offer the other.
@@ -577,9 +579,9 @@ lessons:
               - give back it
               - back it
           - prompt: You have Kevin's headphones. Ask about returning them later.
-            order: Can I / give / them / back / later?
+            order: Can I / give / them / back later?
             distractors:
-              - go
+              - giving
       - id: by-mistake
         kind: phrase
         text: by mistake
@@ -629,7 +631,7 @@ lessons:
             - Oh, I picked it up <by mistake>.
         reviews:
           - prompt: You didn't plan to open Ben's letter. Explain.
-            order: I opened / your letter / by / mistake.
+            order: I opened your / letter / by / mistake.
             accepted:
               - By mistake I opened your letter.
             distractors:
@@ -670,7 +672,7 @@ lessons:
             th: ไม่เป็นไรครับ ผมมีอีกอัน
             id: Tidak masalah, saya punya satu lagi.
         use:
-          order: That's / no / problem / at all.
+          order: That's / no / problem at / all.
           distractors:
             - not
           translation:
@@ -756,9 +758,9 @@ lessons:
               - Who
               - Who's
           - prompt: You see a laptop on the table. Ask about its owner.
-            order: Whose laptop / is / that / on the table?
+            order: Whose / laptop / is / that on the table?
             distractors:
-              - Who laptop
+              - Who
 roleplay:
   - speaker: maya
     text: Daniel, can I borrow your charger?

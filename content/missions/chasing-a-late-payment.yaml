@@ -325,6 +325,8 @@ lessons:
               - standing out
           - prompt: Offer to send a list of unpaid bills.
             order: I'll send / a list / of / outstanding / invoices.
+            accepted:
+              - I'll send a list of invoices outstanding.
             distractors:
               - outstand
       - id: bank-transfer
@@ -501,9 +503,9 @@ lessons:
               - will call
               - would called
           - prompt: The owner told you, "I need more time." Report what she said.
-            order: She / said that / she needed / more time.
+            order: She / said that she / needed / more time.
             distractors:
-              - said me
+              - said me she
   - id: agree-on-payment
     title:
       en: Agree firmly on a payment date
@@ -545,12 +547,11 @@ lessons:
             th: คุณจะชำระใบแจ้งหนี้ให้ครบได้เมื่อไรครับ
             id: Kapan Anda bisa melunasi fakturnya?
         use:
-          order: Please / settle / your account / by Friday.
+          order: Please / settle your / account by / Friday.
           accepted:
             - Settle your account by Friday, please.
-            - By Friday please settle your account.
           distractors:
-            - until
+            - account until
           translation:
             vi: Vui lòng thanh toán hết công nợ chậm nhất là thứ Sáu.
             ja: 金曜日までにご清算ください。
@@ -724,6 +725,8 @@ lessons:
             id: Saya akan berterima kasih jika Anda membayar minggu ini.
         use:
           order: I'd appreciate / it / if / you confirmed / the date.
+          accepted:
+            - If you confirmed the date, I'd appreciate it.
           distractors:
             - that
           translation:

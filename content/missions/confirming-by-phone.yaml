@@ -81,9 +81,9 @@ lessons:
               - confirmation
               - confirm about
           - prompt: Say that you will make the order certain by email.
-            order: I'll / confirm / the order / by email.
+            order: I'll / confirm / the order by / email.
             distractors:
-              - about
+              - confirming
       - id: appointment
         kind: noun
         text: appointment
@@ -171,7 +171,9 @@ lessons:
             th: ประชุมของเราพรุ่งนี้ยังเป็นไปตามนัดไหมครับ
             id: Apakah rapat kita besok tetap jadi?
         use:
-          order: Are / we / still on / for Friday?
+          order: Are we / still on / for / Friday?
+          accepted:
+            - For Friday, are we still on?
           distractors:
             - yet on
           translation:
@@ -364,7 +366,7 @@ lessons:
             th: ขออ่านทวนคำสั่งซื้อของคุณนะคะ
             id: Biar saya bacakan ulang pesanan Anda.
         use:
-          order: Could you / read / it / back / to me?
+          order: Could / you read / it / back / to me?
           distractors:
             - behind
           translation:
@@ -504,9 +506,9 @@ lessons:
             - <I'm calling to change> our order.
         reviews:
           - prompt: Give the reason for your call. You want to thank Mark.
-            order: I'm / calling / to / say thank you.
+            order: I'm / calling to say / thank / you.
             distractors:
-              - for
+              - calling for say
           - prompt: You phone Helen because you want a time to meet. Tell her.
             choice: I'm calling to make an appointment.
             distractors:
@@ -736,7 +738,7 @@ lessons:
             th: ขอบคุณที่โทรมานะคะ ขอให้เป็นวันที่ดีค่ะ
             id: Terima kasih sudah menelepon, dan semoga hari Anda menyenangkan.
         use:
-          order: Thanks / for / checking / the order.
+          order: Thanks for / checking / the / order.
           distractors:
             - check
           translation:

@@ -172,9 +172,9 @@ lessons:
             th: สายไฟติดค้างอยู่ที่ท่าเรือค่ะ
             id: Kabel-kabelnya tertahan di pelabuhan.
         use:
-          order: The driver / got / held up / in traffic.
+          order: The driver / got / held up in / traffic.
           distractors:
-            - hold up
+            - hold up in
           translation:
             vi: Tài xế bị kẹt xe nên chậm.
             ja: 運転手が渋滞で足止めされました。
@@ -546,7 +546,7 @@ lessons:
             th: เรากำลังพยายามเร่งการจัดส่งค่ะ
             id: Kami sedang berusaha mempercepat pengirimannya.
         use:
-          order: Can you / speed / it up / a little?
+          order: Can / you speed / it up / a little?
           distractors:
             - up it
           translation:

@@ -508,6 +508,8 @@ lessons:
             order: Our client list / has / grown / steadily.
             accepted:
               - Our client list has steadily grown.
+              - Our client list steadily has grown.
+              - Steadily, our client list has grown.
             distractors:
               - steady
   - id: give-exact-figures
@@ -550,9 +552,9 @@ lessons:
             th: รายได้ของเราแตะเก้าล้านดอลลาร์ครับ
             id: Pendapatan kita mencapai sembilan juta dolar.
         use:
-          order: Most / of / our revenue / comes / from hotels.
+          order: Most of / our revenue / comes from / hotels.
           distractors:
-            - come
+            - come from
           translation:
             vi: Phần lớn doanh thu của chúng ta đến từ khách sạn.
             ja: 売上の大半はホテルからのものです。
@@ -635,7 +637,7 @@ lessons:
               - It cost hardly ten thousands dollars.
               - It cost rough ten thousand dollars.
           - prompt: Say that about a third of buyers come back.
-            order: Roughly / a third / of buyers / order again.
+            order: Roughly / a third of / buyers / order again.
             accepted:
               - A third of buyers, roughly, order again.
               - A third of buyers order again, roughly.
@@ -886,7 +888,7 @@ lessons:
           - prompt: Give the limit for travel costs.
             order: Travel costs / must not / exceed / two thousand dollars.
             distractors:
-              - over
+              - exceeds
       - id: forecast
         kind: noun
         text: forecast
@@ -917,7 +919,7 @@ lessons:
             th: การคาดการณ์ไตรมาสหน้าเป็นอย่างไรครับ
             id: Bagaimana proyeksi untuk kuartal depan?
         use:
-          order: Sofia / has / updated / the sales / forecast.
+          order: Sofia / has updated / the sales / forecast.
           distractors:
             - prevision.
           translation:

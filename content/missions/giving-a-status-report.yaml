@@ -171,7 +171,7 @@ lessons:
             th: เราทดสอบความปลอดภัยเสร็จเร็วกว่ากำหนดค่ะ
             id: Kami menyelesaikan uji keamanan lebih cepat dari jadwal.
         use:
-          order: The factory is / three days / ahead / of / schedule.
+          order: The factory / is three days / ahead / of / schedule.
           distractors:
             - than
           translation:
@@ -300,11 +300,11 @@ lessons:
             th: ถ้าไม่มีสายไฟ การผลิตจะล่าช้ากว่าแผนค่ะ
             id: Tanpa kabel itu, produksi akan tertinggal.
         use:
-          order: We / fell / behind / when / the machine broke.
+          order: We fell / behind / when / the machine broke.
           accepted:
             - When the machine broke, we fell behind.
           distractors:
-            - felt
+            - We felt
           translation:
             vi: Chúng tôi bị chậm tiến độ khi cái máy hỏng.
             ja: 機械が壊れたときに遅れが出ました。
@@ -575,6 +575,8 @@ lessons:
               - at
           - prompt: Ask about the time needed to recover the delay.
             order: How long / will it / take / to catch / up?
+            accepted:
+              - To catch up, how long will it take?
             distractors:
               - out?
       - id: sign-off-on
@@ -663,9 +665,9 @@ lessons:
             th: ฉันจะคอยแจ้งความคืบหน้าเรื่องการจัดส่งให้คุณทราบค่ะ
             id: Saya akan terus mengabari Anda soal pengirimannya.
         use:
-          order: Keep / me / posted / on / the test results.
+          order: Keep / me / posted on / the test results.
           distractors:
-            - posting
+            - posting on
           translation:
             vi: Hãy thường xuyên báo cho tôi về kết quả thử nghiệm.
             ja: 試験結果について随時知らせてください。

@@ -138,9 +138,9 @@ lessons:
               - impressive
               - impressing
           - prompt: Say that Robert admired the results.
-            order: Robert / seemed / impressed / by the results.
+            order: Robert / seemed / impressed by / the results.
             distractors:
-              - impressive
+              - impressive by
       - id: thorough
         kind: adjective
         text: thorough
@@ -360,9 +360,11 @@ lessons:
             th: ผมขอชี้ให้เห็นเรื่องเล็ก ๆ เรื่องหนึ่งได้ไหมครับ
             id: Boleh saya menunjukkan satu hal kecil?
         use:
-          order: Thanks / for / pointing / that / out.
+          order: Thanks / for / pointing that / out.
+          accepted:
+            - For pointing that out, thanks.
           distractors:
-            - point
+            - point that
           translation:
             vi: Cảm ơn anh đã chỉ ra điều đó.
             ja: ご指摘ありがとうございます。
@@ -503,9 +505,7 @@ lessons:
               - practicing
               - that you practice
           - prompt: Gently suggest a pause after each point.
-            order: You / might / want / to pause / after each point.
-            accepted:
-              - After each point you might want to pause.
+            order: You / might / want / to pause after / each point.
             distractors:
               - wanting
   - id: accept-feedback
@@ -724,9 +724,9 @@ lessons:
             th: คุณพูดถูกค่ะ ฉันน่าจะเตรียมตัวได้มากกว่านี้
             id: Anda benar, saya sebenarnya bisa bersiap lebih matang.
         use:
-          order: What / could I / have / done / differently?
+          order: What / could I / have / done differently?
           distractors:
-            - did
+            - did differently?
           translation:
             vi: Lẽ ra tôi đã có thể làm khác đi điều gì?
             ja: ほかにどんなやり方ができたでしょうか。

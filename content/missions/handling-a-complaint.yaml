@@ -138,11 +138,9 @@ lessons:
               - injured
               - damaging
           - prompt: Say that the problem happened on the way.
-            order: The lamps / were / damaged / during shipping.
-            accepted:
-              - During shipping the lamps were damaged.
+            order: The lamps / were / damaged during / shipping.
             distractors:
-              - damage
+              - damage during
       - id: frustrating
         kind: adjective
         text: frustrating
@@ -176,6 +174,8 @@ lessons:
           order: That / sounds / really / frustrating.
           accepted:
             - That really sounds frustrating.
+            - Really, that sounds frustrating.
+            - That sounds frustrating, really.
           distractors:
             - frustrated.
           translation:
@@ -328,7 +328,7 @@ lessons:
               - looking in
               - look into
           - prompt: Ask Tom to investigate the complaint.
-            order: Could you / look / into / this complaint?
+            order: Could / you look / into / this complaint?
             distractors:
               - up to
       - id: inconvenience
@@ -362,6 +362,8 @@ lessons:
             id: Kami dengan tulus meminta maaf atas ketidaknyamanannya.
         use:
           order: I'm sorry / for / any / inconvenience.
+          accepted:
+            - For any inconvenience, I'm sorry.
           distractors:
             - inconvenient.
           translation:
@@ -447,7 +449,7 @@ lessons:
               - I make your concern seriously.
               - I take your concern in serious.
           - prompt: Thank a supplier for treating the problem as important.
-            order: Thank you / for / taking / this / seriously.
+            order: Thank / you for / taking / this seriously.
             distractors:
               - take
       - id: must-have-participle
@@ -689,9 +691,9 @@ lessons:
               - free off charge
               - freely of charge
           - prompt: Offer installation at no cost.
-            order: We can / install them / free of / charge.
+            order: We can install / them free / of / charge.
             distractors:
-              - free for
+              - for
       - id: have-something-participle
         kind: grammar
         text: have something + participle
@@ -820,7 +822,7 @@ lessons:
               - How can we resolution this for you?
               - How can we resolve about this for you?
           - prompt: Thank Daniel for dealing with the matter.
-            order: Thanks / for / resolving / the matter.
+            order: Thanks for / resolving / the / matter.
             distractors:
               - resolve
       - id: assure
@@ -877,7 +879,7 @@ lessons:
               - assured to me
               - assured with me
           - prompt: Tell Helen firmly that this is rare.
-            order: Let me / assure / you / that / this is rare.
+            order: Let me / assure / you / that this / is rare.
             distractors:
               - to
       - id: make-up-for
@@ -911,6 +913,9 @@ lessons:
             id: Bagaimana kami bisa menebus kesalahan kami?
         use:
           order: I hope / this discount / makes / up / for the delay.
+          accepted:
+            - This discount makes up for the delay, I hope.
+            - This discount, I hope, makes up for the delay.
           distractors:
             - of
           translation:

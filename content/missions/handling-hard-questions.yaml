@@ -365,7 +365,7 @@ lessons:
             th: ฉันไม่มีตัวเลขเหล่านั้นอยู่ในมือค่ะ
             id: Angka-angka itu sedang tidak ada di tangan saya.
         use:
-          order: Do you / have / the report / at / hand?
+          order: Do you / have the / report / at / hand?
           distractors:
             - by
           translation:
@@ -452,6 +452,8 @@ lessons:
               - It's still too early to saying.
           - prompt: Say that you can't judge the trend yet.
             order: It's / too early / to say / whether / it will last.
+            accepted:
+              - Whether it will last, it's too early to say.
             distractors:
               - very
       - id: it-depends-on-wh-clause
@@ -733,6 +735,7 @@ lessons:
           order: Sales / grew / despite / the higher price.
           accepted:
             - Despite the higher price sales grew.
+            - Sales, despite the higher price, grew.
           distractors:
             - of
           translation:

@@ -553,9 +553,9 @@ lessons:
             th: ขอฉันแชร์หน้าจอนะคะ
             id: Izinkan saya membagikan layar saya.
         use:
-          order: I'll / share / the file / with / everyone.
+          order: I'll / share / the file with / everyone.
           distractors:
-            - at
+            - the file at
           translation:
             vi: Tôi sẽ chia sẻ tệp với mọi người.
             ja: ファイルを全員に共有します。
@@ -638,9 +638,9 @@ lessons:
               - Should I zoom out on the price?
               - Should I give zoom on the price?
           - prompt: Say that you will make the photo bigger.
-            order: I'll / zoom / in / on / the photo.
+            order: I'll / zoom / in on / the photo.
             distractors:
-              - out
+              - out on
       - id: in-the-chat
         kind: phrase
         text: in the chat
@@ -692,7 +692,7 @@ lessons:
             - I've already put it <in the chat>.
         reviews:
           - prompt: Somebody typed a question. Tell Laura where it is.
-            order: There's / a question / in / the chat.
+            order: There's a / question / in / the chat.
             accepted:
               - In the chat there's a question.
             distractors:
@@ -733,7 +733,7 @@ lessons:
             th: ตัวหนังสือเล็กเกินไปสำหรับผมครับ
             id: Tulisannya terlalu kecil bagi saya.
         use:
-          order: This file / is / too / big / to send.
+          order: This file / is / too / big to / send.
           distractors:
             - too much
           translation:

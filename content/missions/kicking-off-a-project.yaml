@@ -81,9 +81,9 @@ lessons:
               - kick off
               - kicked out
           - prompt: Suggest beginning with introductions.
-            order: Let's / kick / off / with / some introductions.
+            order: Let's / kick / off with / some introductions.
             distractors:
-              - out
+              - out with
       - id: objective
         kind: noun
         text: objective
@@ -132,7 +132,7 @@ lessons:
             - We have two <objectives>, higher sales and lower costs.
         reviews:
           - prompt: Say that the team needs goals that everyone understands.
-            order: We / need / three / clear / objectives.
+            order: We / need / three clear / objectives.
             distractors:
               - objections.
           - prompt: The team did what it planned to do. Report it.
@@ -171,7 +171,7 @@ lessons:
             th: เว็บไซต์ใหม่อยู่ในขอบเขตงานของโครงการไหมครับ
             id: Apakah situs baru termasuk ruang lingkup proyek?
         use:
-          order: Selling in Canada / is / out / of / scope.
+          order: Selling in Canada is / out / of / scope.
           distractors:
             - from
           translation:
@@ -446,6 +446,8 @@ lessons:
               - of contract
           - prompt: Ask who your team should speak to at the factory.
             order: Who is / our / point / of contact / at the factory?
+            accepted:
+              - At the factory, who is our point of contact?
             distractors:
               - of contract
       - id: who-that-clauses
@@ -547,6 +549,8 @@ lessons:
             id: Jadwal ini menunjukkan setiap tahap dari Mei sampai September.
         use:
           order: What's / the / timeline / for / this project?
+          accepted:
+            - For this project, what's the timeline?
           distractors:
             - chronogram
           translation:
@@ -722,9 +726,7 @@ lessons:
             th: ในเดือนกรกฎาคม โรงงานจะกำลังผลิตโคมไฟชุดแรกอยู่ค่ะ
             id: Pada bulan Juli nanti, pabrik sedang membuat lampu-lampu pertama.
         use:
-          order: Alex / will / be / helping me / all summer.
-          accepted:
-            - All summer, Alex will be helping me.
+          order: Alex / will / be / helping me all summer.
           distractors:
             - being
           translation:
@@ -820,6 +822,9 @@ lessons:
               - down budget
           - prompt: Ask how much money remains.
             order: How much / is / left / in / the budget?
+            accepted:
+              - In the budget, how much is left?
+              - How much in the budget is left?
             distractors:
               - How many
       - id: risk
@@ -998,7 +1003,7 @@ lessons:
               - in case of
               - on case
           - prompt: Give Alex your number, because he may need help.
-            order: Here's my number / in / case / you / need help.
+            order: Here's my number / in / case you / need help.
             accepted:
               - In case you need help, here's my number.
             distractors:

@@ -74,7 +74,7 @@ lessons:
             - How do you <spell> your first name?
         reviews:
           - prompt: Your name is hard to write. Offer to give the letters.
-            order: Let me / spell / it / for you.
+            order: Let me / spell / it for / you.
             distractors:
               - spelling
           - prompt: Ask for the letters in a street name.
@@ -198,7 +198,7 @@ lessons:
               - as on
               - same of
           - prompt: Check a letter with the word "Paul".
-            order: Is that / P / as / in / Paul?
+            order: Is that P / as / in / Paul?
             distractors:
               - of
       - id: name-s
@@ -252,7 +252,7 @@ lessons:
           - prompt: Say that the name of Tom is not on the list.
             order: Tom's / name / isn't / on the list.
             distractors:
-              - the
+              - Tom
           - prompt: This desk belongs to Emma. Tell a visitor.
             choice: This is Emma's desk.
             distractors:
@@ -298,7 +298,9 @@ lessons:
             th: รหัสพื้นที่คือห้าศูนย์สามครับ
             id: Kode areanya lima nol tiga.
         use:
-          order: What's / the / area / code / for Seattle?
+          order: What's / the area / code / for Seattle?
+          accepted:
+            - For Seattle, what's the area code?
           distractors:
             - cord
           translation:
@@ -625,9 +627,11 @@ lessons:
             - Just a <dot>, and no spaces.
         reviews:
           - prompt: Ask about the mark after "Paul" in an email address.
-            order: Is there / a / dot / after Paul?
+            order: Is / there a / dot / after Paul?
+            accepted:
+              - After Paul, is there a dot?
             distractors:
-              - point
+              - dots
           - prompt: Read "ben.hill" from an email address aloud.
             choice: Ben dot Hill.
             distractors:
@@ -852,7 +856,7 @@ lessons:
             th: โคมไฟราคาอันละสี่สิบดอลลาร์ค่ะ
             id: Harga lampunya empat puluh dolar per buah.
         use:
-          order: The bulbs / cost / three dollars / each.
+          order: The bulbs / cost three / dollars / each.
           accepted:
             - The bulbs each cost three dollars.
           distractors:
@@ -995,7 +999,7 @@ lessons:
             - Certainly. <How many lamps> would you like?
         reviews:
           - prompt: Ask about the number of people in Sales.
-            order: How / many people / work / in Sales?
+            order: How / many people / work in / Sales?
             distractors:
               - much people
           - prompt: Ask Laura about the number of copies.

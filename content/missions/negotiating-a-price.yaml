@@ -719,7 +719,7 @@ lessons:
             th: เราจะตกลง โดยมีเงื่อนไขว่าคุณต้องจ่ายล่วงหน้าค่ะ
             id: Kami akan setuju, asalkan Anda membayar di muka.
         use:
-          order: Delivery is free, / provided that / you order / today.
+          order: Delivery is free, / provided that / you / order today.
           accepted:
             - Provided that you order today, delivery is free.
           distractors:
@@ -816,9 +816,9 @@ lessons:
               - Is these terms acceptable to you?
               - Are these term acceptable to you?
           - prompt: Say that Sofia must check the conditions.
-            order: Sofia needs / to review / the terms / of the contract.
+            order: Sofia needs / to review the / terms / of the contract.
             distractors:
-              - reviewing
+              - to reviewing the
       - id: draw-up
         kind: verb
         text: draw up
@@ -906,7 +906,7 @@ lessons:
             th: ผมอยากปิดดีลวันนี้ครับ
             id: Saya ingin menutup kesepakatannya hari ini.
         use:
-          order: Daniel / closed / a deal / with Lakeside.
+          order: Daniel / closed / a / deal with Lakeside.
           distractors:
             - shut
           translation:
@@ -992,7 +992,7 @@ lessons:
               - The soon you sign, the soon we can ship.
               - More soon you sign, more soon we can ship.
           - prompt: Say that the offer looks better each time you read it.
-            order: The more / I read / this offer, / the more / I like it.
+            order: The more / I read this offer, / the more / I like it.
             distractors:
               - the most
 roleplay:

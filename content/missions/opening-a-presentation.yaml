@@ -81,9 +81,9 @@ lessons:
               - We had a few audience.
               - We had a small audition.
           - prompt: Give a new speaker some advice.
-            order: Always / look / at / your audience.
+            order: Always look / at / your / audience.
             distractors:
-              - to see
+              - yours
       - id: delighted
         kind: adjective
         text: delighted
@@ -137,9 +137,9 @@ lessons:
               - delightful
               - delight
           - prompt: Say how Robert feels about the results.
-            order: Robert / is / delighted / with the results.
+            order: Robert / is / delighted with / the results.
             distractors:
-              - delighting
+              - delighting with
       - id: overview
         kind: noun
         text: overview
@@ -324,7 +324,7 @@ lessons:
               - outline
               - outlines about
           - prompt: Ask the speaker for the main options.
-            order: Could / you / outline / the options?
+            order: Could / you outline / the / options?
             distractors:
               - about
       - id: divide-into
@@ -357,9 +357,9 @@ lessons:
             th: การนำเสนอของฉันแบ่งออกเป็นสามส่วนค่ะ
             id: Presentasi saya dibagi menjadi tiga bagian.
         use:
-          order: I've / divided / the session / into / two halves.
+          order: I've / divided the / session / into / two halves.
           distractors:
-            - divide
+            - divide the
           translation:
             vi: Tôi đã chia buổi này thành hai nửa.
             ja: このセッションを前半と後半に分けました。
@@ -686,9 +686,11 @@ lessons:
               - relevance
               - relevantly
           - prompt: Ask how the topic connects with your team.
-            order: How / is / this / relevant / to our team?
+            order: How / is this / relevant to / our team?
+            accepted:
+              - How relevant to our team is this?
             distractors:
-              - with our team?
+              - relevant with
       - id: used-to-verb
         kind: grammar
         text: used to + verb

@@ -320,9 +320,9 @@ lessons:
             - Don't worry, I've already <placed an order>.
         reviews:
           - prompt: Ask Peter if ordering on the website is possible.
-            order: Can I / place / an order / online?
+            order: Can / I place / an / order online?
             distractors:
-              - a order
+              - a
           - gap: I'm calling to <place an order> for ten chairs.
             distractors:
               - do an order
@@ -547,7 +547,7 @@ lessons:
             th: กรุณาส่งใบแจ้งหนี้ให้โซเฟียค่ะ
             id: Tolong kirim fakturnya kepada Sofia.
         use:
-          order: There's / a mistake / on / the / invoice.
+          order: There's a / mistake / on / the invoice.
           accepted:
             - On the invoice there's a mistake.
           distractors:
@@ -636,6 +636,9 @@ lessons:
               - Is missing the last page.
           - prompt: Nina is checking the delivery. Ask if it is complete.
             order: Is / anything / missing / from / the delivery?
+            accepted:
+              - Is anything from the delivery missing?
+              - From the delivery, is anything missing?
             distractors:
               - miss
       - id: send-back
@@ -730,11 +733,9 @@ lessons:
             th: เราได้รับแค่ปากกาสองสามด้ามกับหมึกเล็กน้อยค่ะ
             id: Kami hanya menerima beberapa pulpen dan sedikit tinta.
         use:
-          order: I / have / a few questions / about the invoice.
-          accepted:
-            - About the invoice, I have a few questions.
+          order: I / have / a few / questions about the invoice.
           distractors:
-            - a little questions
+            - a little
           translation:
             vi: Tôi có một vài câu hỏi về hóa đơn.
             ja: 請求書について、いくつか質問があります。

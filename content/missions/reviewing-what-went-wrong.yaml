@@ -58,6 +58,9 @@ lessons:
             id: Mari bicarakan apa yang tidak berjalan semestinya dalam peluncuran.
         use:
           order: Something / went / wrong / with / the cable order.
+          accepted:
+            - With the cable order, something went wrong.
+            - Something with the cable order went wrong.
           distractors:
             - gave
           translation:
@@ -234,7 +237,7 @@ lessons:
             th: ตอนที่ฉันโทรไป แอตลาสได้ส่งของออกไปแล้วค่ะ
             id: Ketika saya menelepon, Atlas sudah mengirim pesanannya.
         use:
-          order: Nobody had / told / the factory / about the change.
+          order: Nobody had / told / the factory about / the change.
           distractors:
             - tell
           translation:
@@ -382,9 +385,9 @@ lessons:
             - Don't <blame> yourself. The names were almost the same.
         reviews:
           - prompt: Say that the delay isn't Alex's fault, in your view.
-            order: I don't / blame / Alex / for / the delay.
+            order: I don't / blame / Alex for / the delay.
             distractors:
-              - of
+              - Alex of
           - prompt: Ask the team to stop accusing one another.
             choice: Let's stop blaming each other.
             distractors:
@@ -507,9 +510,9 @@ lessons:
               - promise
               - promising
           - prompt: Say that the team was wrong to have no second plan.
-            order: We / should / have / made / a backup plan.
+            order: We / should / have / made a / backup plan.
             distractors:
-              - make
+              - make a
   - id: draw-lessons
     title:
       en: Agree on what to change
@@ -611,7 +614,7 @@ lessons:
             th: เราจะป้องกันไม่ให้เรื่องนี้เกิดขึ้นอีกได้อย่างไรคะ
             id: Bagaimana kita bisa mencegah hal ini terjadi lagi?
         use:
-          order: A checklist / will / prevent us / from / forgetting steps.
+          order: A checklist will / prevent / us / from / forgetting steps.
           distractors:
             - to
           translation:
@@ -697,9 +700,10 @@ lessons:
               - takeaway
               - takeovers
           - prompt: Say that this lesson will help the team next time.
-            order: That's / a useful / takeaway / for / our next project.
+            order: That's a / useful / takeaway / for / our next project.
             accepted:
               - For our next project, that's a useful takeaway.
+              - That's a takeaway useful for our next project.
             distractors:
               - takeoff
       - id: if-had-would-have
@@ -752,9 +756,7 @@ lessons:
             - We would have avoided them <if we had planned> better.
         reviews:
           - prompt: Say that you didn't help only because you didn't know.
-            order: I would / have helped / if / I had / known.
-            accepted:
-              - If I had known, I would have helped.
+            order: I would / have helped if / I had / known.
             distractors:
               - knew.
           - prompt: You didn't test the box, so you didn't notice the problem.

@@ -77,8 +77,9 @@ lessons:
             order: I'm afraid / Laura / is running / late.
             accepted:
               - Laura is running late, I'm afraid.
+              - Laura, I'm afraid, is running late.
             distractors:
-              - lately
+              - latest.
           - prompt: It is 8:55, and you are far from the office. Text Laura.
             choice: I'm running late, sorry.
             distractors:
@@ -203,6 +204,9 @@ lessons:
               - the traffics
           - prompt: Ask Daniel about the roads downtown.
             order: Is there / much / traffic / downtown?
+            accepted:
+              - Is there much downtown traffic?
+              - Downtown, is there much traffic?
             distractors:
               - many
       - id: be-going-to-verb
@@ -389,9 +393,9 @@ lessons:
               - delay
               - delays
           - prompt: Tell a customer that the truck will be an hour late.
-            order: The truck / is / delayed / by an hour.
+            order: The truck / is / delayed by / an hour.
             distractors:
-              - delay
+              - delay by
       - id: get-there
         kind: phrase
         text: get there
@@ -481,11 +485,9 @@ lessons:
             th: ฉันจะไปถึงในอีกยี่สิบนาทีค่ะ
             id: Saya akan tiba dua puluh menit lagi.
         use:
-          order: The next bus / comes / in / five minutes.
-          accepted:
-            - In five minutes the next bus comes.
+          order: The next bus / comes in / five / minutes.
           distractors:
-            - at
+            - comes at
           translation:
             vi: Năm phút nữa chuyến xe buýt tiếp theo sẽ đến.
             ja: 次のバスは5分後に来ます。
@@ -630,7 +632,7 @@ lessons:
             - No, <start without> me and I'll join soon.
         reviews:
           - prompt: Laura has the numbers, so you must wait for her.
-            order: We / can't / start / without / Laura.
+            order: We / can't start / without / Laura.
             accepted:
               - Without Laura we can't start.
             distractors:

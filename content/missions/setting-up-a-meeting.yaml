@@ -81,7 +81,7 @@ lessons:
               - I can arrange to a visit for you.
               - I can arranging a visit for you.
           - prompt: Say that Nina planned a taxi for the client.
-            order: Nina / arranged / a taxi / for / the client.
+            order: Nina / arranged / a taxi for / the client.
             distractors:
               - arranging
       - id: discuss
@@ -261,9 +261,9 @@ lessons:
               - Shall we to book the Green Room?
               - Do we shall book the Green Room?
           - prompt: The team looks tired. Suggest a short rest, as a question.
-            order: Shall / we / take / a short break?
+            order: Shall / we take / a short / break?
             distractors:
-              - taking
+              - we taking
   - id: find-a-time
     title:
       en: Find a time that works
@@ -324,9 +324,9 @@ lessons:
             - One moment, I'll open my <calendar>.
         reviews:
           - prompt: Promise to save the meeting date.
-            order: I'll / put / it / on / my calendar.
+            order: I'll / put / it on / my calendar.
             distractors:
-              - at
+              - it at
           - gap: Is Laura free at two? Look at <her calendar>.
             distractors:
               - she calendar
@@ -362,7 +362,7 @@ lessons:
             th: เช้าวันอังคารคุณสะดวกไหมคะ
             id: Apakah Selasa pagi cocok untuk Anda?
         use:
-          order: What time / is / convenient / for / you?
+          order: What time / is / convenient for / you?
           distractors:
             - are
           translation:
@@ -505,6 +505,8 @@ lessons:
         reviews:
           - prompt: This week is full. Suggest Monday of the week after.
             order: How / about / next / Monday?
+            accepted:
+              - How about Monday next?
             distractors:
               - at
           - gap: Nine is too early for me. <How about> eleven?
@@ -730,9 +732,7 @@ lessons:
             th: พรุ่งนี้เช้าฉันจะพบลอร่าค่ะ
             id: Saya akan bertemu Laura besok pagi.
         use:
-          order: Daniel / is / visiting / a client / on Friday.
-          accepted:
-            - On Friday Daniel is visiting a client.
+          order: Daniel / is / visiting / a client on Friday.
           distractors:
             - visit
           translation:
@@ -828,7 +828,7 @@ lessons:
               - Shall we rescheduled for Wednesday?
               - Shall we reschedule at Wednesday?
           - prompt: Tell the team that Emma changed the training date.
-            order: Emma / rescheduled / the training / for / June.
+            order: Emma / rescheduled / the training for / June.
             distractors:
               - rescheduling
       - id: come-up
@@ -881,9 +881,7 @@ lessons:
             - Something <came up> at home.
         reviews:
           - prompt: Tell Tom to phone you if there is a sudden problem.
-            order: Call me / if / anything / comes / up.
-            accepted:
-              - If anything comes up, call me.
+            order: Call me if / anything / comes / up.
             distractors:
               - come
           - gap: Laura canceled yesterday because something <came up>.
@@ -922,7 +920,7 @@ lessons:
             th: ขอโทษที่แจ้งกระชั้นชิดนะครับ
             id: Maaf atas pemberitahuan yang mendadak.
         use:
-          order: Thanks for / coming / on such / short / notice.
+          order: Thanks for / coming on / such / short / notice.
           distractors:
             - news
           translation:
@@ -1009,9 +1007,9 @@ lessons:
               - Do I have attend?
               - Am I have to attend?
           - prompt: The room is double-booked. Say what is necessary.
-            order: We / have / to / change / rooms.
+            order: We / have to / change / rooms.
             distractors:
-              - has
+              - has to
 roleplay:
   - speaker: daniel
     text: Maya, we need to discuss Greenwood's next order.

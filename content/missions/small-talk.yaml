@@ -81,6 +81,8 @@ lessons:
               - goes
           - prompt: Ask Maya about her new job.
             order: How's / it / going / in Operations?
+            accepted:
+              - In Operations, how's it going?
             distractors:
               - go
       - id: pretty-good
@@ -320,7 +322,7 @@ lessons:
             - We usually <go hiking> near the river.
         reviews:
           - prompt: Tell Ben about last Sunday.
-            order: I / went / hiking / with my sister.
+            order: I / went / hiking with / my sister.
             distractors:
               - to
           - prompt: Invite Emma to walk in the hills.
@@ -358,7 +360,7 @@ lessons:
             th: วันอาทิตย์ฉันแค่พักสบาย ๆ อยู่บ้านค่ะ
             id: Pada hari Minggu saya hanya bersantai di rumah.
         use:
-          order: I want / to / relax / this weekend.
+          order: I / want to / relax / this weekend.
           accepted:
             - This weekend I want to relax.
           distractors:
@@ -445,9 +447,7 @@ lessons:
               - How with
               - How is
           - prompt: You are fine. Tell Emma, then return her question.
-            order: I'm fine, / thanks. / How / about you?
-            accepted:
-              - Thanks, I'm fine. How about you?
+            order: I'm / fine, thanks. / How / about you?
             distractors:
               - with you
       - id: was-were
@@ -502,6 +502,8 @@ lessons:
             order: The movie / was / really / funny.
             accepted:
               - The movie really was funny.
+              - The movie was funny, really.
+              - Really, the movie was funny.
             distractors:
               - were
           - prompt: Tell Emma about the stores last Saturday.
@@ -550,7 +552,7 @@ lessons:
             th: เวลาว่างคุณทำอะไรคะ
             id: Apa yang Anda lakukan di waktu luang?
         use:
-          order: I don't / have / much / free / time.
+          order: I don't / have / much free / time.
           distractors:
             - times
           translation:
@@ -637,6 +639,8 @@ lessons:
               - is sound fun
           - prompt: Ben plans a game night. React to the idea.
             order: A game / night / sounds / fun.
+            accepted:
+              - Sounds fun, a game night.
             distractors:
               - hears
       - id: get-back-to-work
@@ -728,9 +732,9 @@ lessons:
             th: ฉันชอบทำอาหารให้เพื่อน ๆ ค่ะ
             id: Saya suka memasak untuk teman-teman saya.
         use:
-          order: Do / you / like / watching / soccer?
+          order: Do / you / like / watching soccer?
           distractors:
-            - watch
+            - watch soccer?
           translation:
             vi: Bạn có thích xem bóng đá không?
             ja: サッカーを見るのは好きですか。

@@ -57,11 +57,11 @@ lessons:
             th: คุณบรูกส์กำลังรอคุณอยู่ค่ะ
             id: Pak Brooks sedang menantikan Anda.
         use:
-          order: We're / expecting / a visitor / at ten.
+          order: We're / expecting a / visitor / at ten.
           accepted:
             - At ten we're expecting a visitor.
           distractors:
-            - waiting
+            - waiting a
           translation:
             vi: Chúng tôi có khách hẹn đến lúc mười giờ.
             ja: 10時に来客の予定があります。
@@ -200,7 +200,7 @@ lessons:
           - prompt: Tell a driver where to put a package.
             order: Leave / it / at / the front desk.
             distractors:
-              - in
+              - of
           - gap: When you arrive, give your name at the <front desk>.
             distractors:
               - forward desk
@@ -336,7 +336,7 @@ lessons:
             accepted:
               - While I call Daniel, have a seat.
             distractors:
-              - a sit
+              - a seats
       - id: help-yourself
         kind: phrase
         text: help yourself
@@ -389,7 +389,7 @@ lessons:
           - prompt: Offer a visitor the fruit on the table.
             order: Help / yourself / to / the fruit.
             distractors:
-              - you
+              - your
           - gap: There are sandwiches in the Green Room. Help <yourself to> one.
             distractors:
               - yourself of
@@ -430,6 +430,7 @@ lessons:
           accepted:
             - The meeting will shortly begin.
             - Shortly the meeting will begin.
+            - The meeting shortly will begin.
           distractors:
             - short
           translation:
@@ -516,9 +517,9 @@ lessons:
               - Here's something for read.
               - Here's to read something.
           - prompt: A visitor has no pen. Offer one.
-            order: Do you / need / something / to / write with?
+            order: Do you / need / something to / write with?
             distractors:
-              - for
+              - something for
   - id: chat-with-a-visitor
     title:
       en: Chat on the way to the meeting
@@ -578,9 +579,9 @@ lessons:
             - No, but my <flight> left at six.
         reviews:
           - prompt: Ask Helen when she flies home.
-            order: What time / is / your / flight / home?
+            order: What time / is / your flight / home?
             distractors:
-              - fly
+              - your fly
           - gap: Helen's <flight> arrives at nine thirty.
             distractors:
               - fly
