@@ -728,7 +728,7 @@ lessons:
           accepted:
             - If you confirmed the date, I'd appreciate it.
           distractors:
-            - that
+            - for
           translation:
             vi: Tôi sẽ rất cảm kích nếu chị xác nhận ngày.
             ja: 日付をご確認いただけると助かります。
