@@ -13,8 +13,9 @@ import { createRetryLoop } from '@/lib/sync/retry-loop';
 import type { Collection, LearnerStorage } from './collection';
 
 const BATCH_SIZE = 200;
-/** A speech score only counts toward badges, so it can wait to share a request with later events. */
-const SPEECH_SYNC_DELAY_MS = 5000;
+/** Events from the middle of a run go with the sync at its end, so a lesson costs one request. */
+const MID_RUN_EVENT_TYPES: SyncEvent['type'][] = ['speechScored', 'reviewAnswered', 'conceptsFlagged'];
+const MID_RUN_SYNC_DELAY_MS = 10 * 60_000;
 const SNAPSHOT_ID = 'latest';
 /** A smaller difference between the clocks is mostly request latency. */
 const MIN_CLOCK_OFFSET_MS = 60_000;
@@ -100,8 +101,11 @@ export async function openProgressStore(storage: LearnerStorage, client: ApiClie
     const writes = events.map((event) => outbox.saveItem(event.id, event));
     store.setState({ progress: buildProgress() });
     await Promise.all(writes);
-    if (events.every(({ type }) => type === 'speechScored')) syncLoop.schedule(SPEECH_SYNC_DELAY_MS);
-    else void syncLoop.trigger();
+    if (events.every(({ type }) => MID_RUN_EVENT_TYPES.includes(type))) {
+      syncLoop.schedule(MID_RUN_SYNC_DELAY_MS);
+    } else {
+      void syncLoop.trigger();
+    }
   }
 
   async function applyResult(batch: SyncEvent[], { state, rejected }: SyncResult): Promise<void> {

@@ -31,7 +31,8 @@ export interface RunStore {
   completeExercise(runId: string, exerciseId: string): Promise<void>;
   /** Marks a speaking exercise for review. A roleplay stays at the turn; other runs move on. */
   skipExercise(runId: string, exerciseId: string): Promise<void>;
-  saveLessonPosition(runId: string): Promise<void>;
+  /** Leaves a run before its end. */
+  closeRun(runId: string): Promise<void>;
   applyRecordingResult(recording: RunRecording): Promise<void>;
   /** Runs that can neither be resumed nor receive or show a late score. */
   listObsoleteRuns(): Run[];
@@ -45,6 +46,10 @@ export function createRunStore(
   /** The events are written first, so a crash between the writes repeats a step and never loses one. */
   async function saveRun(run: Run, events: LearnerEvent[]): Promise<void> {
     await Promise.all([progressStore.recordEvents(...events), runs.saveItem(run.id, run)]);
+  }
+
+  function sendOutbox(): void {
+    if (progressStore.outbox.listItems().length > 0) void progressStore.sync();
   }
 
   function findCurrent(runId: string, exerciseId: string): { run: Run; exercise: Exercise } | undefined {
@@ -63,12 +68,14 @@ export function createRunStore(
     };
   }
 
-  function advanceRun(run: Run, exercise: Exercise): Promise<void> {
+  async function advanceRun(run: Run, exercise: Exercise): Promise<void> {
     const events = listNeedsReviewEvents(run, recordings.listItems(), exercise);
     const nextRun = { ...run, index: run.index + 1 };
     if (!isRunFinished(nextRun)) return saveRun(nextRun, events);
     const completionEvents = listCompletionEvents(nextRun, recordings.listItems());
-    return saveRun({ ...nextRun, finish: describeFinish(run) }, [...events, ...completionEvents]);
+    await saveRun({ ...nextRun, finish: describeFinish(run) }, [...events, ...completionEvents]);
+    // The completion event starts a sync. A drill has none.
+    if (completionEvents.length === 0) sendOutbox();
   }
 
   return {
@@ -101,11 +108,14 @@ export function createRunStore(
         await saveRun(run, listNeedsReviewEvents(run, recordings.listItems(), exercise));
       else await advanceRun({ ...run, skippedIds: [...run.skippedIds, exerciseId] }, exercise);
     },
-    async saveLessonPosition(runId) {
+    async closeRun(runId) {
       const run = runs.getItem(runId);
-      if (run?.kind !== 'lesson' || !isResumable(run)) return;
-      const stepIndex = run.exercises.slice(0, run.index).filter(({ dueAt }) => !dueAt).length;
-      await progressStore.recordEvents({ type: 'lessonProgressed', lessonId: run.contentId, stepIndex });
+      if (run?.kind === 'lesson' && isResumable(run)) {
+        const stepIndex = run.exercises.slice(0, run.index).filter(({ dueAt }) => !dueAt).length;
+        await progressStore.recordEvents({ type: 'lessonProgressed', lessonId: run.contentId, stepIndex });
+      } else {
+        sendOutbox();
+      }
     },
     async applyRecordingResult(recording) {
       const run = runs.getItem(recording.runId);
@@ -116,6 +126,7 @@ export function createRunStore(
         progressStore.recordEvents(...events),
         recordings.saveItem(recording.id, { ...recording, isUnseen }),
       ]);
+      if (isUnseen) sendOutbox();
     },
     listObsoleteRuns() {
       const awaited = recordings

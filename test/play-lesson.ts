@@ -16,3 +16,9 @@ export async function playUntil(type: StepType): Promise<void> {
     await (step === 'use' ? passChallenge() : press('Continue'));
   }
 }
+
+/** Closes the run, which sends its events to the server. */
+export async function leaveRun(): Promise<void> {
+  await press('Close');
+  await press('Leave');
+}

@@ -54,7 +54,7 @@ export function RunPlayer({ run }: { run: Run }): ReactNode {
 
   function close(): void {
     setIsConfirmingClose(false);
-    void runs.saveLessonPosition(run.id);
+    void runs.closeRun(run.id);
     goBack();
   }
 

@@ -58,7 +58,9 @@ export function SpeakSheet({ run, exercise, onRecord, children }: SpeakSheetProp
 
   function skip(): void {
     void runs.skipExercise(run.id, exercise.id);
-    if (run.kind === 'roleplay' || run.kind === 'drill') goBack();
+    if (run.kind !== 'roleplay' && run.kind !== 'drill') return;
+    void runs.closeRun(run.id);
+    goBack();
   }
 
   if (scoredRecording) return <ScorePanel recording={scoredRecording} progress={progress} {...actions} />;

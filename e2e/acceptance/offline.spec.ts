@@ -18,5 +18,6 @@ test('a turn recorded in airplane mode shows "Scoring when online", and its colo
   await goOnline(phone);
 
   await expect(getGradedWords(phone).first()).toBeVisible();
+  await phone.leaveRun();
   await expectTotals(phone, account, { ...ONE_RECORDING, activityCount: 3, coins: 30 });
 });

@@ -65,6 +65,7 @@ test('an app killed mid-upload sends the recording after the restart', async ({
   await restartApp(phone, lesson.route);
 
   await expect(getGradedWords(phone).first()).toBeVisible();
+  await phone.leaveRun();
   await expectTotals(phone, account, ONE_RECORDING);
 });
 
@@ -82,6 +83,7 @@ test('a scoring reply lost before a restart leaves exactly one attempt', async (
   await restartApp(phone, lesson.route);
 
   await expect(getGradedWords(phone).first()).toBeVisible();
+  await phone.leaveRun();
   await expectTotals(phone, account, ONE_RECORDING);
 });
 

@@ -45,6 +45,7 @@ test('an app killed mid-lesson resumes at the same step', async ({ phone, page, 
 
   await expect(page.getByRole('status', { name: 'Meet it' })).toBeVisible();
   await phone.answerExercise(lesson.exercises[ownIndex + 1]!);
+  await phone.leaveRun();
   await expectTotals(phone, account, ONE_RECORDING);
 });
 

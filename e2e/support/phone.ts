@@ -129,6 +129,12 @@ export class Phone {
     await this.expectText(this.t('speak.tapWord'));
   }
 
+  /** Closes the run, which sends its events to the server. */
+  async leaveRun(): Promise<void> {
+    await this.tap(this.t('common.close'));
+    await this.tap(this.t('lesson.leave'));
+  }
+
   async playExercises(exercises: readonly Exercise[]): Promise<void> {
     for (const exercise of exercises) {
       await this.answerExercise(exercise);

@@ -23,16 +23,22 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  async function runTask(): Promise<void> {
-    isRunQueued = false;
+  function cancelTimer(): void {
     clearTimeout(timer);
     timer = undefined;
+  }
+
+  async function runTask(): Promise<void> {
+    isRunQueued = false;
+    cancelTimer();
     if (isStopped) return;
     try {
       await task();
       failureCount = 0;
     } catch {
       failureCount += 1;
+      // The retry replaces a later run that was scheduled while the task ran.
+      cancelTimer();
       schedule(getBackoffDelay(failureCount));
     }
   }
@@ -54,7 +60,7 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
     schedule,
     stop() {
       isStopped = true;
-      clearTimeout(timer);
+      cancelTimer();
     },
   };
 }

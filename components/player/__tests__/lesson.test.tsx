@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { createChallenge, createLesson } from '@/test/content-factories';
 import { FakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
-import { passChallenge, playUntil } from '@/test/play-lesson';
+import { leaveRun, passChallenge, playUntil } from '@/test/play-lesson';
 import { press, record, renderApp, setOnline } from '@/test/render-app';
 import { createDoneLesson, createKnowledgeItem, createSession, createState } from '@/test/state-factories';
 
@@ -88,6 +88,17 @@ it('shows the score and the coins on Results', async () => {
   expect(await screen.findByLabelText('+10 coins')).toBeOnTheScreen();
 });
 
+it('sends a whole lesson in one sync', async () => {
+  await renderApp('/lesson/lesson-1');
+  const previousCount = server.countRequests('POST /sync');
+
+  await playUntil('own');
+  await record();
+  await press('Continue');
+
+  expect(server.countRequests('POST /sync')).toBe(previousCount + 1);
+});
+
 it('resumes at the same step after the app restarts', async () => {
   const services = await renderApp('/lesson/lesson-1');
   await playUntil('use');
@@ -119,10 +130,11 @@ it('reviews a due item before the new concepts', async () => {
   await press('Start');
   await passChallenge();
 
+  expect(screen.getByText('confirmar')).toBeOnTheScreen();
+  await leaveRun();
   expect(server.listEvents('reviewAnswered')).toMatchObject([
     { conceptId: 'lesson-1-concept', correct: true },
   ]);
-  expect(screen.getByText('confirmar')).toBeOnTheScreen();
 });
 
 it('refuses a locked lesson that a link opens', async () => {

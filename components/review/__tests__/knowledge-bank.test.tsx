@@ -65,6 +65,7 @@ it('counts only the first answer to a due item', async () => {
   await press('Try again');
   await press('confirm', 'radio');
   await press('Check');
+  await press('Continue');
 
   expect(server.listEvents('reviewAnswered')).toMatchObject([{ correct: false }]);
 });

@@ -4,7 +4,7 @@ import { createAttempt, createWord } from '@/test/content-factories';
 import { fakeMicrophone } from '@/test/fake-expo-audio';
 import { FakeServer } from '@/test/fake-server';
 import { API_URL } from '@/test/fake-services';
-import { playUntil } from '@/test/play-lesson';
+import { leaveRun, playUntil } from '@/test/play-lesson';
 import { advanceTime, press, record, renderApp, toggleRecording } from '@/test/render-app';
 
 let server: FakeServer;
@@ -77,6 +77,7 @@ it('lets the learner continue after three failed tries, and marks the concept fo
   await failAttempts(3);
 
   await press('Continue');
+  await leaveRun();
 
   expect(server.listEvents('conceptsFlagged')).toMatchObject([{ conceptIds: ['lesson-1-concept'] }]);
 });
