@@ -7,9 +7,8 @@ from speech.scoring.features import MEL_BIN_COUNT
 from speech.scoring.states import STATE_COUNT
 from training.layers import join_neighbors
 
-WIDTH = 288
-DILATIONS = (1, 1, 2, 2, 3, 2, 1)
-DROPOUT = 0.1
+WIDTH = 224
+DILATIONS = (1, 1, 2, 2, 3)
 FRAME_STRIDE = 2
 QUALITY_COUNT = 2
 PEAK_FRAME_COUNT = 10
@@ -40,7 +39,7 @@ def create_convolution(convolution: nn.Conv2d) -> nn.Sequential:
 
 def create_dense_layer(input_size: int) -> nn.Sequential:
     linear = nn.Linear(input_size, WIDTH, bias=False)
-    return nn.Sequential(linear, nn.BatchNorm1d(WIDTH), nn.ReLU(), nn.Dropout(DROPOUT))
+    return nn.Sequential(linear, nn.BatchNorm1d(WIDTH), nn.ReLU())
 
 
 class AcousticNetwork(nn.Module):
@@ -74,14 +73,16 @@ class AcousticNetwork(nn.Module):
         return outputs[:, :, :STATE_COUNT].log_softmax(dim=2), outputs[:, :, STATE_COUNT:]
 
 
-class RecordingAdapter(nn.Module):
-    """The exported interface: one recording with an even number of frames."""
+class AcousticEnsemble(nn.Module):
+    """The exported interface: mean outputs for one recording with an even number of frames."""
 
-    def __init__(self, network: AcousticNetwork) -> None:
+    def __init__(self, networks: list[AcousticNetwork]) -> None:
         super().__init__()
-        self.network = network
+        self.networks = nn.ModuleList(networks)
 
     def forward(self, log_mel: Tensor) -> tuple[Tensor, Tensor]:
         frame_mask = torch.ones_like(log_mel[None, :, 0], dtype=torch.bool)
-        log_posteriors, quality = self.network(normalize_features(log_mel[None], frame_mask))
-        return log_posteriors[0], quality[0]
+        features = normalize_features(log_mel[None], frame_mask)
+        outputs = zip(*(network(features) for network in self.networks), strict=True)
+        log_posteriors, quality = (torch.cat(values).mean(dim=0) for values in outputs)
+        return log_posteriors.log_softmax(dim=1), quality

@@ -14,8 +14,8 @@ from training.labels import Example
 # Shares of correctly pronounced words, phonemes or sentences that each threshold may reject.
 RED_ACCURACY_SHARE = 0.01
 RED_MISMATCH_SHARE = 0.024
-NOT_GREEN_ACCURACY_SHARE = 0.14
-NOT_GREEN_MISMATCH_SHARE = 0.11
+NOT_GREEN_ACCURACY_SHARE = 0.13
+NOT_GREEN_MISMATCH_SHARE = 0.125
 NOT_GREEN_PHONEME_SHARE = 0.06
 FALSE_INSERTION_SHARE = 0.02
 REFUSED_CLEAN_SHARE = 0.003

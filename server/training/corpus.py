@@ -13,6 +13,7 @@ from speech.scoring.audio import SAMPLE_RATE, FloatArray, decode_audio
 Source = Literal["learner", "native", "synthetic"]
 
 FOLD_COUNT = 4
+ACOUSTIC_FOLD_COUNT = 2
 INDEX_FILE_NAME = "utterances.jsonl"
 OPUS_BIT_RATE = 20_000
 
@@ -43,6 +44,13 @@ class Utterance:
     @property
     def fold(self) -> int:
         return zlib.crc32(self.speaker.encode()) % FOLD_COUNT
+
+    @property
+    def acoustic_fold(self) -> int | None:
+        """The acoustic network that never hears this speaker. Both hear half of the natives."""
+        if self.source != "learner" and self.fold >= ACOUSTIC_FOLD_COUNT:
+            return None
+        return self.fold % ACOUSTIC_FOLD_COUNT
 
     def read_samples(self, corpus_directory: Path) -> FloatArray:
         return decode_audio((corpus_directory / self.audio).read_bytes())

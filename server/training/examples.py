@@ -17,7 +17,7 @@ from speech.scoring.features import HOP_LENGTH
 from speech.scoring.segments import extract_segments
 from speech.text.lexicon import load_dictionary
 from speech.text.targets import parse_target
-from training.corpus import FOLD_COUNT, Utterance, read_corpus
+from training.corpus import ACOUSTIC_FOLD_COUNT, Utterance, read_corpus
 from training.edits import Edit, ErrorType, TextEditor
 from training.labels import Example, create_labels
 from training.noise import NOISE_TYPES, add_noise
@@ -36,7 +36,7 @@ class ExampleBuilder:
         self.utterances = read_corpus(corpus_directory)
         self._models = [
             AcousticModel(model_directory / f"acoustic-fold-{fold}.onnx")
-            for fold in range(FOLD_COUNT)
+            for fold in range(ACOUSTIC_FOLD_COUNT)
         ]
         learners = [item for item in self.utterances if item.source == "learner"]
         sentences = [[word.text for word in item.words] for item in learners]
@@ -52,6 +52,9 @@ class ExampleBuilder:
     def build_examples(self, index: int) -> list[Example]:
         """Cover one utterance clean, in noise and as an excerpt, each with every error type."""
         utterance = self.utterances[index]
+        if utterance.acoustic_fold is None:
+            return []
+        model = self._models[utterance.acoustic_fold]
         samples = utterance.read_samples(self._corpus_directory)
         generator, noise_generator = random.Random(index), np.random.default_rng(index)
         random_snr = generator.uniform(*SNR_RANGE_DECIBELS)
@@ -69,7 +72,7 @@ class ExampleBuilder:
             if snr is not None:
                 noise_type = generator.choice(NOISE_TYPES)
                 noisy_signal = add_noise(signal, noise_type, snr, self._voices, noise_generator)
-            if acoustics := self._models[utterance.fold].analyze_samples(noisy_signal):
+            if acoustics := model.analyze_samples(noisy_signal):
                 is_reference = not is_excerpt and snr != random_snr
                 examples += [
                     replace(example, added_snr_decibels=snr, is_reference=is_reference)

@@ -17,8 +17,8 @@ from training.corpus import Source, Utterance
 
 SOURCE_SHARES: dict[Source, float] = {"learner": 0.42, "native": 0.42, "synthetic": 0.16}
 MARGIN_FRAME_COUNT = 30
-SHUFFLED_COPY_COUNT = 3
-ORDERED_COPY_COUNT = 5
+SHUFFLED_COPY_COUNT = 1
+ORDERED_COPY_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -27,11 +27,10 @@ class FrameLabels:
 
     states: Tensor
     accuracies: Tensor
-    folds: Tensor
 
 
 def load_frames(corpus_directory: Path, utterance: Utterance) -> tuple[np.ndarray, np.ndarray]:
-    """Return the samples as (frames, hop), and (state, two accuracies, fold) for each frame."""
+    """Return the samples as (frames, hop), and (state, two accuracies) for each frame."""
     run_states, durations = np.array(utterance.segments).T
     run_accuracies = np.ones((len(run_states), 2))
     phoneme_accuracies = [
@@ -42,7 +41,7 @@ def load_frames(corpus_directory: Path, utterance: Utterance) -> tuple[np.ndarra
     run_accuracies[run_states != SILENCE_STATE] = np.repeat(
         phoneme_accuracies, STATES_PER_PHONEME, axis=0
     )
-    runs = np.column_stack([run_states, run_accuracies, np.full(len(run_states), utterance.fold)])
+    runs = np.column_stack([run_states, run_accuracies])
     labels = np.repeat(runs, durations, axis=0).astype(np.float32)
     samples = utterance.read_samples(corpus_directory)
     samples = np.pad(samples, (0, 2 * HOP_LENGTH))[: len(labels) * HOP_LENGTH]
@@ -95,6 +94,5 @@ class FrameTable:
         labels = self._labels[indices]
         return FrameLabels(
             states=labels[:, :, 0].long().masked_fill(is_noise_only, SILENCE_STATE),
-            accuracies=labels[:, :, 1:3].masked_fill(is_noise_only[:, :, None], 1),
-            folds=labels[:, :, 3].long(),
+            accuracies=labels[:, :, 1:].masked_fill(is_noise_only[:, :, None], 1),
         )

@@ -22,10 +22,10 @@ from training.export import export_model
 from training.labels import Example
 from training.scoring_network import Ensemble, Logits, ScoringNetwork
 
-STEP_COUNT = 2500
-BATCH_SIZE = 128
+STEP_COUNT = 2400
+BATCH_SIZE = 64
 PREDICTION_BATCH_SIZE = 1024
-LEARNING_RATE = 3e-3
+LEARNING_RATE = 4e-3
 WEIGHT_DECAY = 0.1
 # The weight of one label of each `Logits` field.
 LOSS_WEIGHTS = (0.5, 0.4, 0.12, 0.3, 0.5)

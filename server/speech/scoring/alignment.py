@@ -15,8 +15,8 @@ from speech.text.targets import Reading, TargetWord
 SKIP_COST = 60.0
 SILENCE_COST = 2
 HESITATION_COST = 12
-GARBAGE_COST = 15
-GARBAGE_FRAME_COST = 3.5
+GARBAGE_COST = 10
+GARBAGE_FRAME_COST = 2.5
 GARBAGE_STATE = STATE_COUNT
 MIN_GARBAGE_FRAME_COUNT = 10
 # Each state repeats, which gives "uh" and "um" a longer minimum duration than the word "a".

@@ -8,7 +8,15 @@ from speech.scoring.audio import FloatArray
 from speech.scoring.results import GREEN_CONFIDENCE, YELLOW_CONFIDENCE
 
 CONFIDENCE_KNOTS = (0, YELLOW_CONFIDENCE, GREEN_CONFIDENCE, 1)
-MISMATCH_CONFIDENCE_KNOTS = (1, GREEN_CONFIDENCE, YELLOW_CONFIDENCE, 0.3)
+# The lowest and highest confidence of a red, a yellow and a green word.
+COLOR_RANGES = np.array(
+    [
+        (0, YELLOW_CONFIDENCE - 0.01),
+        (YELLOW_CONFIDENCE, GREEN_CONFIDENCE - 0.01),
+        (GREEN_CONFIDENCE, 1),
+    ]
+)
+ACCURACY_SLOPE = 1.7
 
 
 @dataclass(frozen=True)
@@ -27,13 +35,11 @@ class Calibration:
     def compute_word_confidences(
         self, accuracies: FloatArray, mismatches: FloatArray
     ) -> FloatArray:
-        """A word is as good as the worse of how it was said and whether it was the right word."""
-        accuracy_knots = (0, self.red_accuracy, self.green_accuracy, 1)
-        mismatch_knots = (0, self.green_mismatch, self.red_mismatch, 1)
-        confidences = np.minimum(
-            np.interp(accuracies, accuracy_knots, CONFIDENCE_KNOTS),
-            np.interp(mismatches, mismatch_knots, MISMATCH_CONFIDENCE_KNOTS),
-        )
+        """The worse of the two outputs picks the color. Within it, confidence follows accuracy."""
+        is_red = (accuracies < self.red_accuracy) | (mismatches > self.red_mismatch)
+        is_green = (accuracies >= self.green_accuracy) & (mismatches <= self.green_mismatch)
+        lowest, highest = COLOR_RANGES[np.where(is_red, 0, 1 + is_green)].T
+        confidences = np.clip(1 - ACCURACY_SLOPE * (1 - accuracies), lowest, highest)
         return np.asarray(confidences, dtype=np.float32)
 
     def compute_phoneme_confidences(self, accuracies: FloatArray) -> FloatArray:

@@ -14,6 +14,7 @@ from speech.text.phonemes import PHONEME_INDICES
 GAP_ID = len(PHONEME_INDICES)
 NO_WORD = -1
 MAX_SNR_DECIBELS = 35
+POOR_STATE_SCORE = -2.5
 FEATURE_COUNT = 58
 
 
@@ -56,8 +57,9 @@ def _pool_frames(
     frames = np.arange(len(states))
     frame_ids = np.repeat(phoneme_ids, durations)
     in_word, is_garbage = frame_ids != GAP_ID, states == GARBAGE_STATE
-    # Pauses and hesitations are not evidence of an extra word.
-    is_evidence = in_word | is_garbage
+    aligned_scores = acoustics.state_scores[frames, np.minimum(states, SILENCE_STATE)]
+    # Pauses and hesitations that fit the audio are not evidence of an extra word.
+    is_evidence = in_word | is_garbage | (aligned_scores < POOR_STATE_SCORE)
 
     def sum_frames(values: np.ndarray) -> FloatArray:
         sums: FloatArray = np.zeros((len(durations), *values.shape[1:]), np.float32)
@@ -70,7 +72,7 @@ def _pool_frames(
 
     posteriors = acoustics.posteriors
     log_posteriors = np.log(posteriors + np.exp(MIN_LOG_POSTERIOR))
-    state_scores = acoustics.state_scores[frames, np.minimum(states, SILENCE_STATE)] * in_word
+    state_scores = aligned_scores * (is_evidence & ~is_garbage)
     mean_posteriors, mean_logs = average_frames(posteriors), average_frames(log_posteriors)
     is_target = phoneme_ids[:, None] == np.arange(posteriors.shape[1])
     max_logs = np.zeros(len(durations), np.float32)
@@ -88,7 +90,7 @@ def _pool_frames(
             for position in range(STATES_PER_PHONEME)
         ),
         np.log1p(sum_frames(-state_scores)) / 2,
-        np.log1p(sum_frames(state_scores < -3)),
+        np.log1p(sum_frames(state_scores < POOR_STATE_SCORE)),
         average_frames((posteriors * log_posteriors).sum(axis=1)),
         average_frames(acoustics.levels) / 3,
         average_frames(acoustics.quality) / 3,
