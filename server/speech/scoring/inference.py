@@ -12,4 +12,6 @@ def load_session(path: Path) -> onnxruntime.InferenceSession:
     # Worker processes provide the parallelism; more threads would only compete for the cores.
     options.intra_op_num_threads = 1
     options.inter_op_num_threads = 1
+    # The arena would keep the peak memory of the longest recording.
+    options.enable_cpu_mem_arena = False
     return onnxruntime.InferenceSession(path, options, providers=["CPUExecutionProvider"])

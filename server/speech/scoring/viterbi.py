@@ -12,7 +12,7 @@ SKIPPED = -1
 UNREACHABLE = -1e30
 
 
-@njit(nogil=True)
+@njit(nogil=True, cache=True)
 def find_best_path(
     emissions: FloatArray,
     columns: IntArray,

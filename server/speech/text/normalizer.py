@@ -8,7 +8,15 @@ from speech.text.phonemes import Pronunciation, convert_to_ipa, remove_stress
 from speech.text.tokens import Token, tokenize
 
 # flite and Festival misread the keys.
-VOICE_RESPELLINGS = {"a.": "ay", "a.'s": "ays", "we're": "weer", "ms": "miz"}
+VOICE_RESPELLINGS = {
+    "a.": "ay",
+    "a.'s": "ays",
+    "we're": "weer",
+    "ms": "miz",
+    "i'm": "ime",
+    "nina": "neena",
+    "nina's": "neenas",
+}
 
 
 def normalize_for_speech(text: str) -> str:
