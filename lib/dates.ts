@@ -16,11 +16,6 @@ export function getStartOfDay(instant: number, dayOffset = 0): number {
   return new Date(date.getFullYear(), date.getMonth(), date.getDate() + dayOffset).getTime();
 }
 
-export function getStartOfNextMonth(instant: number): number {
-  const date = new Date(instant);
-  return new Date(date.getFullYear(), date.getMonth() + 1, 1).getTime();
-}
-
 export function countCalendarDays(from: number, to: number): number {
   return Math.round((getStartOfDay(to) - getStartOfDay(from)) / DAY_MS);
 }

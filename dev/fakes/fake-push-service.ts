@@ -3,7 +3,6 @@ import type { PushService, ReminderText } from '@/services/push-service';
 /** Records the reminder that a phone would show. */
 export class FakePushService implements PushService {
   reminder: ({ time: string } & ReminderText) | null = null;
-  permissionRequestCount = 0;
 
   constructor(private readonly isGranted = true) {}
 
@@ -12,7 +11,6 @@ export class FakePushService implements PushService {
   }
 
   async requestPermission(): Promise<boolean> {
-    this.permissionRequestCount += 1;
     return this.isGranted;
   }
 

@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 import type { Account } from '../support/account';
 import { expect, test } from '../support/fixtures';
 
-async function useUpFreeLessons(account: Account): Promise<void> {
+async function reachDailyLessonLimit(account: Account): Promise<void> {
   const { lessons, roleplayId } = await account.getMission();
   await account.completeLessons(lessons);
   await account.send([{ type: 'roleplayCompleted', roleplayId, score: 90 }]);
 }
 
 test('a fourth lesson in one day opens the Paywall', async ({ phone, account }) => {
-  await useUpFreeLessons(account);
+  await reachDailyLessonLimit(account);
   await phone.launchAs(account);
 
   await phone.tap('Start');
@@ -19,7 +19,7 @@ test('a fourth lesson in one day opens the Paywall', async ({ phone, account }) 
 });
 
 test('Restore after a reinstall grants Pro and removes the limit', async ({ phone, page, account }) => {
-  await useUpFreeLessons(account);
+  await reachDailyLessonLimit(account);
   const receipt = `dev:deskspeak.pro.yearly:${randomUUID()}`;
   await page.addInitScript((value) => localStorage.setItem('fake-store/account-receipt', value), receipt);
   await phone.launchAs(account);

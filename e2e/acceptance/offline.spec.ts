@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { getGradedWords, goOffline, goOnline } from '../support/offline';
 import { expectTotals, ONE_RECORDING } from '../support/totals';
 
-test('a turn recorded in airplane mode shows "Scoring when online", and its colours after reconnecting', async ({
+test('a turn recorded in airplane mode shows "Scoring when online", and its colors after reconnecting', async ({
   phone,
   account,
 }) => {

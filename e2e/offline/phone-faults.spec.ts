@@ -49,7 +49,7 @@ test('an app killed mid-lesson resumes at the same step', async ({ phone, page, 
   await expectTotals(phone, account, ONE_RECORDING);
 });
 
-test('a recording made offline survives a restart, and Home offers its colours', async ({
+test('a recording made offline survives a restart, and Home offers its colors', async ({
   phone,
   account,
 }) => {
