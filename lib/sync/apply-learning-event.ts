@@ -8,8 +8,16 @@ type Changes = Partial<LearnerState>;
 
 const NO_REWARD = { coins: 0, xp: 0 };
 
-function getHigherScore(first: number | null | undefined, second: number | null): number | null {
-  return second === null ? (first ?? null) : Math.max(first ?? 0, second);
+/** Keeps the higher score and the first completion's instant. A null score is still pending. */
+function mergeCompletion(
+  previous: { score: number | null; completedAt: string | null } | undefined,
+  { score, occurredAt }: EventOfType<'lessonCompleted' | 'roleplayCompleted'>,
+): { score: number | null; completedAt: string } {
+  const previousScore = previous?.score ?? null;
+  return {
+    score: score === null ? previousScore : Math.max(previousScore ?? 0, score),
+    completedAt: previous?.completedAt ?? occurredAt,
+  };
 }
 
 function addActivity(state: LearnerState, event: SyncEvent, reward: typeof NO_REWARD): Gamification {
@@ -38,40 +46,29 @@ function countFreeLesson({ usage }: LearnerState, event: SyncEvent): LearnerStat
 
 function completeLesson(state: LearnerState, event: EventOfType<'lessonCompleted'>): Changes {
   const { lessonId } = event;
-  const isFirst = !isLessonDone(state, lessonId);
-  const reward = isFirst ? { coins: state.rules.lessonCoins, xp: state.rules.lessonXp } : NO_REWARD;
+  const { lessonCoins: coins, lessonXp: xp } = state.rules;
+  const isReplay = isLessonDone(state, lessonId);
   return {
     lessons: upsertItem(
       state.lessons,
       (lesson) => lesson.lessonId === lessonId,
-      (lesson) => ({
-        lessonId,
-        state: 'done' as const,
-        stepIndex: 0,
-        score: getHigherScore(lesson?.score, event.score),
-        completedAt: lesson?.completedAt ?? event.occurredAt,
-      }),
+      (lesson) => ({ lessonId, state: 'done' as const, stepIndex: 0, ...mergeCompletion(lesson, event) }),
     ),
-    gamification: addActivity(state, event, reward),
-    usage: isFirst ? countFreeLesson(state, event) : state.usage,
+    gamification: addActivity(state, event, isReplay ? NO_REWARD : { coins, xp }),
+    usage: isReplay ? state.usage : countFreeLesson(state, event),
   };
 }
 
 function completeRoleplay(state: LearnerState, event: EventOfType<'roleplayCompleted'>): Changes {
   const { roleplayId } = event;
-  const isFirst = !isRoleplayDone(state, roleplayId);
-  const reward = isFirst ? { coins: state.rules.roleplayCoins, xp: state.rules.roleplayXp } : NO_REWARD;
+  const { roleplayCoins: coins, roleplayXp: xp } = state.rules;
   return {
     roleplays: upsertItem(
       state.roleplays,
       (roleplay) => roleplay.roleplayId === roleplayId,
-      (roleplay) => ({
-        roleplayId,
-        score: getHigherScore(roleplay?.score, event.score),
-        completedAt: roleplay?.completedAt ?? event.occurredAt,
-      }),
+      (roleplay) => ({ roleplayId, ...mergeCompletion(roleplay, event) }),
     ),
-    gamification: addActivity(state, event, reward),
+    gamification: addActivity(state, event, isRoleplayDone(state, roleplayId) ? NO_REWARD : { coins, xp }),
   };
 }
 
