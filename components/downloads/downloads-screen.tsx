@@ -10,11 +10,12 @@ import { LIST_CONTENT_STYLE, Screen, ScreenHeader } from '@/components/ui/screen
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useLearner } from '@/hooks/use-app-context';
-import { useMissionOf } from '@/hooks/use-content';
+import { useCourses, useMissionOf } from '@/hooks/use-content';
 import { useCompleteDownloads } from '@/hooks/use-downloads';
 import { useLocale } from '@/hooks/use-locale';
 import { useProfile } from '@/hooks/use-progress';
 import { LANGUAGES } from '@/lib/languages';
+import { sortByCourseOrder } from '@/lib/progress/unlocking';
 import type { Download } from '@/stores/download-store';
 
 function DownloadRow({ download: { contentId, byteCount, language } }: { download: Download }): ReactNode {
@@ -51,6 +52,7 @@ export function DownloadsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatFileSize } = useLocale();
   const { downloads, byteCount } = useCompleteDownloads();
+  const courses = useCourses().data ?? [];
   const isEmpty = downloads.length === 0;
   const header = (
     <ScreenHeader title={t('downloads.title')}>
@@ -73,7 +75,7 @@ export function DownloadsScreen(): ReactNode {
         />
       ) : (
         <FlashList
-          data={downloads}
+          data={sortByCourseOrder(downloads, courses)}
           keyExtractor={({ contentId }) => contentId}
           contentContainerStyle={LIST_CONTENT_STYLE}
           renderItem={({ item, index }) => (

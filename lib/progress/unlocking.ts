@@ -81,3 +81,16 @@ export function mapConceptsToLessons(courses: readonly Course[]): Map<string, st
     lessons.flatMap((lesson) => lesson.conceptIds.map((conceptId) => [conceptId, lesson.id] as const)),
   );
 }
+
+/** Sorts lessons and roleplays as the courses teach them. Content that no course lists comes last. */
+export function sortByCourseOrder<Item extends { contentId: string }>(
+  items: readonly Item[],
+  courses: readonly Course[],
+): Item[] {
+  const contentIds = courses
+    .flatMap(listMissions)
+    .flatMap(({ lessons, roleplayId }) => [...lessons.map(({ id }) => id), roleplayId]);
+  const indexById = new Map(contentIds.map((id, index) => [id, index]));
+  const getIndex = ({ contentId }: Item): number => indexById.get(contentId) ?? contentIds.length;
+  return [...items].sort((first, second) => getIndex(first) - getIndex(second));
+}

@@ -4,7 +4,7 @@ import { addDays, createDoneLesson, createKnowledgeItem, createState } from '@/t
 
 import { getKnowledgeGroup, selectDueItems } from '../knowledge';
 import { countFreeLessonsLeft, isWithinLessonLimit } from '../limits';
-import { findMission, getLessonState, getRoleplayState, hasContent } from '../unlocking';
+import { findMission, getLessonState, getRoleplayState, hasContent, sortByCourseOrder } from '../unlocking';
 
 type AccessCase = (typeof accessTable.cases)[number];
 
@@ -67,4 +67,13 @@ it('hides an item that the outbox has answered', () => {
   expect(
     selectDueItems({ knowledge: [createKnowledgeItem('a')], answeredConceptIds: ['a'] }, Date.now()),
   ).toEqual([]);
+});
+
+it('sorts content in course order, with unlisted content last', () => {
+  const courses = [createCourse([createMission(1, ['welcome', 'desk']), createMission(2, ['call'])])];
+  const items = ['removed', 'call', 'roleplay-1', 'desk', 'welcome'].map((contentId) => ({ contentId }));
+
+  const contentIds = sortByCourseOrder(items, courses).map(({ contentId }) => contentId);
+
+  expect(contentIds).toEqual(['welcome', 'desk', 'roleplay-1', 'call', 'removed']);
 });
