@@ -84,6 +84,9 @@ export const BUTTON_HEIGHT = 52;
 export const TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.7;
 
+/** The largest font scale at which short labels fit side by side, as in the tab bar. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
 export const TYPOGRAPHY = {
   display: { fontSize: 38, fontWeight: '700' },
   title: { fontSize: 28, fontWeight: '700' },

@@ -14,10 +14,11 @@ export function leaveResults(route?: string): void {
   else router.dismissTo('/');
 }
 
-/** Runs `onBack` in place of the default action of Android's back button. */
-export function useHardwareBack(onBack: () => void): void {
+/** Runs `onBack`, if it is defined, in place of the default action of Android's back button. */
+export function useHardwareBack(onBack: (() => void) | undefined): void {
   useFocusEffect(
     useCallback(() => {
+      if (!onBack) return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         onBack();
         return true;

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PlaybackResult, TimeRange } from '@/services/audio-player';
+import type { PlaybackResult, PlayOptions, TimeRange } from '@/services/audio-player';
 import { showToast } from '@/stores/toast-store';
 
 import { useLearner, useServices } from './use-app-context';
@@ -13,7 +13,10 @@ export interface Playback {
   /** The URL or the recording id of the clip that this component is playing. */
   activeKey: string | null;
   /** A failure shows a message, unless `isQuiet` is set. */
-  play(clip: Clip, options?: { isQuiet: boolean }): Promise<PlaybackResult>;
+  play(
+    clip: Clip,
+    options?: { isQuiet: boolean } & Pick<PlayOptions, 'onStallChange'>,
+  ): Promise<PlaybackResult>;
   stop(): void;
 }
 
@@ -42,7 +45,11 @@ export function usePlayback(): Playback {
         : recordings.getRecordingUri(clip.recordingId));
       if (activeRequest.current !== request) return 'stopped';
 
-      const result = uri ? await audioPlayer.play(uri, isPublished ? undefined : clip.range) : 'failed';
+      const playOptions = {
+        range: isPublished ? undefined : clip.range,
+        onStallChange: options?.onStallChange,
+      };
+      const result = uri ? await audioPlayer.play(uri, playOptions) : 'failed';
       if (activeRequest.current === request) {
         activeRequest.current = null;
         setActiveKey(null);

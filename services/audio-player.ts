@@ -1,5 +1,7 @@
 import * as ExpoAudio from 'expo-audio';
 
+import { STALL_TIMEOUT_MS } from '@/constants/timeouts';
+
 import { setAudioMode } from './audio-mode';
 
 export type PlaybackResult = 'finished' | 'stopped' | 'failed';
@@ -9,16 +11,27 @@ export interface TimeRange {
   endMs: number;
 }
 
+export interface PlayOptions {
+  range?: TimeRange;
+  /** Receives true after `STALL_TIMEOUT_MS` without progress, and false if the clip then plays on. */
+  onStallChange?: (isStalled: boolean) => void;
+}
+
 /** Plays one clip at a time: starting a clip stops the previous one. */
 export interface AudioPlayer {
-  play(uri: string, range?: TimeRange): Promise<PlaybackResult>;
+  play(uri: string, options?: PlayOptions): Promise<PlaybackResult>;
   stop(): void;
 }
 
-const STALL_TIMEOUT_MS = 12_000;
+/** A stalled clip keeps loading for this long, so that a slow connection can still deliver it. */
+const FAILURE_TIMEOUT_MS = 12_000;
 const STATUS_INTERVAL_MS = 40;
 
-function playClip(uri: string, range: TimeRange | undefined, signal: AbortSignal): Promise<PlaybackResult> {
+function playClip(
+  uri: string,
+  { range, onStallChange }: PlayOptions,
+  signal: AbortSignal,
+): Promise<PlaybackResult> {
   return new Promise((resolve) => {
     // Without keepAudioSessionActive, a player that stops also ends a recording that has just started.
     const player = ExpoAudio.createAudioPlayer(
@@ -27,7 +40,8 @@ function playClip(uri: string, range: TimeRange | undefined, signal: AbortSignal
     );
     let hasStarted = false;
     let position = 0;
-    let stallTimer = setTimeout(finish, STALL_TIMEOUT_MS, 'failed');
+    let isStalled = false;
+    let stallTimer = setTimeout(reportStall, STALL_TIMEOUT_MS);
 
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
       if (status.error) return finish('failed');
@@ -36,8 +50,10 @@ function playClip(uri: string, range: TimeRange | undefined, signal: AbortSignal
       if (status.isLoaded && !hasStarted) start().catch(() => finish('failed'));
       if (status.currentTime > position) {
         position = status.currentTime;
+        if (isStalled) onStallChange?.(false);
+        isStalled = false;
         clearTimeout(stallTimer);
-        stallTimer = setTimeout(finish, STALL_TIMEOUT_MS, 'failed');
+        stallTimer = setTimeout(reportStall, STALL_TIMEOUT_MS);
       }
     });
     signal.addEventListener('abort', stop);
@@ -46,6 +62,12 @@ function playClip(uri: string, range: TimeRange | undefined, signal: AbortSignal
       hasStarted = true;
       if (range) await player.seekTo(range.startMs / 1000, 0, 0);
       if (!signal.aborted) player.play();
+    }
+
+    function reportStall(): void {
+      isStalled = true;
+      onStallChange?.(true);
+      stallTimer = setTimeout(finish, FAILURE_TIMEOUT_MS - STALL_TIMEOUT_MS, 'failed');
     }
 
     function stop(): void {
@@ -68,13 +90,13 @@ function playClip(uri: string, range: TimeRange | undefined, signal: AbortSignal
 export function createAudioPlayer(): AudioPlayer {
   let controller = new AbortController();
   return {
-    async play(uri, range) {
+    async play(uri, options = {}) {
       controller.abort();
       controller = new AbortController();
       const { signal } = controller;
       try {
         await setAudioMode('playback');
-        return signal.aborted ? 'stopped' : await playClip(uri, range, signal);
+        return signal.aborted ? 'stopped' : await playClip(uri, options, signal);
       } catch {
         return 'failed';
       }

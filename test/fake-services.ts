@@ -2,7 +2,7 @@ import { createFakeIdentityProviders } from '@/dev/fakes/fake-identity-providers
 import { FakePurchaseService } from '@/dev/fakes/fake-purchase-service';
 import { FakePushService } from '@/dev/fakes/fake-push-service';
 import type { Session } from '@/lib/api/types';
-import type { AudioPlayer, PlaybackResult, TimeRange } from '@/services/audio-player';
+import type { AudioPlayer, PlaybackResult, PlayOptions, TimeRange } from '@/services/audio-player';
 import type { FileStorage, UploadPart } from '@/services/file-storage';
 import type { Services } from '@/services/services';
 import type { TokenStorage } from '@/services/token-storage';
@@ -55,11 +55,14 @@ export class FakeFileStorage implements FileStorage {
 
 export class FakeAudioPlayer implements AudioPlayer {
   readonly clips: { uri: string; range?: TimeRange }[] = [];
-  result: PlaybackResult = 'finished';
+  /** A stalled clip never ends. */
+  result: PlaybackResult | 'stalled' = 'finished';
 
-  async play(uri: string, range?: TimeRange): Promise<PlaybackResult> {
+  async play(uri: string, { range, onStallChange }: PlayOptions = {}): Promise<PlaybackResult> {
     this.clips.push({ uri, range });
-    return this.result;
+    if (this.result !== 'stalled') return this.result;
+    onStallChange?.(true);
+    return new Promise(() => undefined);
   }
 
   stop(): void {}

@@ -14,11 +14,11 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import { useBadges } from '@/hooks/use-content';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLocale } from '@/hooks/use-locale';
 import { useProgress } from '@/hooks/use-progress';
 import { type BadgeProgress, findNextBadge, getBadgeProgress, groupBadgeRows } from '@/lib/progress/rewards';
 
-const COLUMN_COUNT = 3;
 const GRID_SKELETON = [96, 250, 250];
 
 function BadgeMeter({ progress: { value, threshold } }: { progress: BadgeProgress }): ReactNode {
@@ -79,11 +79,12 @@ function BadgeSheet({ progress, onClose }: { progress: BadgeProgress; onClose: (
 function BadgeGrid({ badges }: { badges: BadgeProgress[] }): ReactNode {
   const { t } = useTranslation();
   const [openBadge, setOpenBadge] = useState<BadgeProgress>();
+  const columnCount = useIsLargeText() ? 2 : 3;
   const nextBadge = findNextBadge(badges);
   return (
     <>
       <FlashList
-        data={groupBadgeRows(badges, COLUMN_COUNT)}
+        data={groupBadgeRows(badges, columnCount)}
         keyExtractor={({ family, index }) => `${family}-${index}`}
         contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
@@ -103,11 +104,9 @@ function BadgeGrid({ badges }: { badges: BadgeProgress[] }): ReactNode {
             <ListCell index={row.index} count={row.rowCount}>
               <View style={styles.row}>
                 {row.badges.map((progress) => (
-                  <BadgeCell
-                    key={progress.badge.id}
-                    progress={progress}
-                    onPress={() => setOpenBadge(progress)}
-                  />
+                  <View key={progress.badge.id} style={{ width: `${100 / columnCount}%` }}>
+                    <BadgeCell progress={progress} onPress={() => setOpenBadge(progress)} />
+                  </View>
                 ))}
               </View>
             </ListCell>
@@ -151,7 +150,6 @@ const styles = StyleSheet.create({
   heading: { paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', paddingHorizontal: SPACING.xs },
   cell: {
-    width: `${100 / COLUMN_COUNT}%`,
     alignItems: 'center',
     paddingVertical: 14,
     paddingHorizontal: SPACING.xs,

@@ -1,5 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -40,7 +39,7 @@ function WelcomeScene(): ReactNode {
     <Scene height={height} figureHeight={Math.min(290, height - top - BUBBLE_HEIGHT)}>
       <View aria-hidden style={[styles.bubble, { marginTop: top }]}>
         {GREETING.map(({ text, color }) => (
-          <GradedText key={text} text={text} color={color} variant="chip" />
+          <GradedText key={text} text={text} color={color} variant="chip" maxFontSizeMultiplier={1} />
         ))}
       </View>
     </Scene>
@@ -50,7 +49,7 @@ function WelcomeScene(): ReactNode {
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { hasExpired } = useSession();
-  const isFocused = useIsFocused();
+
   const isShortScreen = useIsShortScreen();
   const footer = (
     <>
@@ -61,7 +60,6 @@ export function WelcomeScreen(): ReactNode {
   );
   return (
     <Screen hero={<WelcomeScene />} footer={footer}>
-      {isFocused && <StatusBar style="dark" />}
       <Row>
         <Icon name="record-voice-over" tint="accent" />
         <Text variant="label" tint="accent">

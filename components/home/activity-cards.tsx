@@ -9,6 +9,7 @@ import { Fill, Row } from '@/components/ui/layout';
 import { ProgressRing } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLocale } from '@/hooks/use-locale';
 import { useNow, useProfile, useProgress } from '@/hooks/use-progress';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -20,10 +21,11 @@ export function GoalAndLevel(): ReactNode {
   const styles = useStyles();
   const { dailyGoal } = useProfile();
   const doneCount = Math.min(dailyGoal, countActivities(useProgress().gamification, useNow()));
+  const cardStyle = [styles.half, useIsLargeText() && styles.fullWidth];
   const isMet = doneCount === dailyGoal;
   return (
     <View style={styles.pair}>
-      <Card style={styles.half}>
+      <Card style={cardStyle}>
         <Row>
           <ProgressRing
             fraction={doneCount / dailyGoal}
@@ -40,7 +42,7 @@ export function GoalAndLevel(): ReactNode {
           </Fill>
         </Row>
       </Card>
-      <LevelCard style={styles.half} />
+      <LevelCard style={cardStyle} />
     </View>
   );
 }
@@ -82,6 +84,7 @@ export function WeekCard(): ReactNode {
 const useStyles = createThemedStyles((theme) => ({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   half: { flexGrow: 1, flexBasis: 150, justifyContent: 'center', padding: 14 },
+  fullWidth: { flexBasis: '100%' },
   week: { flexDirection: 'row', gap: 0, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
   day: { flex: 1, alignItems: 'center', gap: SPACING.xs },
   dayCircle: {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ProRow } from '@/components/pro/pro-row';
 import { STAT_ICONS } from '@/components/rewards/stat-tile';
 import { Icon, IconTile } from '@/components/ui/icon';
-import { Fill, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { Notice, QueryFallback } from '@/components/ui/states';
@@ -56,14 +56,19 @@ function StatPill({
 function HomeHeader(): ReactNode {
   const { t } = useTranslation();
   const { gamification } = useProgress();
+  const styles = useStyles();
+  const { coins } = gamification;
   const now = useNow();
+  const streak = getCurrentStreak(gamification, now);
   return (
-    <Row style={useStyles().header}>
-      <Fill>
-        <Text variant="heading">{t(getGreetingKey(now))}</Text>
-      </Fill>
-      <StatPill kind="streak" value={getCurrentStreak(gamification, now)} label={t('rewards.dayStreak')} />
-      <StatPill kind="coins" value={gamification.coins} label={t('rewards.coins')} />
+    <Row isWrapping style={styles.header}>
+      <Text variant="heading" style={styles.greeting}>
+        {t(getGreetingKey(now))}
+      </Text>
+      <Row>
+        <StatPill kind="streak" value={streak} label={t('rewards.dayStreak', { count: streak })} />
+        <StatPill kind="coins" value={coins} label={t('rewards.coins', { count: coins })} />
+      </Row>
     </Row>
   );
 }
@@ -130,7 +135,8 @@ export function HomeScreen(): ReactNode {
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  header: { minHeight: TOUCH_TARGET },
+  header: { minHeight: TOUCH_TARGET, alignContent: 'center' },
+  greeting: { flexGrow: 1 },
   pill: {
     minHeight: 36,
     paddingLeft: 10,

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { OnboardingScreen } from '@/components/onboarding/onboarding-screen';
@@ -15,7 +16,6 @@ import { useEntitlementCheck } from '@/hooks/use-purchases';
 
 const LAUNCH_SKELETON = [44, 360, 68, 76];
 /** A swipe must not leave these screens without their own close action. */
-const MODAL_OPTIONS = { gestureEnabled: false, animation: 'fade_from_bottom' } as const;
 const MODAL_ROUTES = [
   'lesson/[id]',
   'roleplay/[id]',
@@ -39,11 +39,12 @@ function LearnerStack(): ReactNode {
   useDailyReminder();
   useStorageWarning();
   useEntitlementCheck();
+  const animation = useReducedMotion() ? 'fade' : 'fade_from_bottom';
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
       {MODAL_ROUTES.map((name) => (
-        <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
+        <Stack.Screen key={name} name={name} options={{ gestureEnabled: false, animation }} />
       ))}
     </Stack>
   );

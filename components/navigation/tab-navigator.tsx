@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { COLORS, DARK_THEME, RADIUS, SPACING } from '@/constants/theme';
+import { COLORS, DARK_THEME, MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { playHaptic } from '@/services/haptics';
 
 const TABS = [
@@ -47,7 +47,13 @@ function TabBar({
             <View style={[styles.pill, isActive && styles.activePill]}>
               <Icon name={icon} color={color} />
             </View>
-            <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit style={[styles.label, { color }]}>
+            <Text
+              variant="caption"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={[styles.label, { color }]}
+            >
               {t(labelKey)}
             </Text>
           </Touchable>

@@ -49,7 +49,7 @@ export function NotebookCard({ entry, readTitle, onDelete }: NotebookCardProps):
         <Row style={styles.source}>
           <Icon name="menu-book" size={18} tint="neutral" />
           <Fill>
-            <Text variant="detail" tint="neutral" numberOfLines={2}>
+            <Text variant="detail" tint="neutral">
               {readTitle ?? t('notebook.openRead')}
             </Text>
           </Fill>

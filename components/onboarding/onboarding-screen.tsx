@@ -38,7 +38,7 @@ export function OnboardingScreen(): ReactNode {
   });
   const courseId = chosenCourseId ?? courses.data?.[0]?.id;
   const step = STEPS[stepIndex] ?? 'reminder';
-  const goToPreviousStep = (): void => setStepIndex(Math.max(0, stepIndex - 1));
+  const goToPreviousStep = stepIndex > 0 ? (): void => setStepIndex(stepIndex - 1) : undefined;
   useHardwareBack(goToPreviousStep);
 
   function chooseExplanationLanguage(language: ExplanationLanguage): void {
@@ -54,7 +54,9 @@ export function OnboardingScreen(): ReactNode {
 
   const header = (
     <Row style={{ minHeight: TOUCH_TARGET }}>
-      {stepIndex > 0 && <IconButton icon="arrow-back" label={t('common.back')} onPress={goToPreviousStep} />}
+      {goToPreviousStep && (
+        <IconButton icon="arrow-back" label={t('common.back')} onPress={goToPreviousStep} />
+      )}
       <Fill>
         <ProgressBar fraction={(stepIndex + 1) / STEPS.length} label={t('common.progress')} />
       </Fill>

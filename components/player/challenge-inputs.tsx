@@ -127,7 +127,7 @@ const useStyles = createThemedStyles((theme) => ({
     backgroundColor: theme.surface,
   },
   optionText: { flex: 1 },
-  answerArea: { marginTop: SPACING.sm, borderBottomWidth: 2, borderBottomColor: theme.border },
+  answerArea: { borderBottomWidth: 2, borderBottomColor: theme.border },
   firstLine: { position: 'absolute', top: 52, left: 0, right: 0, height: 2, backgroundColor: theme.border },
   answer: { minHeight: 113, paddingBottom: 7 },
 }));

@@ -19,6 +19,7 @@ import type { HearExercise } from '@/lib/lesson/exercises';
 import type { ExerciseProps } from './exercise-props';
 
 const SPEEDS = ['normal', 'slow'] as const;
+type Speed = (typeof SPEEDS)[number];
 
 export function HearStep({ run, exercise: { step }, onComplete }: ExerciseProps<HearExercise>): ReactNode {
   const { t } = useTranslation();
@@ -26,25 +27,43 @@ export function HearStep({ run, exercise: { step }, onComplete }: ExerciseProps<
   const sceneHeight = Math.min(250, useWindowDimensions().height * 0.26);
   const unitId = useMissionOf(run.contentId)?.unitId;
   // A new object replays the clip, even at the same speed.
-  const [request, setRequest] = useState<{ speed: (typeof SPEEDS)[number] }>({ speed: 'normal' });
+  const [request, setRequest] = useState<{ speed: Speed }>({ speed: 'normal' });
   const [isHeard, setIsHeard] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [problem, setProblem] = useState<'audioSlow' | 'audioFailed'>();
   const url = request.speed === 'slow' ? step.slowAudioUrl : step.audioUrl;
 
   useEffect(() => {
-    void play({ url }, { isQuiet: true }).then((result) => {
-      setHasFailed(result === 'failed');
+    const onStallChange = (isStalled: boolean): void => setProblem(isStalled ? 'audioSlow' : undefined);
+    void play({ url }, { isQuiet: true, onStallChange }).then((result) => {
+      setProblem(result === 'failed' ? 'audioFailed' : undefined);
       if (result === 'finished') setIsHeard(true);
     });
   }, [play, url, request]);
 
-  const isRetryOffered = hasFailed && !activeKey;
-  const footer =
-    isRetryOffered && !isHeard ? (
-      <Button icon="refresh" label={t('common.tryAgain')} onPress={() => setRequest({ ...request })} />
+  function playAt(speed: Speed): void {
+    setProblem(undefined);
+    setRequest({ speed });
+  }
+
+  const action =
+    problem && !isHeard ? (
+      <Button icon="refresh" label={t('common.tryAgain')} onPress={() => playAt(request.speed)} />
     ) : (
       <Button label={t('common.continue')} isDisabled={!isHeard} onPress={onComplete} />
     );
+  const footer = (
+    <>
+      {problem && (
+        <Notice
+          icon="volume-off"
+          tint={problem === 'audioSlow' ? 'yellow' : 'red'}
+          message={t(`common.${problem}`)}
+        />
+      )}
+      {action}
+    </>
+  );
+
   return (
     <ScreenBody footer={footer}>
       <Text variant="heading">{t('lesson.hearTitle')}</Text>
@@ -62,14 +81,13 @@ export function HearStep({ run, exercise: { step }, onComplete }: ExerciseProps<
                   icon={activeKey && speed === request.speed ? 'graphic-eq' : idleIcon}
                   label={t(`common.${speed}`)}
                   isSelected={speed === request.speed}
-                  onPress={() => setRequest({ speed })}
+                  onPress={() => playAt(speed)}
                 />
               );
             })}
           </Row>
         </View>
       </Card>
-      {isRetryOffered && <Notice icon="volume-off" tint="red" message={t('common.audioFailed')} />}
     </ScreenBody>
   );
 }

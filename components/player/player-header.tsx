@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/progress';
 import { ScreenHeader } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { type Exercise, STEP_TYPES } from '@/lib/lesson/exercises';
 import { getItemPosition, type Run } from '@/lib/lesson/run';
@@ -20,6 +20,7 @@ function StepLabel({ label, state }: { label: string; state: 'done' | 'current' 
         tint={tints[state]}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.stepText}
       >
         {label}

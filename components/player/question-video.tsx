@@ -1,16 +1,18 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactNode, type Ref, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Scene } from '@/components/ui/artwork';
-import { IconButton } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
-import { CHARACTERS } from '@/constants/artwork';
-import { COLORS, GUTTER, RADIUS, SPACING } from '@/constants/theme';
+import { DARK_THEME, GUTTER, RADIUS, SPACING } from '@/constants/theme';
+import { STALL_TIMEOUT_MS } from '@/constants/timeouts';
 import { useLearner, useServices } from '@/hooks/use-app-context';
 import { usePlayback } from '@/hooks/use-playback';
 import type { ReactStep } from '@/lib/api/types';
+
+import { OverlayCaption, SideCaption } from './question-caption';
+
+const PORTRAIT_SIZE = { width: 88, height: 104 };
+const PROGRESS_INTERVAL_SECONDS = 1;
 
 export interface QuestionVideoHandle {
   pause(): void;
@@ -19,22 +21,27 @@ export interface QuestionVideoHandle {
 interface QuestionVideoProps {
   step: ReactStep;
   unitId: string | undefined;
-  /** Called when the question has played to its end, or cannot be played. */
+  /** Shrinks the video to a portrait beside its caption, which leaves room for the replies. */
+  isCompact: boolean;
+  /** Called when the question has played to its end, has stalled, or cannot be played. */
   onAsked: () => void;
   ref: Ref<QuestionVideoHandle>;
 }
 
 /** Plays the question. A still scene covers the wait, and the audio stands in if the video fails. */
-export function QuestionVideo({ step, unitId, onAsked, ref }: QuestionVideoProps): ReactNode {
-  const { t } = useTranslation();
+export function QuestionVideo({ step, unitId, isCompact, onAsked, ref }: QuestionVideoProps): ReactNode {
   const { downloads } = useLearner();
   const { audioPlayer } = useServices();
   const { play: playAudio } = usePlayback();
-  const player = useVideoPlayer(null);
+  const player = useVideoPlayer(null, (newPlayer) => {
+    newPlayer.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;
+  });
+  const [position, setPosition] = useState(0);
   const [hasSource, setHasSource] = useState(false);
   const [isReady, setIsReady] = useState(false);
   const window = useWindowDimensions();
-  const height = Math.min((window.width - 2 * GUTTER) * 0.75, window.height * 0.32);
+  const fullHeight = Math.min((window.width - 2 * GUTTER) * 0.75, window.height * 0.32);
+  const height = isCompact ? PORTRAIT_SIZE.height : fullHeight;
 
   useImperativeHandle(ref, () => ({ pause: () => player.pause() }), [player]);
   const finishQuestion = useEffectEvent(onAsked);
@@ -51,6 +58,7 @@ export function QuestionVideo({ step, unitId, onAsked, ref }: QuestionVideoProps
     }
     const subscriptions = [
       player.addListener('playToEnd', () => finishQuestion()),
+      player.addListener('timeUpdate', ({ currentTime }) => setPosition(currentTime)),
       player.addListener('statusChange', ({ status }) => {
         if (status === 'readyToPlay') setIsReady(true);
         if (status === 'error') playAudioInstead();
@@ -68,6 +76,12 @@ export function QuestionVideo({ step, unitId, onAsked, ref }: QuestionVideoProps
     if (hasSource) player.play();
   }, [hasSource, player]);
 
+  // On a stalled connection, the caption asks the question.
+  useEffect(() => {
+    const timer = setTimeout(() => finishQuestion(), STALL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [position]);
+
   function replay(): void {
     if (!isReady) return void playAudio({ url: step.audioUrl });
     audioPlayer.stop();
@@ -80,59 +94,30 @@ export function QuestionVideo({ step, unitId, onAsked, ref }: QuestionVideoProps
     void playAudio({ url: step.slowAudioUrl }).then(onAsked);
   }
 
+  const captionProps = { step, onReplay: replay, onPlaySlowly: playSlowly };
+
   return (
-    <View style={styles.frame}>
-      <Scene height={height} unitId={unitId} speakers={[step.speaker]} />
-      <VideoView
-        player={player}
-        nativeControls={false}
-        contentFit="cover"
-        surfaceType="textureView"
-        playsInline
-        style={[styles.video, { height, opacity: isReady ? 1 : 0 }]}
-      />
-      <View style={styles.name}>
-        <Text variant="chip" style={styles.text}>
-          {CHARACTERS[step.speaker].name}
-        </Text>
-      </View>
-      <View style={styles.caption}>
-        <Text style={[styles.text, styles.question]}>{step.prompt}</Text>
-        <IconButton icon="replay" color={COLORS.onFill} label={t('lesson.replayQuestion')} onPress={replay} />
-        <IconButton
-          icon="slow-motion-video"
-          color={COLORS.onFill}
-          label={t('common.slow')}
-          onPress={playSlowly}
+    <View style={isCompact ? styles.compactFrame : [styles.frame, { minHeight: height }]}>
+      <View style={isCompact ? styles.portrait : styles.picture}>
+        <Scene height={height} unitId={unitId} speakers={[step.speaker]} />
+        <VideoView
+          player={player}
+          nativeControls={false}
+          contentFit="cover"
+          surfaceType="textureView"
+          playsInline
+          style={[styles.video, { height, opacity: isReady ? 1 : 0 }]}
         />
       </View>
+      {isCompact ? <SideCaption {...captionProps} /> : <OverlayCaption {...captionProps} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  frame: { borderRadius: RADIUS.card, backgroundColor: DARK_THEME.surface, overflow: 'hidden' },
+  picture: { position: 'absolute', top: 0, width: '100%' },
+  compactFrame: { flexDirection: 'row', gap: SPACING.sm },
+  portrait: { ...PORTRAIT_SIZE, borderRadius: RADIUS.list, overflow: 'hidden' },
   video: { position: 'absolute', top: 0, width: '100%' },
-  name: {
-    position: 'absolute',
-    top: 10,
-    left: 10,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.pill,
-    backgroundColor: COLORS.caption,
-  },
-  caption: {
-    position: 'absolute',
-    left: 10,
-    right: 10,
-    bottom: 10,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACING.md,
-    borderRadius: RADIUS.button,
-    backgroundColor: COLORS.caption,
-  },
-  text: { color: COLORS.onFill },
-  question: { flex: 1, paddingVertical: SPACING.sm, fontWeight: '500' },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, LoadError, Skeleton } from '@/components/ui/states';
+import { STALL_TIMEOUT_MS } from '@/constants/timeouts';
 import { goBack } from '@/hooks/use-back';
 import { useDueConcepts } from '@/hooks/use-due-concepts';
 import { useHasElapsed } from '@/hooks/use-has-elapsed';
@@ -10,9 +11,6 @@ import { useSpeakingSkip } from '@/hooks/use-speaking-skip';
 import { buildReviewExercise } from '@/lib/lesson/exercises';
 
 import { PLAYER_SKELETON, PlayerFallback, RunPlayer } from './run-player';
-
-/** On a stalled connection, the review starts with the items that have loaded by then. */
-const LOAD_WAIT_MS = 3000;
 
 function ReviewFallback(): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +30,8 @@ function ReviewFallback(): ReactNode {
 
 export function ReviewScreen(): ReactNode {
   const { concepts, isLoading } = useDueConcepts();
-  const hasWaited = useHasElapsed(LOAD_WAIT_MS);
+  // On a stalled connection, the review starts with the items that have loaded by then.
+  const hasWaited = useHasElapsed(STALL_TIMEOUT_MS);
   const { isSkippedToday } = useSpeakingSkip();
   const exercises =
     isLoading && !hasWaited

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { ScreenBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useLearner } from '@/hooks/use-app-context';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { canCheckChallenge, checkChallenge } from '@/lib/lesson/challenges';
 import type { UseExercise } from '@/lib/lesson/exercises';
 import type { AnswerCheck } from '@/lib/text/check-answer';
@@ -22,6 +23,7 @@ export function UseStep({ run, exercise, onComplete }: ExerciseProps<UseExercise
   const { challenge, concept } = exercise;
   const [selection, setSelection] = useState<number[]>([]);
   const [check, setCheck] = useState<AnswerCheck>();
+  const isShortScreen = useIsShortScreen();
   const cue = challenge.translation ?? challenge.prompt;
   const inputProps = { challenge, selection, check, onChange: setSelection };
 
@@ -54,10 +56,12 @@ export function UseStep({ run, exercise, onComplete }: ExerciseProps<UseExercise
   );
   return (
     <ScreenBody panel={check && panel} footer={!check && footer}>
-      <Text variant="heading">{t(`lesson.challengeTitle.${challenge.type}`)}</Text>
+      <Text role="heading" variant={isShortScreen ? 'label' : 'heading'}>
+        {t(`lesson.challengeTitle.${challenge.type}`)}
+      </Text>
       {cue !== null && (
         <SpeechBubble speaker="maya">
-          <Text variant="large">{cue}</Text>
+          <Text variant={isShortScreen ? 'body' : 'large'}>{cue}</Text>
         </SpeechBubble>
       )}
       {challenge.type === 'gap' && <GapSentence {...inputProps} />}

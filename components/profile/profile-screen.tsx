@@ -43,17 +43,23 @@ function Statistics(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
   const { gamification, lessons } = useProgress();
+  const { coins } = gamification;
+  const streak = getCurrentStreak(gamification, useNow());
   const lessonCount = lessons.filter(({ state }) => state === 'done').length;
   return (
     <>
       <StatRow>
         <StatTile
           kind="streak"
-          value={formatNumber(getCurrentStreak(gamification, useNow()))}
-          label={t('rewards.dayStreak')}
+          value={formatNumber(streak)}
+          label={t('rewards.dayStreak', { count: streak })}
         />
-        <StatTile kind="coins" value={formatNumber(gamification.coins)} label={t('rewards.coins')} />
-        <StatTile kind="done" value={formatNumber(lessonCount)} label={t('profile.lessonsDone')} />
+        <StatTile kind="coins" value={formatNumber(coins)} label={t('rewards.coins', { count: coins })} />
+        <StatTile
+          kind="done"
+          value={formatNumber(lessonCount)}
+          label={t('profile.lessonsDone', { count: lessonCount })}
+        />
       </StatRow>
       <LevelCard />
     </>

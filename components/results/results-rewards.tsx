@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BadgeCard } from '@/components/rewards/badge';
 import { StatRow, StatTile } from '@/components/rewards/stat-tile';
 import { Notice } from '@/components/ui/states';
+import { STALL_TIMEOUT_MS } from '@/constants/timeouts';
 import { useLearner } from '@/hooks/use-app-context';
 import { useBadges } from '@/hooks/use-content';
 import { useCountUp } from '@/hooks/use-count-up';
@@ -14,7 +15,6 @@ import { useRecordings } from '@/hooks/use-run';
 import { countCorrectReviews, type Run, type RunFinish } from '@/lib/lesson/run';
 import { calculateRunReward, getCurrentStreak } from '@/lib/progress/rewards';
 
-const SYNC_WAIT_MS = 3000;
 const COMPLETION_TYPES = ['lessonCompleted', 'roleplayCompleted', 'reviewCompleted'];
 
 export function ResultsRewards({ run, finish }: { run: Run; finish: RunFinish }): ReactNode {
@@ -24,7 +24,7 @@ export function ResultsRewards({ run, finish }: { run: Run; finish: RunFinish })
   const unsentEvents = useCollectionItems(useLearner().progress.outbox);
   const isSynced = !unsentEvents.some(({ type }) => COMPLETION_TYPES.includes(type));
   const isOnline = useIsOnline();
-  const hasWaited = useHasElapsed(SYNC_WAIT_MS);
+  const hasWaited = useHasElapsed(STALL_TIMEOUT_MS);
   const streak = getCurrentStreak(progress.gamification, useNow());
   const reward = calculateRunReward(progress.rules, run, recordings);
   const coins = useCountUp(reward.coins);
@@ -40,10 +40,14 @@ export function ResultsRewards({ run, finish }: { run: Run; finish: RunFinish })
             label={t('results.firstTry')}
           />
         ) : (
-          <StatTile kind="coins" value={`+${coins}`} label={t('rewards.coins')} />
+          <StatTile kind="coins" value={`+${coins}`} label={t('rewards.coins', { count: reward.coins })} />
         )}
         <StatTile kind="xp" value={`+${xp}`} label={t('rewards.xp')} />
-        <StatTile kind="streak" value={isSynced ? String(streak) : '–'} label={t('rewards.dayStreak')} />
+        <StatTile
+          kind="streak"
+          value={isSynced ? String(streak) : '–'}
+          label={t('rewards.dayStreak', { count: streak })}
+        />
       </StatRow>
       {!isSynced && (!isOnline || hasWaited) && (
         <Notice icon="cloud-queue" tint="blue" message={t('results.rewardsPending')} />

@@ -28,6 +28,7 @@ function StrengthMeter({ item }: { item: KnowledgeItem }): ReactNode {
   const { fill } = GROUP_COLORS[getKnowledgeGroup(item)];
   return (
     <View
+      accessible
       role="img"
       aria-label={t('review.strength', { strength: item.strength, max: MAX_STRENGTH })}
       style={styles.meter}

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING, type TintName } from '@/constants/theme';
 import { useDueConcepts } from '@/hooks/use-due-concepts';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 import type { KnowledgeItem } from '@/lib/api/types';
 import { getKnowledgeGroup, KNOWLEDGE_GROUPS, type KnowledgeGroup } from '@/lib/progress/knowledge';
@@ -31,6 +32,7 @@ export function KnowledgeSummary({ items, selectedGroup, onSelectGroup }: Knowle
   const { t } = useTranslation();
   const { tints } = useTheme();
   const { count: dueCount, unavailableCount } = useDueConcepts();
+  const groupWidth = useIsLargeText() ? '50%' : '25%';
   const groups = KNOWLEDGE_GROUPS.map((group) => ({
     group,
     count: items.filter((item) => getKnowledgeGroup(item) === group).length,
@@ -42,7 +44,7 @@ export function KnowledgeSummary({ items, selectedGroup, onSelectGroup }: Knowle
       <Row isWrapping style={styles.total}>
         <Text variant="display">{items.length}</Text>
         <Text variant="detail" tint="neutral">
-          {t('review.wordsAndPatterns')}
+          {t('review.wordsAndPatterns', { count: items.length })}
         </Text>
       </Row>
       <Row aria-hidden gap="xs">
@@ -61,7 +63,11 @@ export function KnowledgeSummary({ items, selectedGroup, onSelectGroup }: Knowle
             aria-label={`${t(`review.group.${group}`)}, ${count}`}
             aria-selected={group === selectedGroup}
             onPress={() => onSelectGroup(group)}
-            style={[styles.group, group === selectedGroup && { backgroundColor: tints[tint].container }]}
+            style={[
+              styles.group,
+              { width: groupWidth },
+              group === selectedGroup && { backgroundColor: tints[tint].container },
+            ]}
           >
             <Text variant="label" tint={tint}>
               {count}
@@ -94,9 +100,8 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   total: { alignItems: 'baseline' },
   segment: { height: 10, minWidth: 10, borderRadius: RADIUS.pill },
-  groups: { flexDirection: 'row' },
+  groups: { flexDirection: 'row', flexWrap: 'wrap' },
   group: {
-    flex: 1,
     alignItems: 'center',
     paddingVertical: SPACING.sm,
     paddingHorizontal: 2,

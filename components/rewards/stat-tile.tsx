@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { COLORS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 export const STAT_ICONS = {
   coins: { icon: 'monetization-on', color: COLORS.gold },
@@ -22,12 +23,17 @@ interface StatTileProps {
 export function StatTile({ kind, value, label }: StatTileProps): ReactNode {
   const { icon, color } = STAT_ICONS[kind];
   return (
-    <Card accessible role="img" aria-label={`${value} ${label}`} style={styles.tile}>
+    <Card
+      accessible
+      role="img"
+      aria-label={`${value} ${label}`}
+      style={useIsLargeText() ? styles.wideTile : styles.tile}
+    >
       <Icon name={icon} color={color} size={26} />
       <Text variant="sentence" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      <Text variant="detail" tint="neutral" isCentered>
+      <Text variant="detail" tint="neutral" isCentered style={styles.label}>
         {label}
       </Text>
     </Card>
@@ -35,10 +41,13 @@ export function StatTile({ kind, value, label }: StatTileProps): ReactNode {
 }
 
 export function StatRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.row}>{children}</View>;
+  return <View style={[styles.tiles, !useIsLargeText() && styles.row]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  tiles: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
   tile: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 14, paddingHorizontal: SPACING.xs },
+  wideTile: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
+  label: { flexShrink: 1 },
 });

@@ -22,7 +22,9 @@ export function RestoreRow(): ReactNode {
       leading={<IconTile name="restore" tint="accent" size={36} />}
       title={t('pro.restorePurchases')}
       subtitle={outcome && outcome !== 'cancelled' ? t(`pro.outcome.${outcome}`) : undefined}
-      trailing={isPending ? <ActivityIndicator color={COLORS.primary} /> : undefined}
+      trailing={
+        isPending ? <ActivityIndicator aria-label={t('common.loading')} color={COLORS.primary} /> : undefined
+      }
       onPress={() => !isPending && restore()}
     />
   );

@@ -14,15 +14,15 @@ const UNDERLINES = {
   red: { d: `M0 2.5q2 -3.5 4 0${'t4 0'.repeat(UNDERLINE_WIDTH / 4)}`, strokeWidth: 1.4 },
 };
 
-interface GradedTextProps {
+interface GradedTextProps extends Pick<TextProps, 'variant' | 'maxFontSizeMultiplier'> {
   text: string;
   color: WordColor;
-  variant: TextProps['variant'];
+
   isSelected?: boolean;
 }
 
 /** A word or a phoneme in its color. The underline repeats the grade for color-blind learners. */
-export function GradedText({ text, color, variant, isSelected }: GradedTextProps): ReactNode {
+export function GradedText({ text, color, isSelected, ...textProps }: GradedTextProps): ReactNode {
   const tint = useTheme().tints[color];
   return (
     <View
@@ -31,7 +31,7 @@ export function GradedText({ text, color, variant, isSelected }: GradedTextProps
         { backgroundColor: tint.container, borderColor: isSelected ? tint.text : tint.container },
       ]}
     >
-      <Text variant={variant} tint={color}>
+      <Text tint={color} {...textProps}>
         {text}
       </Text>
       {color !== 'green' && (

@@ -9,13 +9,13 @@ import { BottomPanel } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { COLORS } from '@/constants/theme';
+import { STALL_TIMEOUT_MS } from '@/constants/timeouts';
 import { useHasElapsed } from '@/hooks/use-has-elapsed';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { Sentence } from '@/lib/api/types';
 
 import { PlaybackActions } from './playback-actions';
 
-const SCORE_WAIT_MS = 3000;
 const SCORE_SKELETON = [36, 64, 52];
 
 interface PendingPanelProps {
@@ -29,7 +29,7 @@ interface PendingPanelProps {
 export function PendingPanel({ recordingId, reference, onRetry, onContinue }: PendingPanelProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const hasWaited = useHasElapsed(SCORE_WAIT_MS);
+  const hasWaited = useHasElapsed(STALL_TIMEOUT_MS);
 
   if (isOnline && !hasWaited) {
     return (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { usePlayback } from '@/hooks/use-playback';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { Sentence } from '@/lib/api/types';
@@ -24,7 +24,7 @@ function RoundAction({ icon, label, isAccented, onPress }: RoundActionProps): Re
       <View style={[styles.circle, isAccented && styles.accented]}>
         <Icon name={icon} tint={isAccented ? 'accent' : undefined} />
       </View>
-      <Text variant="caption" tint="neutral" isCentered>
+      <Text variant="caption" tint="neutral" isCentered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

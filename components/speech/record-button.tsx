@@ -5,8 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
+import { Fill, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { COLORS, MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import type { RecorderControls } from '@/hooks/use-recorder';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { formatDuration } from '@/lib/dates';
@@ -36,6 +38,7 @@ interface RecordButtonProps {
 export function RecordButton({ recorder, onStart }: RecordButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const [isHeld, setIsHeld] = useState(false);
   const { status, stop, getLevel } = recorder;
   const isActive = status !== 'idle';
@@ -55,32 +58,53 @@ export function RecordButton({ recorder, onStart }: RecordButtonProps): ReactNod
     [isActive],
   );
 
-  return (
-    <View style={styles.container}>
-      <View style={styles.waveform}>{status === 'recording' && <Waveform getLevel={getLevel} />}</View>
-      <GestureDetector gesture={hold}>
-        <View
-          accessible
-          collapsable={false}
-          role="button"
-          aria-label={t(isActive ? 'speak.stopRecording' : 'speak.record')}
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={toggle}
-          style={styles.target}
-        >
-          <Animated.View style={[styles.halo, haloStyle]} />
-          <View style={styles.button}>
-            <Icon name={status === 'recording' && !isHeld ? 'stop' : 'mic'} size={34} color={COLORS.onFill} />
-          </View>
+  const button = (
+    <GestureDetector gesture={hold}>
+      <View
+        accessible
+        collapsable={false}
+        role="button"
+        aria-label={t(isActive ? 'speak.stopRecording' : 'speak.record')}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={toggle}
+        style={isShortScreen ? styles.compactTarget : styles.target}
+      >
+        <Animated.View style={[styles.halo, haloStyle]} />
+        <View style={styles.button}>
+          <Icon name={status === 'recording' && !isHeld ? 'stop' : 'mic'} size={34} color={COLORS.onFill} />
         </View>
-      </GestureDetector>
-      <Text variant="detail" tint="neutral" isCentered>
-        {status === 'recording' ? (
-          <RecordingCue isHeld={isHeld} />
-        ) : (
-          t(isActive ? 'speak.oneMoment' : 'speak.holdToSpeak')
-        )}
-      </Text>
+      </View>
+    </GestureDetector>
+  );
+  const waveform = status === 'recording' && <Waveform getLevel={getLevel} />;
+  const cue = (
+    <Text
+      variant="detail"
+      tint="neutral"
+      isCentered={!isShortScreen}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+    >
+      {status === 'recording' ? (
+        <RecordingCue isHeld={isHeld} />
+      ) : (
+        t(isActive ? 'speak.oneMoment' : 'speak.holdToSpeak')
+      )}
+    </Text>
+  );
+
+  return isShortScreen ? (
+    <Row gap="lg">
+      {button}
+      <Fill>
+        {waveform}
+        {cue}
+      </Fill>
+    </Row>
+  ) : (
+    <View style={styles.container}>
+      <View style={styles.waveform}>{waveform}</View>
+      {button}
+      {cue}
     </View>
   );
 }
@@ -88,7 +112,8 @@ export function RecordButton({ recorder, onStart }: RecordButtonProps): ReactNod
 const useStyles = createThemedStyles((theme) => ({
   container: { alignItems: 'center', gap: SPACING.sm, marginTop: -SPACING.md },
   waveform: { height: WAVEFORM_HEIGHT },
-  target: { width: 92, height: 92, alignItems: 'center', justifyContent: 'center' },
+  target: { width: 92, height: 92, padding: 9 },
+  compactTarget: { width: 72, height: 72, padding: 6 },
   halo: {
     position: 'absolute',
     inset: 0,
@@ -96,8 +121,7 @@ const useStyles = createThemedStyles((theme) => ({
     backgroundColor: theme.tints.accent.container,
   },
   button: {
-    width: 74,
-    height: 74,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

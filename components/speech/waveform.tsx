@@ -34,7 +34,14 @@ export function Waveform({ getLevel }: { getLevel: () => number }): ReactNode {
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  waveform: { height: WAVEFORM_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 3.5 },
+  waveform: {
+    width: 256,
+    maxWidth: '100%',
+    height: WAVEFORM_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   bar: { width: 3, borderRadius: RADIUS.pill, backgroundColor: theme.surfaceVariant },
   filled: { backgroundColor: theme.tints.accent.text },
 }));

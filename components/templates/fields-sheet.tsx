@@ -8,7 +8,12 @@ import { TextField } from '@/components/ui/text-field';
 import { useLocale } from '@/hooks/use-locale';
 import type { DraftControls } from '@/hooks/use-template-draft';
 import type { Template } from '@/lib/api/types';
-import { cleanFieldValue, countCharacters, MAX_FIELD_LENGTH } from '@/lib/library/template-fields';
+import {
+  cleanFieldValue,
+  countCharacters,
+  findFieldError,
+  MAX_FIELD_LENGTH,
+} from '@/lib/library/template-fields';
 import { showToast } from '@/stores/toast-store';
 
 interface FieldsSheetProps {
@@ -17,7 +22,7 @@ interface FieldsSheetProps {
   onClose: () => void;
 }
 
-/** Saves each valid value when its field loses the focus or the sheet closes. An overlong value is never saved. */
+/** Saves each valid value when its field loses the focus or the sheet closes. An invalid value is never saved. */
 export function FieldsSheet({
   template,
   draft: { personalValues, saveField },
@@ -26,17 +31,18 @@ export function FieldsSheet({
   const { t } = useTranslation();
   const { getTitle } = useLocale();
   const [editedValues, setEditedValues] = useState<Record<string, string>>({});
-  const hasError = Object.values(editedValues).some((text) => getError(text) !== undefined);
+  const hasError = Object.entries(editedValues).some(([id, text]) => getError(id, text) !== undefined);
 
-  function getError(text: string): string | undefined {
-    const length = countCharacters(cleanFieldValue(text));
-    return length > MAX_FIELD_LENGTH ? t('templates.tooLong', { length, max: MAX_FIELD_LENGTH }) : undefined;
+  function getError(fieldId: string, text: string): string | undefined {
+    const value = cleanFieldValue(text);
+    const error = findFieldError(fieldId, value);
+    return error && t(`templates.${error}`, { length: countCharacters(value), max: MAX_FIELD_LENGTH });
   }
 
   function saveValidValues(): void {
     for (const [id, text] of Object.entries(editedValues)) {
       const value = cleanFieldValue(text);
-      if (getError(text) === undefined && value !== (personalValues.get(id) ?? '')) saveField(id, value);
+      if (!findFieldError(id, value) && value !== (personalValues.get(id) ?? '')) saveField(id, value);
     }
   }
 
@@ -62,7 +68,7 @@ export function FieldsSheet({
             placeholder={t('templates.example', { example })}
             autoCapitalize="none"
             value={text}
-            error={getError(text)}
+            error={getError(id, text)}
             onChangeText={(newText) => setEditedValues((values) => ({ ...values, [id]: newText }))}
             onBlur={saveValidValues}
           />

@@ -7,7 +7,14 @@ import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { COLORS, RADIUS, SPACING, type TintName, TYPOGRAPHY } from '@/constants/theme';
+import {
+  COLORS,
+  MAX_COMPACT_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  type TintName,
+  TYPOGRAPHY,
+} from '@/constants/theme';
 import type { SentenceInput } from '@/hooks/use-sentence-input';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import type { TileBoard } from '@/hooks/use-tile-board';
@@ -52,7 +59,7 @@ export function AnswerBox({ input, board }: { input: SentenceInput; board: TileB
   return (
     <View>
       {input.selection.length === 0 && (
-        <Text tint="neutral" style={styles.placeholder}>
+        <Text tint="neutral" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.placeholder}>
           {t('templates.tilesPlaceholder')}
         </Text>
       )}

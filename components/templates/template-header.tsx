@@ -7,6 +7,7 @@ import { Fill, Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress';
 import { ScreenHeader } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
 import type { DraftControls } from '@/hooks/use-template-draft';
 import type { Template } from '@/lib/api/types';
@@ -30,7 +31,7 @@ export function TemplateHeader({
         {saveStatus !== 'empty' && (
           <Row gap="xs" accessible role="status" aria-label={t(`templates.${saveStatus}`)}>
             <Icon name={saveStatus === 'savedToAccount' ? 'cloud-done' : 'done'} size={18} tint="neutral" />
-            <Text variant="detail" tint="neutral" maxFontSizeMultiplier={1.3}>
+            <Text variant="detail" tint="neutral" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {t('templates.saved')}
             </Text>
           </Row>

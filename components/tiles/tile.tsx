@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   LinearTransition,
@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, type TintName, TOUCH_TARGET } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import type { Point } from '@/lib/text/tiles';
 
@@ -28,9 +29,15 @@ interface TileProps {
   ref?: Ref<View>;
 }
 
+function useTileStyle(): StyleProp<ViewStyle> {
+  const styles = useStyles();
+  return [styles.tile, useIsShortScreen() && styles.narrowTile];
+}
+
 export function Tile({ label, tint, isDisabled, onPress, onDrop, ref }: TileProps): ReactNode {
   const styles = useStyles();
   const { tints } = useTheme();
+  const tileStyle = useTileStyle();
   const [isDragging, setIsDragging] = useState(false);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
@@ -60,7 +67,7 @@ export function Tile({ label, tint, isDisabled, onPress, onDrop, ref }: TileProp
             <Touchable
               disabled={isDisabled || isDragging}
               onPress={onPress}
-              style={[styles.tile, styles.raised, tint && { backgroundColor: tints[tint].container }]}
+              style={[tileStyle, styles.raised, tint && { backgroundColor: tints[tint].container }]}
             >
               <Text variant="large" tint={tint} selectable={false} style={styles.label}>
                 {label}
@@ -77,7 +84,7 @@ export function Tile({ label, tint, isDisabled, onPress, onDrop, ref }: TileProp
 export function TilePlaceholder({ label }: { label: string }): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.slot, styles.tile, styles.placeholder]}>
+    <View aria-hidden style={[styles.slot, useTileStyle(), styles.placeholder]}>
       <Text variant="large" style={[styles.label, styles.hidden]}>
         {label}
       </Text>
@@ -96,6 +103,7 @@ const useStyles = createThemedStyles((theme) => ({
     paddingHorizontal: 14,
     borderRadius: RADIUS.tile,
   },
+  narrowTile: { paddingHorizontal: 10 },
   placeholder: { backgroundColor: theme.isDark ? theme.surface : theme.surfaceVariant },
   raised: {
     backgroundColor: theme.isDark ? theme.surfaceVariant : theme.surface,

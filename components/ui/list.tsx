@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING, type TintName } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
@@ -62,6 +63,7 @@ interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, value, titleTint, leading, trailing, action, isChecked, onPress } = props;
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isRadio = isChecked !== undefined;
   const defaultTrailing = isRadio ? (
     <Icon
@@ -70,6 +72,11 @@ export function ListRow(props: ListRowProps): ReactNode {
     />
   ) : (
     onPress && !action && <Icon name="chevron-right" tint="neutral" />
+  );
+  const valueText = value !== undefined && (
+    <Text variant="detail" tint="neutral" style={!isLargeText && styles.value}>
+      {value}
+    </Text>
   );
   const content = (
     <>
@@ -83,12 +90,9 @@ export function ListRow(props: ListRowProps): ReactNode {
             {subtitle}
           </Text>
         )}
+        {isLargeText && valueText}
       </Fill>
-      {value !== undefined && (
-        <Text variant="detail" tint="neutral" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
       {trailing ?? defaultTrailing}
     </>
   );

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
+
 import { Fill, Row } from './layout';
 import { Text } from './text';
 
@@ -10,6 +12,7 @@ interface PanelHeadingProps {
 }
 
 export function PanelHeading({ leading, title, subtitle }: PanelHeadingProps): ReactNode {
+  useAnnouncement(title);
   return (
     <Row gap="md" aria-live="polite">
       {leading}

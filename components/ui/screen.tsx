@@ -1,10 +1,13 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { GUTTER, MAX_COMPACT_FONT_SCALE, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { goBack } from '@/hooks/use-back';
+import { useBlockGap } from '@/hooks/use-is-short-screen';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { IconButton } from './button';
@@ -18,13 +21,18 @@ interface ScreenFrameProps {
   children: ReactNode;
 }
 
+/** The artwork is light in both themes. */
+function ArtworkStatusBar(): ReactNode {
+  return useIsFocused() && <StatusBar style="dark" />;
+}
+
 /** The part of a screen that stays while its `ScreenBody` is replaced. */
 export function ScreenFrame({ header, isUnderStatusBar, children }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {!isUnderStatusBar && <View style={{ height: insets.top + SPACING.sm }} />}
+      {isUnderStatusBar ? <ArtworkStatusBar /> : <View style={{ height: insets.top + SPACING.sm }} />}
       {header && <View style={styles.header}>{header}</View>}
       {children}
     </KeyboardAvoidingView>
@@ -54,6 +62,7 @@ export function ScreenBody(props: ScreenBodyProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollView = useRef<ScrollView>(null);
+  const gap = useBlockGap();
   const scrollToEnd = isPinnedToEnd ? () => scrollView.current?.scrollToEnd({ animated: false }) : undefined;
   return (
     <Fill style={{ paddingBottom: isTab || panel ? 0 : insets.bottom }}>
@@ -67,7 +76,7 @@ export function ScreenBody(props: ScreenBodyProps): ReactNode {
           contentContainerStyle={styles.scroll}
         >
           {hero}
-          <View style={[styles.content, Boolean(hero) && styles.contentAfterHero]}>{children}</View>
+          <View style={[styles.content, { gap }, Boolean(hero) && styles.contentAfterHero]}>{children}</View>
         </ScrollView>
       ) : (
         <Fill>{children}</Fill>
@@ -109,7 +118,7 @@ export function ScreenHeader({
       <Fill>
         {center}
         {title !== undefined && (
-          <Text role="heading" variant="label" numberOfLines={2}>
+          <Text role="heading" variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {title}
           </Text>
         )}
@@ -135,7 +144,7 @@ const useStyles = createThemedStyles((theme) => ({
   fill: { flex: 1 },
   header: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   scroll: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
   contentAfterHero: { paddingTop: SPACING.lg },
   footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   screenHeader: { marginLeft: -10 },

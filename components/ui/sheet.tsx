@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, GUTTER, RADIUS, SPACING } from '@/constants/theme';
+import { useBlockGap } from '@/hooks/use-is-short-screen';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { Button } from './button';
@@ -24,6 +25,7 @@ interface BottomPanelProps {
 export function BottomPanel({ children, footer }: BottomPanelProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const gap = useBlockGap();
   const maxHeight = useWindowDimensions().height - insets.top - RESERVED_HEIGHT;
   return (
     <Animated.View
@@ -34,11 +36,11 @@ export function BottomPanel({ children, footer }: BottomPanelProps): ReactNode {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { gap }]}
       >
         {children}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, { paddingTop: gap }]}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -60,7 +62,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.scrim}>
         <Pressable
           role="button"
           aria-label={t('common.dismiss')}
@@ -163,8 +165,8 @@ const useStyles = createThemedStyles((theme) => ({
     backgroundColor: theme.border,
   },
   scroll: { flexGrow: 0 },
-  content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.md },
+  content: { paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingHorizontal: GUTTER },
   scrim: { flex: 1, backgroundColor: COLORS.scrim },
   dismissArea: { flex: 1 },
   options: { marginHorizontal: -14 },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { RADIUS, SPACING, type TintName } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -95,6 +96,7 @@ export function Notice({
   message: string;
 }): ReactNode {
   const backgroundColor = useTheme().tints[tint].container;
+  useAnnouncement(message);
   return (
     <Row accessible role="alert" aria-live="polite" style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} tint={tint} size={20} />

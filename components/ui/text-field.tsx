@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET, TYPOGRAPHY } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import { IconButton } from './button';
@@ -19,6 +20,7 @@ export function TextField({ label, error, style, onBlur, ...props }: TextFieldPr
   const styles = useStyles();
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="chip" tint="neutral">
@@ -44,7 +46,7 @@ export function TextField({ label, error, style, onBlur, ...props }: TextFieldPr
         {...props}
       />
       {error !== undefined && (
-        <Text role="alert" variant="detail" tint="red">
+        <Text role="alert" aria-live="polite" variant="detail" tint="red">
           {error}
         </Text>
       )}

@@ -1,3 +1,5 @@
+import { normalizeText } from '@/lib/text/normalize';
+
 import type { Template, TemplateDraft } from '../api/types';
 
 /** The server's limit for the value of `draftFieldSaved`. */
@@ -5,6 +7,9 @@ export const MAX_FIELD_LENGTH = 80;
 export const SENDER_FIELD_ID = 'sender';
 /** Fields that describe the learner, and so have the same value in every template. */
 const SHARED_FIELD_IDS = [SENDER_FIELD_ID, 'manager', 'company'];
+/** The sentences put a plural noun after this field. */
+const PLURAL_COUNT_FIELD_ID = 'number';
+const COUNT_BELOW_TWO = /^(0*[01]|zero|one)$/;
 const FIELD_PATTERN = /\{(\w+)\}/;
 
 /** Values by field id. */
@@ -24,6 +29,13 @@ export function countCharacters(text: string): number {
 /** A value is one line: pasted line breaks and other control characters become spaces. */
 export function cleanFieldValue(value: string): string {
   return value.replace(/\p{Cc}+/gu, ' ').trim();
+}
+
+/** Why the cleaned `value` cannot be saved in the field `fieldId`, or undefined if it can. */
+export function findFieldError(fieldId: string, value: string): 'tooLong' | 'countTooLow' | undefined {
+  if (countCharacters(value) > MAX_FIELD_LENGTH) return 'tooLong';
+  if (fieldId === PLURAL_COUNT_FIELD_ID && COUNT_BELOW_TWO.test(normalizeText(value))) return 'countTooLow';
+  return undefined;
 }
 
 /** The learner's non-empty values. A shared field that this draft never set comes from the latest draft that did. */

@@ -95,6 +95,14 @@ it('uses the plural for a count of 0 in Portuguese', () => {
   expect(createI18n('pt').t('pro.lessonsLeft', { count: 0 })).toBe('Restam 0 lições grátis hoje');
 });
 
+it.each([
+  [0, 'dias seguidos'],
+  [1, 'dia seguido'],
+  [2, 'dias seguidos'],
+])('labels a streak of %d as "%s" in Portuguese', (count, expected) => {
+  expect(createI18n('pt').t('rewards.dayStreak', { count })).toBe(expected);
+});
+
 it('references every English key in the source', () => {
   const patterns = listKeyPatterns(readSource());
 

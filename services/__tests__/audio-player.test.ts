@@ -43,7 +43,7 @@ it('plays the same clip from its start on the loudspeaker each time', async () =
 it('plays only the given range', async () => {
   const native = createNativePlayer();
 
-  const result = createAudioPlayer().play('file:///recording.m4a', { startMs: 500, endMs: 900 });
+  const result = createAudioPlayer().play('file:///recording.m4a', { range: { startMs: 500, endMs: 900 } });
   await jest.advanceTimersByTimeAsync(0);
   native.emit({ isLoaded: true });
   native.emit({ isLoaded: true, currentTime: 0.92 });
@@ -73,4 +73,27 @@ it('fails a clip that never loads', async () => {
   await jest.advanceTimersByTimeAsync(12_000);
 
   expect(await result).toBe('failed');
+});
+
+it('reports a stall after 3 s without progress', async () => {
+  createNativePlayer();
+  const onStallChange = jest.fn();
+
+  void createAudioPlayer().play('https://api.test/stalled.m4a', { onStallChange });
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(onStallChange.mock.calls).toEqual([[true]]);
+});
+
+it('plays a stalled clip that arrives late', async () => {
+  const native = createNativePlayer();
+  const onStallChange = jest.fn();
+  const result = createAudioPlayer().play('https://api.test/slow.m4a', { onStallChange });
+  await jest.advanceTimersByTimeAsync(8000);
+
+  native.emit({ isLoaded: true, currentTime: 0.1 });
+  native.emit({ didJustFinish: true });
+
+  expect(await result).toBe('finished');
+  expect(onStallChange).toHaveBeenLastCalledWith(false);
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
 
 import { FakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
@@ -99,4 +100,15 @@ it('saves the choices of Onboarding to the profile', async () => {
     courseId: 'course-1',
     reminderTime: '20:00',
   });
+});
+
+it("leaves Android's back button to the system on the first step of Onboarding", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  server.state = createState({ profile: null });
+  await renderApp('/');
+  await screen.findByText('Which language do you speak?');
+
+  const isHandled = addListener.mock.calls.some(([, listener]) => listener({} as never));
+
+  expect(isHandled).toBe(false);
 });

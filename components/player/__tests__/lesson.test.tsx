@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { createChallenge, createLesson } from '@/test/content-factories';
 import { FakeServer } from '@/test/fake-server';
@@ -35,6 +36,18 @@ it('offers a retry, and no way forward, when the Hear audio fails', async () => 
   expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
 });
 
+it('offers a retry while the Hear audio is stalled', async () => {
+  const services = createFakeServices(createSession());
+  services.audioPlayer.result = 'stalled';
+  await renderApp('/lesson/lesson-1', services);
+  await playUntil('hear');
+  services.audioPlayer.result = 'finished';
+
+  await press('Try again');
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
+});
+
 async function openOrderChallenge() {
   const lesson = createLesson('lesson-1');
   const challenge = createChallenge('order', {
@@ -65,6 +78,19 @@ it('accepts an order whose identical tiles are swapped', async () => {
   await press('Check');
 
   expect(screen.getByText('Correct')).toBeOnTheScreen();
+});
+
+it('announces the verdict of a challenge through VoiceOver, which has no live regions', async () => {
+  await renderApp('/lesson/lesson-1');
+  await playUntil('use');
+
+  await press('confirm', 'radio');
+  await press('Check');
+
+  const voiceOverMessages = jest
+    .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+    .mock.calls.map(([message]) => message);
+  expect(voiceOverMessages).toEqual(Platform.OS === 'ios' ? ['Correct'] : []);
 });
 
 it('hides the English in Own until the learner asks for a hint', async () => {

@@ -2,8 +2,9 @@ import * as Clipboard from 'expo-clipboard';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { TemplateDraft } from '@/lib/api/types';
+import { createTitle } from '@/test/content-factories';
 import type { FakeServer } from '@/test/fake-server';
-import { createDraft, createLibraryServer } from '@/test/library-factories';
+import { createDraft, createLibraryServer, createTemplate } from '@/test/library-factories';
 import { advanceTime, press, renderApp, setOnline } from '@/test/render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -140,6 +141,18 @@ describe('fields', () => {
     fireEvent.changeText(screen.getByLabelText('Your name'), 'a'.repeat(81));
 
     expect(screen.getByText(/81 characters, and the limit is 80/)).toBeOnTheScreen();
+  });
+
+  test('a number of 1 shows an error beside its field', async () => {
+    const fields = [{ id: 'number', label: createTitle('Number'), example: '25' }];
+    createLibraryServer().routes['GET /templates/day-off'] = () => ({ ...createTemplate(), fields });
+    await renderApp('/template/day-off');
+    await press('Edit your details');
+
+    fireEvent.changeText(screen.getByLabelText('Number'), '1');
+
+    expect(screen.getByText('Enter 2 or more. This sentence uses the plural.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
   });
 
   test('closing with an overlong value keeps the saved one and saves the others', async () => {

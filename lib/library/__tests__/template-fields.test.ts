@@ -1,7 +1,13 @@
 import { createDraft, createTemplate } from '@/test/library-factories';
 import { addDays } from '@/test/state-factories';
 
-import { cleanFieldValue, countCharacters, fillFields, getPersonalValues } from '../template-fields';
+import {
+  cleanFieldValue,
+  countCharacters,
+  fillFields,
+  findFieldError,
+  getPersonalValues,
+} from '../template-fields';
 
 test.each(['$&', "$' $1 $$", '{date}', '{{date}}', '<b>Ana</b>'])(
   'the value %s is inserted as typed',
@@ -25,6 +31,20 @@ test('a pasted line break becomes a space', () => {
 
 test('a character outside the BMP counts once', () => {
   expect(countCharacters('𠮷田')).toBe(2);
+});
+
+describe('findFieldError', () => {
+  test.each(['1', '0', '01', '１', 'One'])('refuses the number %s', (value) => {
+    expect(findFieldError('number', value)).toBe('countTooLow');
+  });
+
+  test.each(['2', '11', '1,000', '1.000', 'one hundred', ''])('accepts the number "%s"', (value) => {
+    expect(findFieldError('number', value)).toBeUndefined();
+  });
+
+  test('accepts 1 in another field', () => {
+    expect(findFieldError('reference', '1')).toBeUndefined();
+  });
 });
 
 describe('getPersonalValues', () => {
