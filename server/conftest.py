@@ -13,6 +13,7 @@ from accounts.tests.fake_identity_provider import FakeIdentityProvider
 from billing.tests.fake_app_store import FakeAppStore
 from billing.tests.fake_google_play import FakeGooglePlay, build_service_account
 from config.redis import get_redis_client
+from content.listing import serialize_published
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.register_profile("thorough", deadline=None, database=None, max_examples=1000)
@@ -31,6 +32,12 @@ def delete_redis_keys():
 def delete_stored_files():
     yield
     shutil.rmtree(settings.DATA_DIR, ignore_errors=True)
+
+
+@pytest.fixture(autouse=True)
+def clear_content_lists():
+    """Factories create content without a publication, so the cache key would not change."""
+    serialize_published.cache_clear()
 
 
 @pytest.fixture

@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.utils import timezone
 from knox.models import AuthToken
 
 from accounts.models import User
@@ -20,3 +21,7 @@ def end_session(*, user: User, token_digest: str) -> None:
 def end_all_sessions(user: User) -> None:
     AuthToken.objects.filter(user=user).delete()
     recheck_sockets(user_id=user.id)
+
+
+def delete_expired_sessions() -> None:
+    AuthToken.objects.filter(expiry__lt=timezone.now()).delete()

@@ -1,11 +1,12 @@
 """Tells a learner's connected devices that something changed."""
 
+import asyncio
 import logging
-from functools import partial
+import threading
+from functools import cache, partial
 from typing import Literal
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.db import transaction
 from redis.exceptions import RedisError
@@ -33,8 +34,17 @@ def recheck_sockets(*, user_id: UUID) -> None:
 def _send_to_group(user_id: UUID, message: dict[str, str]) -> None:
     channel_layer = get_channel_layer()
     assert channel_layer is not None
+    coroutine = channel_layer.group_send(get_group_name(user_id), message)
     try:
-        async_to_sync(channel_layer.group_send)(get_group_name(user_id), message)
+        asyncio.run_coroutine_threadsafe(coroutine, _get_event_loop()).result()
     except (RedisError, OSError):
         # The change is committed, and devices refetch when their socket reconnects.
         logger.warning("Could not send %s to the sockets of user %s", message["type"], user_id)
+
+
+@cache
+def _get_event_loop() -> asyncio.AbstractEventLoop:
+    """Return the process's loop. `async_to_sync` would open a loop and a connection each time."""
+    event_loop = asyncio.new_event_loop()
+    threading.Thread(target=event_loop.run_forever, name="updates", daemon=True).start()
+    return event_loop

@@ -16,7 +16,7 @@ from accounts.serializers import (
     SessionSerializer,
 )
 from accounts.sessions import create_session, end_session
-from config.serializers import parse_body
+from config.serializers import parse_body, serialize_data
 from config.throttling import HourlyThrottle
 from config.views import PublicView
 
@@ -40,7 +40,7 @@ class EmailVerifyView(SignInView):
     @extend_schema(request=EmailSignInSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
         user = verify_code(**parse_body(EmailSignInSerializer, request))
-        return Response(SessionSerializer(create_session(user)).data)
+        return Response(serialize_data(SessionSerializer, create_session(user)))
 
 
 class AppleSignInView(SignInView):
@@ -51,7 +51,9 @@ class AppleSignInView(SignInView):
             request, provider="apple", token=body["identity_token"], nonce=body["nonce"]
         )
         user = sign_in_with_apple(identity, body["authorization_code"])
-        return Response(SessionSerializer(create_session(user, provider_email=identity.email)).data)
+        return Response(
+            serialize_data(SessionSerializer, create_session(user, provider_email=identity.email))
+        )
 
 
 class GoogleSignInView(SignInView):
@@ -62,7 +64,9 @@ class GoogleSignInView(SignInView):
             request, provider="google", token=body["id_token"], nonce=body["nonce"]
         )
         user = get_or_create_user(identity)
-        return Response(SessionSerializer(create_session(user, provider_email=identity.email)).data)
+        return Response(
+            serialize_data(SessionSerializer, create_session(user, provider_email=identity.email))
+        )
 
 
 class SignOutView(APIView):

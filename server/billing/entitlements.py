@@ -1,10 +1,8 @@
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
 from django.db.models.functions import Greatest
 from django.utils import timezone
 
@@ -12,8 +10,20 @@ from accounts.models import User
 from accounts.updates import notify_user
 from billing.models import Subscription
 from billing.purchases import PRODUCT_IDS, InvalidReceiptError, Purchase, get_receipt_verifier
+from config.compiled_query import CompiledQuery, build_parameter
 from config.database import release_database_connection
 from config.errors import ConflictError
+
+UNREVOKED_SUBSCRIPTIONS = Subscription.objects.filter(is_revoked=False, is_replaced=False).annotate(
+    ends_at=Greatest("expires_at", "grace_expires_at")
+)
+ACTIVE_TERMS = CompiledQuery(
+    UNREVOKED_SUBSCRIPTIONS.filter(
+        user=build_parameter("user_id"), ends_at__gt=build_parameter("now")
+    )
+    .order_by("-ends_at")
+    .values_list("product_id", "ends_at")
+)
 
 
 @dataclass(frozen=True)
@@ -24,15 +34,15 @@ class Entitlement:
 
 
 def get_entitlement(user: User) -> Entitlement:
-    row = _get_active_subscriptions().filter(user=user).values_list("product_id", "ends_at").first()
-    return Entitlement(True, *row) if row else Entitlement()
+    rows = ACTIVE_TERMS.fetch_rows(user_id=user.id, now=timezone.now())
+    return Entitlement(True, *rows[0]) if rows else Entitlement()
 
 
 def verify_receipt(*, user: User, platform: str, receipt: str, origin_digest: str) -> Entitlement:
     release_database_connection()
     purchase = get_receipt_verifier(platform).verify_receipt(receipt)
     subscription = record_purchase(purchase, claimant=user, origin_digest=origin_digest)
-    if not _get_active_subscriptions().filter(pk=subscription.pk).exists():
+    if not UNREVOKED_SUBSCRIPTIONS.filter(pk=subscription.pk, ends_at__gt=timezone.now()).exists():
         raise InvalidReceiptError("The subscription is expired, refunded or not paid yet.")
     if subscription.user_id != user.id:
         raise ConflictError("Another account holds this purchase.", code="receipt_in_use")
@@ -80,14 +90,6 @@ def record_purchase(
     for user_id in filter(None, changed_user_ids):
         notify_user(user_id=user_id, update_type="entitlementChanged", origin_digest=origin_digest)
     return subscription
-
-
-def _get_active_subscriptions() -> QuerySet[Any]:
-    return (
-        Subscription.objects.annotate(ends_at=Greatest("expires_at", "grace_expires_at"))
-        .filter(is_revoked=False, is_replaced=False, ends_at__gt=timezone.now())
-        .order_by("-ends_at")
-    )
 
 
 def _lock_subscription(purchase: Purchase, purchase_id: str) -> Subscription:

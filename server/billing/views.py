@@ -14,7 +14,7 @@ from billing.serializers import (
     GooglePlayNotificationSerializer,
     ReceiptSerializer,
 )
-from config.serializers import parse_body
+from config.serializers import parse_body, serialize_data
 from config.throttling import HourlyThrottle
 from config.views import PublicView
 
@@ -30,7 +30,7 @@ class VerifyReceiptView(APIView):
             origin_digest=get_token_digest(request),
             **parse_body(ReceiptSerializer, request),
         )
-        return Response(EntitlementSerializer(entitlement).data)
+        return Response(serialize_data(EntitlementSerializer, entitlement))
 
 
 class AppStoreNotificationView(PublicView):

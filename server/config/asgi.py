@@ -1,10 +1,10 @@
 import gc
 import os
 
-from django.core.asgi import get_asgi_application
+from django.core.wsgi import get_wsgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
-django_application = get_asgi_application()
+django_application = get_wsgi_application()
 
 # config.routing imports models, which need the set-up above.
 from config.routing import build_application  # noqa: E402

@@ -39,7 +39,10 @@ class BodySizeLimit:
         async def receive_buffered() -> Message:
             return buffered_messages.pop() if buffered_messages else await receive()
 
-        await self.application(scope, receive_buffered, send)
+        # A chunked request declares no size, and WSGI reads only the declared number of bytes.
+        headers = [(name, value) for name, value in scope["headers"] if name != b"content-length"]
+        headers.append((b"content-length", b"%d" % len(body)))
+        await self.application({**scope, "headers": headers}, receive_buffered, send)
 
 
 class ConcurrencyLimit:

@@ -9,7 +9,7 @@ from storages.backends.s3 import S3Storage
 class SharedClientS3Storage(S3Storage):  # type: ignore[misc]
     """Shares one thread-safe boto3 client between threads.
 
-    S3Storage builds one for each thread, and ASGI runs each request in a new thread.
+    S3Storage builds one for each thread, which is slow and takes megabytes of memory.
     """
 
     def get_default_settings(self) -> dict[str, Any]:

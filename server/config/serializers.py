@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 
 from rest_framework import serializers
@@ -23,8 +24,25 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
         return renamed_fields
 
 
+@cache
+def get_serializer(
+    serializer_class: type[CamelCaseSerializer], **context: str
+) -> CamelCaseSerializer:
+    """Return an instance that all requests share, because building its fields is slow.
+
+    Call only `run_validation` and `to_representation`, which keep no state.
+    """
+    return serializer_class(context=context)
+
+
+def serialize_data(serializer_class: type[CamelCaseSerializer], data: Any, **context: str) -> Any:
+    """Return the representation of `data`, or of each of its items if it is a list."""
+    serializer = get_serializer(serializer_class, **context)
+    if isinstance(data, list):
+        return [serializer.to_representation(item) for item in data]
+    return serializer.to_representation(data)
+
+
 def parse_body(serializer_class: type[CamelCaseSerializer], request: Request) -> dict[str, Any]:
     """Return the validated request body, or raise a 400."""
-    serializer = serializer_class(data=request.data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(get_serializer(serializer_class).run_validation(request.data))

@@ -10,7 +10,9 @@ from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 from rest_framework.views import APIView
 
+from config.serializers import CamelCaseSerializer, get_serializer, serialize_data
 from content import models, serializers
+from content.listing import list_published
 from media.services import queue_media
 
 Row = TypeVar("Row", bound=models.DocumentModel)
@@ -29,10 +31,6 @@ def get_published(model: type[Row], row_id: str) -> Row:
     return get_object_or_404(model._default_manager.filter(is_published=True), pk=row_id)
 
 
-def list_published(model: type[Row], column: str = "document") -> list[Any]:
-    return list(model._default_manager.filter(is_published=True).values_list(column, flat=True))
-
-
 @method_decorator(cache_control(private=True, no_cache=True), name="dispatch")
 class ContentView(APIView):
     """Replies in the language of the `lang` parameter."""
@@ -41,19 +39,17 @@ class ContentView(APIView):
 
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)
-        query = serializers.LanguageQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        self.language = query.validated_data["lang"]
+        query_serializer = get_serializer(serializers.LanguageQuerySerializer)
+        self.language = query_serializer.run_validation(request.query_params)["lang"]
 
-    def build_response(self, serializer_class: type[BaseSerializer[Any]], data: Any) -> Response:
-        context = {"language": self.language}
-        return Response(serializer_class(data, many=isinstance(data, list), context=context).data)
+    def build_response(self, serializer_class: type[CamelCaseSerializer], data: Any) -> Response:
+        return Response(serialize_data(serializer_class, data, language=self.language))
 
 
 class CourseListView(ContentView):
     @describe_reply("listCourses", serializers.CourseSerializer(many=True))
     def get(self, request: Request) -> Response:
-        return self.build_response(serializers.CourseSerializer, list_published(models.Course))
+        return Response(list_published(models.Course, serializers.CourseSerializer, self.language))
 
 
 class MissionView(ContentView):
@@ -82,18 +78,20 @@ class RoleplayView(ContentView):
 class ConceptListView(ContentView):
     @describe_reply("listConcepts", serializers.ConceptSummarySerializer(many=True))
     def get(self, request: Request) -> Response:
-        concepts = list_published(models.Concept)
-        return self.build_response(serializers.ConceptSummarySerializer, concepts)
+        return Response(
+            list_published(models.Concept, serializers.ConceptSummarySerializer, self.language)
+        )
 
 
 class TipListView(ContentView):
     @describe_reply("listTips", serializers.PhonemeTipSerializer(many=True))
     def get(self, request: Request) -> Response:
-        tips = list_published(models.PhonemeTip)
-        return self.build_response(serializers.PhonemeTipSerializer, tips)
+        return Response(
+            list_published(models.PhonemeTip, serializers.PhonemeTipSerializer, self.language)
+        )
 
 
 class BadgeListView(ContentView):
     @describe_reply("listBadges", serializers.BadgeSerializer(many=True))
     def get(self, request: Request) -> Response:
-        return self.build_response(serializers.BadgeSerializer, list_published(models.Badge))
+        return Response(list_published(models.Badge, serializers.BadgeSerializer, self.language))

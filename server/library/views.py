@@ -2,7 +2,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.authentication import get_user
-from content.views import ContentView, describe_reply, get_published, list_published
+from content.listing import list_published
+from content.views import ContentView, describe_reply, get_published
 from library import models, serializers
 from progress.limits import count_read
 
@@ -10,8 +11,8 @@ from progress.limits import count_read
 class ReadListView(ContentView):
     @describe_reply("listReads", serializers.ReadSummarySerializer(many=True))
     def get(self, request: Request) -> Response:
-        summaries = list_published(models.Read, "summary")
-        return self.build_response(serializers.ReadSummarySerializer, summaries)
+        serializer_class = serializers.ReadSummarySerializer
+        return Response(list_published(models.Read, serializer_class, self.language, "summary"))
 
 
 class ReadView(ContentView):
@@ -26,8 +27,8 @@ class ReadView(ContentView):
 class TemplateListView(ContentView):
     @describe_reply("listTemplates", serializers.TemplateSummarySerializer(many=True))
     def get(self, request: Request) -> Response:
-        summaries = list_published(models.Template, "summary")
-        return self.build_response(serializers.TemplateSummarySerializer, summaries)
+        serializer_class = serializers.TemplateSummarySerializer
+        return Response(list_published(models.Template, serializer_class, self.language, "summary"))
 
 
 class TemplateView(ContentView):

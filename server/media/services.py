@@ -5,9 +5,9 @@ from collections.abc import Iterable
 from dataclasses import asdict
 
 from django.conf import settings
-from django.core.cache import cache
 
 from config.errors import CONNECTION_ERRORS
+from config.redis import build_redis_key, get_redis_client
 from media.descriptors import (
     MediaRequest,
     Speed,
@@ -54,9 +54,11 @@ def register_media(requests: Iterable[MediaRequest]) -> None:
 def queue_media(keys: Iterable[str]) -> None:
     """Have a worker render the missing files among `keys`, in order."""
     unique_keys = list(dict.fromkeys(keys))
-    cache_key = f"media:queued:{compute_digest(*unique_keys)}"
+    if not unique_keys:
+        return
+    redis_key = build_redis_key("media", "queued", compute_digest(*unique_keys))
     try:
-        if unique_keys and cache.add(cache_key, True, QUEUE_DEDUPLICATION_SECONDS):
+        if get_redis_client().set(redis_key, 1, nx=True, ex=QUEUE_DEDUPLICATION_SECONDS):
             render_media_files.delay(unique_keys)
     except CONNECTION_ERRORS:
         # Queueing only saves waiting time: a missing file is also rendered on first request.

@@ -2,10 +2,10 @@ import logging
 from http import HTTPStatus
 
 from django.core.files.storage import default_storage
-from django.db import connection
 from django.http import HttpRequest, HttpResponse, HttpResponseNotFound, HttpResponseRedirect
 from django.views.decorators.http import require_safe
 
+from config.database import release_database_connection
 from config.errors import CONNECTION_ERRORS
 from media.descriptors import MediaRequest
 from media.errors import RenderError
@@ -52,9 +52,8 @@ def serve_media(request: HttpRequest, variant: str, key: str, extension: str) ->
 
 def _find_registered_request(key: str) -> MediaRequest | None:
     row = RegisteredMedia.objects.filter(key=key).first()
-    if not connection.in_atomic_block:
-        # Requests that wait for a rendering would otherwise exhaust the connection pool.
-        connection.close()
+    # Requests that wait for a rendering would otherwise exhaust the connection pool.
+    release_database_connection()
     return row.build_request() if row else None
 
 

@@ -9,6 +9,7 @@ from uuid import UUID
 
 from rest_framework.exceptions import ValidationError
 
+from config.serializers import get_serializer
 from content.models import Concept, Course, Lesson, PublishedModel, Roleplay
 from library.models import GlossaryEntry, Read, Template
 from progress.event_serializers import EVENT_SERIALIZERS
@@ -22,8 +23,6 @@ REFERENCED_MODELS: dict[str, type[PublishedModel]] = {
     "glossary_id": GlossaryEntry,
     "template_id": Template,
 }
-# Built once: `run_validation` keeps no state, and building a serializer's fields is slow.
-VALIDATORS = {name: serializer() for name, serializer in EVENT_SERIALIZERS.items()}
 
 
 @dataclass(frozen=True)
@@ -70,10 +69,10 @@ def filter_events(events: list[Event], *event_types: str) -> list[Event]:
 
 
 def _parse_event(raw_event: dict[str, Any], now: datetime) -> Event:
-    validator = VALIDATORS.get(str(raw_event.get("type")))
-    if validator is None:
+    serializer_class = EVENT_SERIALIZERS.get(str(raw_event.get("type")))
+    if serializer_class is None:
         raise ValidationError("type is not a known event type.")
-    data = validator.run_validation(raw_event)
+    data = get_serializer(serializer_class).run_validation(raw_event)
     occurred_at = min(data["occurred_at"], now)
     # The device's own instant keeps the order of future events that are all clamped to `now`.
     instants = [
@@ -107,7 +106,7 @@ def _find_unknown_references(events: list[Event]) -> set[tuple[str, str]]:
 
     unknown_references: set[tuple[str, str]] = set()
     for name, content_ids in ids_by_field.items():
-        rows = REFERENCED_MODELS[name]._default_manager.filter(id__in=content_ids)
+        rows = REFERENCED_MODELS[name]._default_manager.filter(id__in=content_ids).order_by()
         unknown_ids = content_ids - set(rows.values_list("id", flat=True))
         unknown_references.update((name, content_id) for content_id in unknown_ids)
     return unknown_references

@@ -17,12 +17,14 @@ from accounts.models import User
 from billing.entitlements import get_entitlement
 from config.errors import ForbiddenError
 from content.models import Lesson
+from progress import queries
 from progress.access import get_access
 from progress.local_time import get_next_day_start, get_next_month_start
 from progress.merging.rows import save_rows
-from progress.models import CountedRead, LessonProgress, RoleplayProgress
+from progress.models import CountedRead
 from progress.rules import RULES
-from progress.snapshot import get_profile
+from progress.snapshot import get_profile, load_done_roleplays, load_lessons
+from progress.snapshot_rows import LessonRow
 
 
 @dataclass(frozen=True)
@@ -32,19 +34,19 @@ class PeriodUsage:
 
 
 def get_daily_usage(
-    lessons: Iterable[LessonProgress], current_timezone: str, now: datetime
+    lessons: Iterable[LessonRow], current_timezone: str, now: datetime
 ) -> PeriodUsage:
+    start = now - timedelta(days=2)
     uses = [
         (lesson.lesson_id, lesson.completed_at, lesson.completed_timezone)
         for lesson in lessons
-        if lesson.completed_at and lesson.completed_at > now - timedelta(days=2)
+        if lesson.completed_at and lesson.completed_at > start
     ]
     return _get_period_usage(uses, get_next_day_start, current_timezone, now)
 
 
 def get_monthly_usage(user: User, current_timezone: str, now: datetime) -> PeriodUsage:
-    reads = CountedRead.objects.filter(user=user, counted_at__gt=now - timedelta(days=32))
-    uses = reads.order_by("counted_at").values_list("read_id", "counted_at", "timezone")
+    uses = queries.COUNTED_READS_SINCE.fetch_rows(user_id=user.id, start=now - timedelta(days=32))
     return _get_period_usage(uses, get_next_month_start, current_timezone, now)
 
 
@@ -56,10 +58,9 @@ def check_lesson_start(*, user: User, lesson_id: str) -> None:
     if course_id is None:
         raise NotFound("No published lesson has this id.")
 
-    lessons = list(LessonProgress.objects.filter(user=user))
-    roleplays = RoleplayProgress.objects.filter(user=user, completed_at__isnull=False)
+    lessons = load_lessons(user)
     done_ids = {lesson.lesson_id for lesson in lessons if lesson.completed_at}
-    done_ids.update(roleplays.values_list("roleplay_id", flat=True))
+    done_ids.update(roleplay.roleplay_id for roleplay in load_done_roleplays(user))
     is_started = any(lesson.lesson_id == lesson_id and lesson.step_index > 0 for lesson in lessons)
     usage = get_daily_usage(lessons, get_profile(user).timezone, timezone.now())
 

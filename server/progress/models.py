@@ -69,10 +69,6 @@ class LessonProgress(LearnerRow):
     completed_at = models.DateTimeField(null=True, help_text="The first completion.")
     completed_timezone = models.TextField(default="UTC")
 
-    @property
-    def state(self) -> str:
-        return "done" if self.completed_at else "inProgress"
-
 
 class RoleplayProgress(LearnerRow):
     pk = models.CompositePrimaryKey("user_id", "roleplay_id")
@@ -143,23 +139,6 @@ class TemplateDraft(LearnerRow):
     completed_version = models.TextField()
     reset_version = models.TextField()
     updated_at = models.DateTimeField()
-
-    @property
-    def sentences(self) -> list[str]:
-        texts = {
-            int(index): text
-            for index, (version, text) in self.versioned_sentences.items()
-            if version > self.reset_version
-        }
-        return [texts.get(index, "") for index in range(max(texts, default=-1) + 1)]
-
-    @property
-    def field_values(self) -> dict[str, str]:
-        return {field: value for field, (_, value) in self.versioned_fields.items()}
-
-    @property
-    def done(self) -> bool:
-        return self.completed_version > self.reset_version
 
 
 class ReadProgress(LearnerRow):

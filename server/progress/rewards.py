@@ -4,11 +4,18 @@ from dataclasses import dataclass, field
 from datetime import datetime
 
 from accounts.models import User
+from config.compiled_query import CompiledQuery
 from content.models import Badge
 from progress.models import UserBadge
 from progress.rules import HIGH_SCORE, RULES
-from progress.snapshot import Snapshot
+from progress.snapshot import Snapshot, load_badges
 from progress.spaced_repetition import MASTERED_STRENGTH
+
+BADGE_RULES = CompiledQuery(
+    Badge.objects.filter(is_published=True).values_list(
+        "id", "metric", "threshold", "mission__roleplay"
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -73,13 +80,9 @@ def grant_rewards(user: User, snapshot: Snapshot, now: datetime) -> Rewards:
 def _update_badges(user: User, snapshot: Snapshot, now: datetime) -> list[str]:
     metrics = compute_metrics(snapshot)
     done_roleplay_ids = {roleplay.roleplay_id for roleplay in snapshot.roleplays}
-    user_badges = UserBadge.objects.filter(user=user)
-    held_ids = set(user_badges.values_list("badge_id", flat=True))
-    rules = Badge.objects.filter(is_published=True).values_list(
-        "id", "metric", "threshold", "mission__roleplay"
-    )
+    held_ids = {badge.badge_id for badge in load_badges(user)}
     earned_ids, withdrawn_ids = [], []
-    for badge_id, metric, threshold, roleplay_id in rules:
+    for badge_id, metric, threshold, roleplay_id in BADGE_RULES.fetch_rows():
         is_met = metrics[metric] >= (threshold or 0) if metric else roleplay_id in done_roleplay_ids
         if is_met and badge_id not in held_ids:
             earned_ids.append(badge_id)
@@ -91,5 +94,5 @@ def _update_badges(user: User, snapshot: Snapshot, now: datetime) -> list[str]:
         UserBadge(user=user, badge_id=badge_id, earned_at=now) for badge_id in earned_ids
     )
     if withdrawn_ids:
-        user_badges.filter(badge_id__in=withdrawn_ids).delete()
+        UserBadge.objects.filter(user=user, badge_id__in=withdrawn_ids).delete()
     return earned_ids

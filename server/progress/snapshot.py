@@ -1,56 +1,21 @@
 from dataclasses import dataclass
-from typing import Any, NamedTuple
-
-from django.db.models import F, Func, OuterRef, Q, Subquery, TextField, Value
-from django.db.models.fields.json import KeyTextTransform
-from django.db.models.functions import Coalesce, NullIf
+from typing import Any, NamedTuple, TypeVar
 
 from accounts.models import User
-from library.models import GlossaryEntry
-from progress.models import (
-    Gamification,
-    KnowledgeItem,
-    LessonProgress,
-    NotebookEntry,
-    Profile,
-    ReadProgress,
-    RoleplayProgress,
-    TemplateDraft,
+from config.compiled_query import CompiledQuery
+from progress import queries
+from progress.models import Gamification, Profile
+from progress.snapshot_rows import (
+    BadgeRow,
+    DraftRow,
+    KnowledgeRow,
+    LessonRow,
+    NotebookRow,
+    ReadRow,
+    RoleplayRow,
 )
 
-
-class IsoInstant(Func):
-    """Formats an instant as ISO 8601 text in PostgreSQL, to the millisecond."""
-
-    template = (
-        "replace(to_char(%(expressions)s AT TIME ZONE 'UTC', "
-        """'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), '.000Z', 'Z')"""
-    )
-    output_field = TextField()
-
-
-# The two longest lists are read as tuples with preformatted instants, which cost a fraction of
-# model instances and datetime objects.
-class KnownConcept(NamedTuple):
-    concept_id: str
-    strength: int
-    peak_strength: int
-    due_at_text: str
-    last_seen_text: str
-    review_count: int
-    correct_review_count: int
-    last_challenge_id: str | None
-    is_learned: bool
-
-
-class SavedWord(NamedTuple):
-    glossary_id: str
-    word: str
-    local_meaning: str
-    audio_url: str | None
-    sentence: str
-    source_read_id: str
-    created_at_text: str
+Row = TypeVar("Row", bound=NamedTuple)
 
 
 @dataclass(frozen=True)
@@ -59,62 +24,55 @@ class Snapshot:
 
     profile: Profile
     gamification: Gamification
-    lessons: list[LessonProgress]
-    roleplays: list[RoleplayProgress]
-    knowledge: list[KnownConcept]
-    notebook: list[SavedWord]
+    lessons: list[LessonRow]
+    roleplays: list[RoleplayRow]
+    knowledge: list[KnowledgeRow]
+    notebook: list[NotebookRow]
     ever_saved_word_count: int
-    drafts: list[TemplateDraft]
-    reads: list[ReadProgress]
+    drafts: list[DraftRow]
+    reads: list[ReadRow]
 
 
 def get_profile(user: User) -> Profile:
-    return Profile.objects.filter(user=user).first() or Profile(user=user)
+    return queries.PROFILE.fetch_instance(user_id=user.id) or Profile(user=user)
 
 
 def get_gamification(user: User) -> Gamification:
-    return Gamification.objects.filter(user=user).first() or Gamification(user=user)
+    return queries.GAMIFICATION.fetch_instance(user_id=user.id) or Gamification(user=user)
 
 
 def load_snapshot(user: User, profile: Profile, gamification: Gamification) -> Snapshot:
-    roleplays = RoleplayProgress.objects.filter(user=user, completed_at__isnull=False)
-    ever_saved_word_count = NotebookEntry.objects.filter(user=user, saved_version__gt="").count()
+    ever_saved_word_count = len(queries.EVER_SAVED_WORDS.fetch_rows(user_id=user.id))
     return Snapshot(
         profile=profile,
         gamification=gamification,
-        lessons=list(LessonProgress.objects.filter(user=user).order_by("lesson_id")),
-        roleplays=list(roleplays.order_by("roleplay_id")),
-        knowledge=_load_knowledge(user),
+        lessons=load_lessons(user),
+        roleplays=load_done_roleplays(user),
+        knowledge=_load_rows(KnowledgeRow, queries.KNOWLEDGE, user),
         notebook=_load_notebook(user, profile.explanation_lang) if ever_saved_word_count else [],
         ever_saved_word_count=ever_saved_word_count,
-        drafts=list(TemplateDraft.objects.filter(user=user).order_by("template_id")),
-        reads=list(ReadProgress.objects.filter(user=user).order_by("read_id")),
+        drafts=_load_rows(DraftRow, queries.DRAFTS, user),
+        reads=_load_rows(ReadRow, queries.READS, user),
     )
 
 
-def _load_knowledge(user: User) -> list[KnownConcept]:
-    items = KnowledgeItem.objects.filter(user=user).annotate(
-        is_learned=Q(learned_at__isnull=False),
-        due_at_text=IsoInstant("due_at"),
-        last_seen_text=IsoInstant("last_seen"),
-    )
-    return [
-        KnownConcept(*row)
-        for row in items.order_by("concept_id").values_list(*KnownConcept._fields)
-    ]
+def load_lessons(user: User) -> list[LessonRow]:
+    return _load_rows(LessonRow, queries.LESSONS, user)
 
 
-def _load_notebook(user: User, language: str) -> list[SavedWord]:
-    def select_from_glossary(value: Any) -> Subquery:
-        entry = GlossaryEntry.objects.filter(id=OuterRef("glossary_id")).values(value=value)
-        return Subquery(entry, output_field=TextField())
+def load_done_roleplays(user: User) -> list[RoleplayRow]:
+    return _load_rows(RoleplayRow, queries.DONE_ROLEPLAYS, user)
 
-    entries = NotebookEntry.objects.filter(user=user, saved_version__gt=F("deleted_version"))
-    rows = entries.order_by("-saved_version").annotate(
-        local_meaning=Coalesce(
-            select_from_glossary(KeyTextTransform(language, "meanings")), "meaning"
-        ),
-        created_at_text=IsoInstant("created_at"),
-        audio_url=NullIf(select_from_glossary(F("audio_url")), Value(""), output_field=TextField()),
-    )
-    return [SavedWord(*row) for row in rows.values_list(*SavedWord._fields)]
+
+def load_badges(user: User) -> list[BadgeRow]:
+    return _load_rows(BadgeRow, queries.BADGES, user)
+
+
+def _load_notebook(user: User, language: str) -> list[NotebookRow]:
+    return _load_rows(NotebookRow, queries.NOTEBOOK, user, language=language)
+
+
+def _load_rows(
+    row_class: type[Row], query: CompiledQuery[Any], user: User, **arguments: Any
+) -> list[Row]:
+    return list(map(row_class._make, query.fetch_rows(user_id=user.id, **arguments)))

@@ -9,12 +9,12 @@ from django.utils import timezone
 from accounts.locking import lock_user
 from accounts.models import User
 from billing.entitlements import get_entitlement
+from progress import queries
 from progress.limits import get_daily_usage, get_monthly_usage
 from progress.local_time import get_local_date
-from progress.models import ActiveDay, UserBadge
 from progress.rewards import compute_metrics, get_level
 from progress.rules import RULES
-from progress.snapshot import Snapshot, get_gamification, get_profile, load_snapshot
+from progress.snapshot import Snapshot, get_gamification, get_profile, load_badges, load_snapshot
 from progress.streaks import get_streak_expiry
 
 ACTIVITY_DAY_COUNT = 14
@@ -42,7 +42,7 @@ def build_state(user: User, snapshot: Snapshot, now: datetime) -> dict[str, Any]
         "drafts": snapshot.drafts,
         "reads": snapshot.reads,
         "gamification": _build_gamification(user, snapshot, now),
-        "badges": list(UserBadge.objects.filter(user=user).order_by("earned_at", "badge_id")),
+        "badges": load_badges(user),
         "metrics": compute_metrics(snapshot),
         "usage": {
             "daily_lessons_used": len(daily_usage.item_ids),
@@ -67,7 +67,7 @@ def _build_gamification(user: User, snapshot: Snapshot, now: datetime) -> dict[s
         )
 
     start_date = get_local_date(now, current_timezone) - timedelta(days=ACTIVITY_DAY_COUNT - 1)
-    recent_days = ActiveDay.objects.filter(user=user, date__gte=start_date).order_by("date")
+    recent_days = queries.ACTIVITY_SINCE.fetch_rows(user_id=user.id, start_date=start_date)
     return {
         "streak": gamification.latest_streak if expires_at and now < expires_at else 0,
         "best_streak": gamification.best_streak,
@@ -76,5 +76,5 @@ def _build_gamification(user: User, snapshot: Snapshot, now: datetime) -> dict[s
         "coins": gamification.coins,
         "xp": gamification.xp,
         "level": get_level(gamification.xp),
-        "activity": list(recent_days.values("date", "count")),
+        "activity": [{"date": day, "count": count} for day, count in recent_days],
     }

@@ -52,7 +52,7 @@ class LessonProgressSerializer(RowSerializer):
 class RoleplayProgressSerializer(RowSerializer):
     roleplay_id = serializers.CharField()
     score = serializers.IntegerField(allow_null=True)
-    completed_at = serializers.DateTimeField()
+    completed_at = serializers.DateTimeField(source="completed_at_text")
 
 
 class KnowledgeItemSerializer(RowSerializer):
@@ -79,13 +79,13 @@ class TemplateDraftSerializer(RowSerializer):
     sentences = serializers.ListField(child=serializers.CharField())
     fields = serializers.DictField(child=serializers.CharField(), source="field_values")  # type: ignore[assignment]
     done = serializers.BooleanField()
-    updated_at = serializers.DateTimeField()
+    updated_at = serializers.DateTimeField(source="updated_at_text")
 
 
 class ReadProgressSerializer(RowSerializer):
     read_id = serializers.CharField()
     level = serializers.ChoiceField(READ_LEVELS)
-    opened_at = serializers.DateTimeField()
+    opened_at = serializers.DateTimeField(source="opened_at_text")
     finished = serializers.BooleanField()
 
 
@@ -107,7 +107,7 @@ class GamificationSerializer(CamelCaseSerializer):
 
 class UserBadgeSerializer(RowSerializer):
     badge_id = serializers.CharField()
-    earned_at = serializers.DateTimeField()
+    earned_at = serializers.DateTimeField(source="earned_at_text")
 
 
 class UsageSerializer(CamelCaseSerializer):

@@ -6,7 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_token_digest, get_user
-from config.serializers import parse_body
+from config.serializers import parse_body, serialize_data
 from progress.event_serializers import SyncBatchSerializer
 from progress.limits import check_lesson_start
 from progress.snapshot import get_profile
@@ -18,10 +18,6 @@ from progress.state_serializers import (
 )
 from progress.sync import sync_events
 
-# Built once: `to_representation` keeps no state, and building the nested fields is slow.
-SYNC_RESULT_SERIALIZER = SyncResultSerializer()
-STATE_SERIALIZER = LearnerStateSerializer()
-
 
 class SyncView(APIView):
     @extend_schema(request=SyncBatchSerializer, responses=SyncResultSerializer)
@@ -31,13 +27,13 @@ class SyncView(APIView):
             raw_events=parse_body(SyncBatchSerializer, request)["events"],
             origin_digest=get_token_digest(request),
         )
-        return Response(SYNC_RESULT_SERIALIZER.to_representation(result))
+        return Response(serialize_data(SyncResultSerializer, result))
 
 
 class StateView(APIView):
     @extend_schema(responses=LearnerStateSerializer)
     def get(self, request: Request) -> Response:
-        return Response(STATE_SERIALIZER.to_representation(get_state(get_user(request))))
+        return Response(serialize_data(LearnerStateSerializer, get_state(get_user(request))))
 
 
 class ProfileView(APIView):
@@ -46,7 +42,7 @@ class ProfileView(APIView):
         profile = get_profile(get_user(request))
         if not profile.is_onboarded:
             raise NotFound("The learner has not finished onboarding.")
-        return Response(ProfileSerializer(profile).data)
+        return Response(serialize_data(ProfileSerializer, profile))
 
 
 class LessonStartView(APIView):

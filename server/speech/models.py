@@ -28,6 +28,9 @@ class Recording(models.Model):
 class Attempt(models.Model):
     """The score of one recording. It outlives the recording, so `audio_key` is no foreign key."""
 
+    # The `outcome` of a recording that passed the upload's checks but failed to decode.
+    INVALID_AUDIO = "invalidAudio"
+
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     user = models.ForeignKey(settings.AUTH_USER_MODEL, on_delete=models.CASCADE, db_index=False)
     audio_key = models.UUIDField(unique=True)

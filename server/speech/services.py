@@ -9,9 +9,8 @@ from django.db import IntegrityError, transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from config.errors import BadRequestError
 from speech.models import Recording
-from speech.scoring.audio import AudioTooLongError, InvalidAudioError, decode_audio
+from speech.uploads import validate_upload
 
 RETENTION = timedelta(days=30)
 DELETION_BATCH_SIZE = 500
@@ -26,13 +25,7 @@ def get_recording_storage() -> Storage:
 
 def save_recording(*, user_id: UUID, upload_id: UUID, data: bytes, content_type: str) -> Recording:
     """Return the earlier recording if the learner has already sent `upload_id`."""
-    try:
-        decode_audio(data)
-    except InvalidAudioError as error:
-        raise BadRequestError(str(error), code="invalid_audio") from error
-    except AudioTooLongError as error:
-        raise BadRequestError(str(error), code="audio_too_long") from error
-
+    validate_upload(data)
     if content_type not in AUDIO_CONTENT_TYPES:
         content_type = "application/octet-stream"
     try:

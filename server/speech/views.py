@@ -11,10 +11,10 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_user
-from config.serializers import parse_body
+from config.serializers import parse_body, serialize_data
 from config.throttling import HourlyThrottle
 from speech import serializers
-from speech.attempts import submit_attempt
+from speech.attempts import check_scoring_capacity, submit_attempt
 from speech.models import Recording
 from speech.practice import build_drill, find_weak_phonemes
 from speech.services import get_recording_storage, save_recording
@@ -32,6 +32,7 @@ class RecordingListView(APIView):
         responses=serializers.RecordingSerializer,
     )
     def post(self, request: Request) -> Response:
+        check_scoring_capacity(is_uploaded=False)
         upload = parse_body(serializers.RecordingUploadSerializer, request)
         audio = upload["audio"]
         recording = save_recording(
@@ -40,7 +41,7 @@ class RecordingListView(APIView):
             data=audio.read(),
             content_type=audio.content_type,
         )
-        return Response(serializers.RecordingSerializer(recording).data)
+        return Response(serialize_data(serializers.RecordingSerializer, recording))
 
 
 class RecordingView(APIView):
@@ -61,7 +62,7 @@ class AttemptListView(APIView):
     def post(self, request: Request) -> Response:
         submission = parse_body(serializers.AttemptSubmissionSerializer, request)
         attempt = submit_attempt(user_id=get_user(request).id, **submission)
-        return Response(serializers.AttemptSerializer(attempt).data)
+        return Response(serialize_data(serializers.AttemptSerializer, attempt))
 
 
 class WeakPhonemeListView(APIView):
@@ -70,7 +71,7 @@ class WeakPhonemeListView(APIView):
     )
     def get(self, request: Request) -> Response:
         phonemes = find_weak_phonemes(user_id=get_user(request).id)
-        return Response(serializers.WeakPhonemeSerializer(phonemes, many=True).data)
+        return Response(serialize_data(serializers.WeakPhonemeSerializer, phonemes))
 
 
 class DrillView(APIView):
@@ -79,4 +80,4 @@ class DrillView(APIView):
         if phoneme not in PHONEMES:
             raise NotFound("phoneme must be an ARPAbet symbol without a stress digit.")
         items = build_drill(user_id=get_user(request).id, phoneme=phoneme)
-        return Response(serializers.DrillItemSerializer(items, many=True).data)
+        return Response(serialize_data(serializers.DrillItemSerializer, items))

@@ -1,7 +1,9 @@
 from datetime import timedelta
 
 from django.utils import timezone
+from knox.models import AuthToken
 
+from accounts.tasks import delete_expired_data
 from accounts.tests.factories import create_client
 
 
@@ -27,6 +29,16 @@ def test_use_extends_the_token(api_client, time_machine):
     time_machine.shift(timedelta(days=80))
 
     assert api_client.get("/state").status_code == 200
+
+
+def test_hourly_task_deletes_only_expired_tokens(user, api_client, time_machine):
+    time_machine.move_to(timezone.now() + timedelta(days=91))
+    recent_device = create_client(user)
+
+    delete_expired_data()
+
+    assert AuthToken.objects.count() == 1
+    assert recent_device.get("/state").status_code == 200
 
 
 def test_token_that_is_not_utf8_answers_401(db):

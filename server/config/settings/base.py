@@ -54,6 +54,7 @@ USE_I18N = False
 
 MAX_REQUEST_BODY_BYTES = 2 * 1024 * 1024
 MAX_CONCURRENT_REQUESTS = env.int("MAX_CONCURRENT_REQUESTS", 64)
+MAX_SCORING_QUEUE_LENGTH = env.int("MAX_SCORING_QUEUE_LENGTH", 30)
 HOURLY_REQUEST_LIMITS = {"email_request": 100, "sign_in": 600, "receipt": 120, "recording": 1200}
 
 DATABASE_URL = env.str("DATABASE_URL", "postgres://postgres:postgres@localhost:5432/deskspeak")
@@ -133,7 +134,7 @@ REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["config.renderers.OrjsonRenderer"],
     "DEFAULT_SCHEMA_CLASS": "config.schema.AutoSchema",
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
     "NUM_PROXIES": env.int("PROXY_COUNT", 0),
@@ -170,7 +171,6 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
 REST_KNOX = {
     "AUTH_HEADER_PREFIX": "Bearer",
     "TOKEN_TTL": timedelta(days=90),
-    "AUTO_REFRESH": True,
     "MIN_REFRESH_INTERVAL": timedelta(days=1).total_seconds(),
 }
 

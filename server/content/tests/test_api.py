@@ -82,8 +82,33 @@ def test_publication_changes_etag(api_client, content):
     assert response.status_code == 200
 
 
-@pytest.mark.parametrize("path", [*LIST_PATHS, *DETAIL_PATHS])
-def test_reply_needs_one_query_after_authentication(
+def test_publication_replaces_a_cached_list(api_client, content):
+    api_client.get("/concepts?lang=vi")
+    with content.edit_concept() as concept:
+        concept["meaning"]["vi"] = "rất vui được gặp bạn"
+    content.publish()
+
+    assert api_client.get("/concepts?lang=vi").json()[0]["meaning"] == "rất vui được gặp bạn"
+
+
+def test_each_language_has_its_own_cached_list(api_client):
+    replies = [api_client.get(f"/concepts?lang={language}").json() for language in ("th", "id")]
+
+    assert [concepts[0]["meaning"] for concepts in replies] == ["ความหมาย", "arti"]
+
+
+@pytest.mark.parametrize("path", LIST_PATHS)
+def test_first_list_needs_two_queries_after_authentication(
+    api_client, user, django_assert_num_queries, path
+):
+    api_client.force_authenticate(user)
+
+    with django_assert_num_queries(2):
+        assert api_client.get(f"{path}?lang=vi").status_code == 200
+
+
+@pytest.mark.parametrize("path", DETAIL_PATHS)
+def test_detail_needs_one_query_after_authentication(
     api_client, user, django_assert_num_queries, path
 ):
     api_client.force_authenticate(user)

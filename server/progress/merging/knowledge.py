@@ -5,6 +5,7 @@ from datetime import datetime
 from accounts.models import User
 from content.models import Concept
 from progress.events import Event, filter_events
+from progress.expressions import IsoInstant
 from progress.merging.rows import load_rows, save_rows
 from progress.models import KnowledgeItem, ReviewAnswer
 from progress.spaced_repetition import Answer, schedule_item
@@ -42,7 +43,7 @@ def merge_knowledge(user: User, events: list[Event]) -> None:
 
 def _list_learned_concepts(completions: list[Event]) -> list[tuple[str, datetime]]:
     lesson_ids = {event.data["lesson_id"] for event in completions}
-    concepts = Concept.objects.filter(lesson_id__in=lesson_ids, is_published=True)
+    concepts = Concept.objects.filter(lesson_id__in=lesson_ids, is_published=True).order_by()
     concept_ids_by_lesson = defaultdict(list)
     for concept_id, lesson_id in concepts.values_list("id", "lesson_id"):
         concept_ids_by_lesson[lesson_id].append(concept_id)
@@ -56,9 +57,13 @@ def _list_learned_concepts(completions: list[Event]) -> list[tuple[str, datetime
 def _load_answer_history(user: User, concept_ids: Iterable[str]) -> AnswerHistory:
     history: AnswerHistory = defaultdict(dict)
     rows = ReviewAnswer.objects.filter(user=user, concept_id__in=concept_ids)
-    for concept_id, *values in rows.values_list("concept_id", *Answer._fields):
-        answer = Answer(*values)
-        history[concept_id][answer.due_at] = answer
+    values = rows.values_list(
+        "concept_id", IsoInstant("answered_at"), "is_correct", "challenge_id", IsoInstant("due_at")
+    )
+    for concept_id, answered_at_text, is_correct, challenge_id, due_at_text in values:
+        answered_at = datetime.fromisoformat(answered_at_text)
+        due_at = datetime.fromisoformat(due_at_text)
+        history[concept_id][due_at] = Answer(answered_at, is_correct, challenge_id, due_at)
     return history
 
 

@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from typing import Any, TypeVar
 
 from accounts.models import User
@@ -19,8 +19,10 @@ def load_rows(model: type[Row], user: User, key_field: str, keys: Iterable[Any])
     return rows
 
 
-def save_rows(model: type[Row], rows: Iterable[Row]) -> None:
+def save_rows(model: type[Row], rows: Collection[Row]) -> None:
     """Insert or update `rows` in one query."""
+    if not rows:
+        return
     key_fields = [field.name for field in model._meta.pk_fields]
     value_fields = [
         field.name for field in model._meta.concrete_fields if field.name not in key_fields

@@ -25,9 +25,13 @@ def create_tone(seconds=1.0, frequency=440):
     return (0.3 * np.sin(2 * np.pi * frequency * time)).astype(np.float32)
 
 
-def encode_audio(samples, container_format="wav", codec="pcm_s16le", rate=SAMPLE_RATE):
+def encode_audio(
+    samples, container_format="wav", codec="pcm_s16le", rate=SAMPLE_RATE, container_options=None
+):
     output = io.BytesIO()
-    with av.open(output, "w", format=container_format) as container:
+    with av.open(
+        output, "w", format=container_format, container_options=container_options
+    ) as container:
         stream = container.add_stream(codec, rate=rate, layout="mono")
         frame = av.AudioFrame.from_ndarray(samples[None], format="flt", layout="mono")
         frame.sample_rate, frame.pts = SAMPLE_RATE, 0

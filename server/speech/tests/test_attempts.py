@@ -1,3 +1,4 @@
+import uuid
 from datetime import timedelta
 from unittest.mock import ANY, Mock
 
@@ -8,13 +9,18 @@ from celery.contrib.testing.worker import start_worker
 
 from accounts.tests.factories import create_client, create_user, get_error_code
 from config.celery import app
-from config.redis import get_redis_client
 from content.models import SpeechTarget
 from content.tests.factories import create_speech_target
 from speech import attempts, tasks
 from speech.models import Attempt
 from speech.services import delete_user_recordings
-from speech.tests.factories import create_audio_key, encode_audio, synthesize_speech
+from speech.tests.factories import (
+    create_audio_key,
+    create_tone,
+    encode_audio,
+    synthesize_speech,
+    upload_recording,
+)
 
 pytestmark = pytest.mark.django_db
 
@@ -101,13 +107,49 @@ def test_retry_does_not_queue_waiting_attempt_again(api_client, stopped_worker):
     assert tasks.score_attempt.delay.call_count == 1
 
 
-def test_long_queue_answers_503_without_waiting(api_client, monkeypatch):
-    monkeypatch.setattr(attempts, "MAX_AWAITED_QUEUE_LENGTH", 0)
-    monkeypatch.setattr(get_redis_client(), "blmove", wait := Mock())
+def test_full_queue_refuses_attempt_without_queueing_it(api_client, stopped_worker, settings):
+    audio_key = create_audio_key(api_client)
+    settings.MAX_SCORING_QUEUE_LENGTH = 0
 
-    response = post_attempt(api_client, create_audio_key(api_client))
+    response = post_attempt(api_client, audio_key)
 
-    assert (response.status_code, wait.call_count) == (503, 0)
+    assert (response.status_code, get_error_code(response)) == (503, "overloaded")
+    tasks.score_attempt.delay.assert_not_called()
+
+
+def test_refused_attempt_is_scored_on_retry(api_client, inline_worker, fixed_scorer, settings):
+    audio_key = create_audio_key(api_client)
+    settings.MAX_SCORING_QUEUE_LENGTH = 0
+    post_attempt(api_client, audio_key)
+    settings.MAX_SCORING_QUEUE_LENGTH = 1
+
+    assert post_attempt(api_client, audio_key).json()["outcome"] == "scored"
+
+
+def test_full_queue_refuses_upload(api_client, settings):
+    settings.MAX_SCORING_QUEUE_LENGTH = 1
+    tasks.score_attempt.delay(str(uuid.uuid4()))
+
+    response = upload_recording(api_client)
+
+    assert (response.status_code, get_error_code(response)) == (503, "overloaded")
+
+
+def test_uploaded_recording_is_queued_past_the_upload_limit(api_client, settings, monkeypatch):
+    monkeypatch.setattr(attempts, "SCORING_TIMEOUT_SECONDS", 0.05)
+    settings.MAX_SCORING_QUEUE_LENGTH = 1
+    audio_key = create_audio_key(api_client)
+    tasks.score_attempt.delay(str(uuid.uuid4()))
+
+    assert get_error_code(post_attempt(api_client, audio_key)) == "scoring_pending"
+
+
+def test_long_recording_without_a_declared_duration_answers_400(api_client, inline_worker):
+    data = encode_audio(create_tone(32), "webm", "libopus", container_options={"live": "1"})
+
+    response = post_attempt(api_client, create_audio_key(api_client, data))
+
+    assert (response.status_code, get_error_code(response)) == (400, "invalid_audio")
 
 
 def test_retry_returns_score_that_finished_late(api_client, stopped_worker, fixed_scorer):
