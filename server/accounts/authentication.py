@@ -21,7 +21,7 @@ USER_BY_TOKEN = CompiledQuery(
 
 class BearerTokenAuthentication(TokenAuthentication):  # type: ignore[misc]
     def authenticate_credentials(self, token: bytes) -> tuple[User, Any]:
-        """Use one query. knox adds another to delete expired tokens, which an hourly task does."""
+        """Use one query. Unlike knox's version, leave expired tokens to the hourly task."""
         # hash_token accepts only text, and a token that is not UTF-8 then matches no digest.
         digest = hash_token(token.decode(errors="replace"))
         user = USER_BY_TOKEN.fetch_instance(digest=digest)

@@ -2,7 +2,7 @@ from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.conf import settings
-from django.urls import get_resolver, path
+from django.urls import path
 
 from accounts.consumers import UpdatesConsumer
 from config.access_log import AccessLog
@@ -11,8 +11,6 @@ from config.thread_pool import ThreadPoolAdapter
 
 
 def build_application(django_application: Any) -> ProtocolTypeRouter:
-    # Imports every view now, which would otherwise delay the first request by seconds.
-    get_resolver().check()
     http: Any = ThreadPoolAdapter(django_application, thread_count=settings.MAX_CONCURRENT_REQUESTS)
     http = ConcurrencyLimit(http, max_count=settings.MAX_CONCURRENT_REQUESTS)
     # The body is buffered outside the concurrency limit, so that slow uploads cannot fill it.

@@ -31,6 +31,14 @@ def test_use_extends_the_token(api_client, time_machine):
     assert api_client.get("/state").status_code == 200
 
 
+def test_each_device_has_its_own_expiry(user, api_client, time_machine):
+    time_machine.move_to(timezone.now() + timedelta(days=91))
+    recent_device = create_client(user)
+
+    assert api_client.get("/state").status_code == 401
+    assert recent_device.get("/state").status_code == 200
+
+
 def test_hourly_task_deletes_only_expired_tokens(user, api_client, time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=91))
     recent_device = create_client(user)
