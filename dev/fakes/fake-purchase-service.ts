@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import type {
@@ -30,6 +31,7 @@ export class FakePurchaseService implements PurchaseService {
   constructor(public chooseOutcome: () => Promise<FakeOutcome>) {}
 
   async getProducts(): Promise<Product[]> {
+    if (!onlineManager.isOnline()) throw new Error('The store is unreachable while offline.');
     return PRODUCTS;
   }
 

@@ -7,9 +7,16 @@ import { findExercise, loadLesson, unlockRoleplay } from '../support/content';
 import { expect, test } from '../support/fixtures';
 import { tapOpeningWord } from '../support/library';
 import { takeSignInCode } from '../support/mailbox';
+import {
+  goOffline,
+  goOnline,
+  serveAppFilesOffline,
+  speakLastStep,
+  waitForCachedCourses,
+} from '../support/offline';
 import { getTranslator } from '../support/translator';
 import { captureScreen } from './capture';
-import { seedHistory, TEMPLATE_ID } from './seed';
+import { seedFinishedDraft, seedHistory, TEMPLATE_ID } from './seed';
 
 const VARIANTS: { name: string; uiLang: InterfaceLanguage; options: Parameters<typeof test.use>[0] }[] = [
   { name: 'light', uiLang: 'en', options: {} },
@@ -35,7 +42,11 @@ for (const { name: variant, uiLang, options } of VARIANTS) {
     });
     test.beforeEach(({ phone, page }) => {
       phone.t = t;
-      capture = (name) => captureScreen(page, variant, name);
+      capture = async (name) => {
+        await expect(page.getByRole('button').first()).toBeVisible();
+        await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+        await captureScreen(page, variant, name);
+      };
     });
 
     test('sign-in and onboarding', async ({ phone, page, apiUrl }) => {
@@ -86,8 +97,7 @@ for (const { name: variant, uiLang, options } of VARIANTS) {
       ];
       for (const path of paths) {
         await phone.launchAs(account, `/${path}`);
-        await expect(page.getByRole('button').first()).toBeVisible();
-        await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+
         await capture(path.split(/[/?]/)[0] || 'home');
       }
       await tapOpeningWord(page, read, 3);
@@ -100,21 +110,68 @@ for (const { name: variant, uiLang, options } of VARIANTS) {
       await capture('delete-account');
     });
 
+    test('sheets and Pro', async ({ phone, page, account }) => {
+      await seedHistory(account);
+      await phone.launchAs(account, '/review');
+      await page
+        .getByRole('img', { name: t('review.strength', { strength: 0, max: 5 }) })
+        .first()
+        .click();
+      await capture('review-item');
+      await phone.launchAs(account, '/achievements');
+      await phone.tap(new RegExp(`^${t('achievements.family.speaking')}`, 'i'));
+      await capture('achievements-expanded');
+      await page.getByRole('button').nth(2).click();
+      await capture('achievements-badge');
+      await phone.launchAs(account, '/library');
+      await phone.tap(t('library.allTopics'));
+      await capture('library-topics');
+      await phone.launchAs(account, '/settings');
+      await phone.tap(new RegExp(`^${t('reminder.name')}`));
+      await capture('settings-reminder');
+      page.on('dialog', (dialog) => dialog.accept('purchased'));
+      await phone.launchAs(account, '/paywall');
+      await phone.tap(t('pro.buy'));
+      await phone.expectText(t('pro.activeTitle'));
+      await capture('paywall-active');
+    });
+
+    test('the Template Builder', async ({ phone, page, account }) => {
+      await phone.launchAs(account, `/template/${TEMPLATE_ID}`);
+      await phone.tap(t('templates.useKeyboard'));
+      await page.getByRole('textbox').fill('Hey you');
+      await phone.tap(t('common.check'));
+      await capture('template-typing');
+      const template = await seedFinishedDraft(account, explanationLang);
+      await phone.launchAs(account, `/template/${template.id}`);
+      await phone.expectText(t('templates.builtTitle'));
+      await capture('template-finished');
+      await phone.tap(t('templates.addDetails'));
+      await page.getByPlaceholder(t('templates.example', { example: '25' }), { exact: true }).fill('1');
+      await capture('template-details');
+    });
+
     test('a lesson', async ({ phone, account }) => {
       const lesson = await loadLesson(account, 0, explanationLang);
-      for (const [index, exercise] of lesson.exercises.entries()) {
-        const isShown = exercise.type === 'use' ? index < 15 : index < 5;
-        if (!isShown) continue;
-        await phone.launchAt(
+      // A new account has no saved run that would resume in place of this one.
+      const openExercise = async (index: number): Promise<void> =>
+        phone.launchAt(
           await Account.createOnboarded(account.apiUrl, { explanationLang, uiLang }),
           lesson,
           index,
         );
+      for (const [index, exercise] of lesson.exercises.entries()) {
+        const isShown = exercise.type === 'use' ? index < 15 : index < 5;
+        if (!isShown) continue;
+        await openExercise(index);
         if (exercise.type === 'react') await expect(phone.getButton(t('speak.record'))).toBeVisible();
         await capture(`lesson-${exercise.type === 'use' ? exercise.challenge.type : exercise.type}`);
         if (exercise.type !== 'use' || exercise.challenge.type !== 'order') continue;
         await phone.chooseOptions(exercise.challenge, solveChallenge(exercise.challenge).reverse());
         await capture('lesson-hint');
+        await openExercise(index);
+        await phone.answerExercise(exercise);
+        await capture('lesson-correct');
       }
     });
 
@@ -135,6 +192,24 @@ for (const { name: variant, uiLang, options } of VARIANTS) {
       await phone.tap(t('common.tryAgain'));
       await phone.playExercises([own]);
       await capture('results');
+    });
+
+    test('a late score', async ({ phone, account }) => {
+      const lesson = await loadLesson(account, 0, explanationLang);
+      await serveAppFilesOffline(phone);
+      await phone.launchAt(account, lesson, lesson.exercises.length - 1);
+      await phone.expectText(t('lesson.fromMemory'));
+      await waitForCachedCourses(phone);
+      await goOffline(phone);
+      await speakLastStep(phone, lesson);
+      await capture('offline-speak');
+      await phone.tap(t('common.continue'));
+      await capture('offline-results');
+      await phone.tap(t('results.doneForToday'));
+      await capture('offline-home');
+      await goOnline(phone);
+      await phone.tap(new RegExp(`^${t('lateScores.title')}`));
+      await capture('late-scores');
     });
 
     test('a roleplay, a review and a drill', async ({ phone, account }) => {

@@ -1,4 +1,4 @@
-import type { Mission, Read, ReadSummary } from '@/lib/api/types';
+import type { ExplanationLanguage, Mission, Read, ReadSummary, Template } from '@/lib/api/types';
 import { joinTokens } from '@/lib/library/reads';
 import type { LearnerEvent } from '@/lib/sync/events';
 
@@ -46,9 +46,24 @@ export async function seedHistory(account: Account): Promise<{ mission: Mission;
       readId,
     }));
   await account.send([
+    { type: 'speechScored', score: 100, wordCount: 6, greenWordCount: 6 },
     { type: 'readOpened', readId, level: 'A2' },
     ...savedWords,
     { type: 'draftSentenceSaved', templateId: TEMPLATE_ID, sentenceIndex: 0, text: 'Hi {manager},' },
   ]);
   return { mission, read };
+}
+
+/** Saves every sentence of a template that has a number field, and returns the template. */
+export async function seedFinishedDraft(account: Account, language: ExplanationLanguage): Promise<Template> {
+  const template = await account.getContent<Template>('/templates/ad-campaign-report', language);
+  await account.send(
+    template.sentences.map(({ target: text }, sentenceIndex) => ({
+      type: 'draftSentenceSaved',
+      templateId: template.id,
+      sentenceIndex,
+      text,
+    })),
+  );
+  return template;
 }

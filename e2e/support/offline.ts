@@ -25,13 +25,17 @@ export async function restartApp({ page }: Phone, path = '/'): Promise<void> {
   await page.goto(getRunSetting('E2E_APP_URL') + path);
 }
 
-/** Restarts the app while the browser is offline. Its own files still load, as on a phone. */
-export async function restartAppOffline(phone: Phone, path = '/'): Promise<void> {
+/** Lets the app's own code and artwork load while the browser is offline, as a phone's bundle does. */
+export async function serveAppFilesOffline({ page }: Phone): Promise<void> {
   // Chromium treats a page that a route fulfills as a public site, which needs this to reach the API later.
-  await phone.page.context().grantPermissions(['local-network-access']);
-  await phone.page.route(`${getRunSetting('E2E_APP_URL')}/**`, async (route) =>
+  await page.context().grantPermissions(['local-network-access']);
+  await page.route(`${getRunSetting('E2E_APP_URL')}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
+}
+
+export async function restartAppOffline(phone: Phone, path = '/'): Promise<void> {
+  await serveAppFilesOffline(phone);
   await restartApp(phone, path);
 }
 
