@@ -1,9 +1,10 @@
 import { useQueries } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { getLessonPath } from '@/lib/api/content';
 import type { Lesson } from '@/lib/api/types';
 import type { DueConcept } from '@/lib/lesson/exercises';
-import { selectDueItems } from '@/lib/progress/knowledge';
+import { isItemDue, selectDueItems } from '@/lib/progress/knowledge';
 import { mapConceptsToLessons } from '@/lib/progress/unlocking';
 
 import { useLearner } from './use-app-context';
@@ -25,11 +26,19 @@ export function useDueConcepts(): DueConcepts {
   const learner = useLearner();
   const { explanationLang } = useProfile();
   const courses = useCourses();
-  const lessonIdByConcept = mapConceptsToLessons(courses.data ?? []);
   const progress = useProgress();
-  const knowledge = progress.knowledge.filter(({ conceptId }) => lessonIdByConcept.has(conceptId));
-  const dueItems = selectDueItems({ ...progress, knowledge }, useNow());
-  const lessonIds = [...new Set(dueItems.flatMap(({ conceptId }) => lessonIdByConcept.get(conceptId) ?? []))];
+  const now = useNow();
+  const lessonIdByConcept = useMemo(() => courses.data && mapConceptsToLessons(courses.data), [courses.data]);
+  // The queue does not depend on `now`, so a lesson's steps render without sorting every item again.
+  const reviewQueue = useMemo(() => {
+    // Only the loaded courses can tell that a concept was removed. Without them, it counts as unavailable.
+    const knowledge = progress.knowledge.filter(({ conceptId }) => lessonIdByConcept?.has(conceptId) ?? true);
+    return selectDueItems({ ...progress, knowledge }, Infinity);
+  }, [progress, lessonIdByConcept]);
+  const dueItems = reviewQueue.filter((item) => isItemDue(item, now));
+  const lessonIds = [
+    ...new Set(dueItems.flatMap(({ conceptId }) => lessonIdByConcept?.get(conceptId) ?? [])),
+  ];
   const lessons = useQueries({
     queries: lessonIds.map((id) => buildContentQuery<Lesson>(learner, getLessonPath(id), explanationLang)),
   });

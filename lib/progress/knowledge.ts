@@ -14,8 +14,16 @@ export function getKnowledgeGroup({ strength, reviewCount }: KnowledgeItem): Kno
   return reviewCount === 0 ? 'new' : 'shaky';
 }
 
+export function isItemDue({ dueAt }: KnowledgeItem, now: number): boolean {
+  return Date.parse(dueAt) <= now;
+}
+
 export function sortByDueDate(items: readonly KnowledgeItem[]): KnowledgeItem[] {
-  return [...items].sort((first, second) => Date.parse(first.dueAt) - Date.parse(second.dueAt));
+  // A learner can have over 700 items, so each date is parsed once, outside the comparison.
+  return items
+    .map((item) => ({ item, dueTime: Date.parse(item.dueAt) }))
+    .sort((first, second) => first.dueTime - second.dueTime)
+    .map(({ item }) => item);
 }
 
 /** The items that "Review now" runs, oldest due first. */
@@ -24,7 +32,7 @@ export function selectDueItems(
   now: number,
 ): KnowledgeItem[] {
   const dueItems = knowledge.filter(
-    (item) => Date.parse(item.dueAt) <= now && !answeredConceptIds.includes(item.conceptId),
+    (item) => isItemDue(item, now) && !answeredConceptIds.includes(item.conceptId),
   );
   return sortByDueDate(dueItems).slice(0, MAX_REVIEW_ITEM_COUNT);
 }

@@ -87,3 +87,11 @@ it('drills a weak sound with a course sentence', async () => {
     refId: 'own-step',
   });
 });
+
+it('offers a retry when an item is due but the course cannot be loaded', async () => {
+  server.failRoute('GET /content/courses', 400);
+
+  await renderApp('/review-now');
+
+  expect(await screen.findByText("That didn't load")).toBeOnTheScreen();
+});
