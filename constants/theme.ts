@@ -77,7 +77,7 @@ export const COLORS = {
 /** The tints that tell missions and read topics apart. */
 export const DECORATIVE_TINTS: readonly TintName[] = ['blue', 'violet', 'yellow', 'green', 'red'];
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32, giant: 48 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, giant: 48 };
 export const GUTTER = SPACING.lg;
 export const RADIUS = { word: 8, tile: 12, button: 14, list: 16, card: 20, sheet: 28, pill: 999 };
 export const BUTTON_HEIGHT = 52;
@@ -86,6 +86,9 @@ export const PRESSED_OPACITY = 0.7;
 
 /** The largest font scale at which short labels fit side by side, as in the tab bar. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
+
+/** Headings are large already, so they scale less than body text. */
+export const MAX_HEADING_FONT_SCALE = 1.5;
 
 export const TYPOGRAPHY = {
   display: { fontSize: 38, fontWeight: '700' },

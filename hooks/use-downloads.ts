@@ -60,7 +60,7 @@ export function useDownload(targets: readonly DownloadTarget[]): DownloadControl
   const activeFractions = missing.flatMap(({ contentId }) => activeDownloads[contentId] ?? []);
   const pendingStatus = activeFractions.length === missing.length ? 'active' : 'absent';
 
-  async function download(): Promise<void> {
+  async function downloadMissing(): Promise<void> {
     const idle = missing.filter(({ contentId }) => !(contentId in downloads.activeDownloads.getState()));
     const results = await Promise.all(
       idle.map((target) => downloads.downloadContent({ ...target, language })),
@@ -72,7 +72,7 @@ export function useDownload(targets: readonly DownloadTarget[]): DownloadControl
     status: missing.length === 0 ? 'complete' : pendingStatus,
     fraction: activeFractions.reduce((sum, fraction) => sum + fraction, complete.length) / targets.length,
     byteCount: sumBytes(complete),
-    download: () => void download(),
+    download: () => void downloadMissing(),
   };
 }
 

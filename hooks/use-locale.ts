@@ -28,7 +28,7 @@ function createLocale(language: InterfaceLanguage): Locale {
       createDateAtTime(time).toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' }),
     formatNumber: (value, options) => value.toLocaleString(locale, options),
     formatFileSize: (byteCount) =>
-      `${(byteCount / BYTES_PER_MEGABYTE).toLocaleString(locale, { maximumFractionDigits: 1 })} MB`,
+      `${(byteCount / BYTES_PER_MEGABYTE).toLocaleString(locale, { maximumFractionDigits: 1 })}\u00A0MB`,
   };
 }
 

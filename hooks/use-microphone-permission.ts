@@ -12,14 +12,14 @@ export function useMicrophonePermission(): { permission: MicrophonePermission | 
   const [permission, setPermission] = useState<MicrophonePermission>();
 
   useEffect(() => {
-    function refresh(): void {
+    function refreshPermission(): void {
       void getMicrophonePermission().then((current) =>
         // Android reports a first refusal as "can ask again", and the dialog itself changes the app's state.
         setPermission((previous) => (previous === 'denied' && current !== 'granted' ? previous : current)),
       );
     }
-    refresh();
-    const subscription = AppState.addEventListener('change', refresh);
+    refreshPermission();
+    const subscription = AppState.addEventListener('change', refreshPermission);
     return () => subscription.remove();
   }, []);
 

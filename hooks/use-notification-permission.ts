@@ -8,9 +8,9 @@ export function useNotificationPermission(): { isGranted: boolean | undefined; r
   const [isGranted, setIsGranted] = useState<boolean>();
 
   useEffect(() => {
-    const refresh = (): void => void push.isPermissionGranted().then(setIsGranted);
-    refresh();
-    const subscription = AppState.addEventListener('change', refresh);
+    const refreshPermission = (): void => void push.isPermissionGranted().then(setIsGranted);
+    refreshPermission();
+    const subscription = AppState.addEventListener('change', refreshPermission);
     return () => subscription.remove();
   }, [push]);
 

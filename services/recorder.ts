@@ -61,7 +61,7 @@ export function createRecorder(nativeRecorder: AudioRecorder): Recorder {
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   // Stopping during prepareToRecordAsync throws and leaves the microphone on.
-  function serialize<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = lastOperation.then(operation, operation);
     lastOperation = result;
     return result;
@@ -90,8 +90,8 @@ export function createRecorder(nativeRecorder: AudioRecorder): Recorder {
   }
 
   return {
-    start: () => serialize(start),
-    stop: (tailMs) => serialize(() => stop(tailMs)),
+    start: () => enqueueOperation(start),
+    stop: (tailMs) => enqueueOperation(() => stop(tailMs)),
     getLevel() {
       const decibels = nativeRecorder.getStatus().metering ?? SILENCE_DB;
       return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DB));

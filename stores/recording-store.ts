@@ -39,7 +39,7 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
     return `${directory}/recordings/${id}.m4a`;
   }
 
-  async function upload(recording: RunRecording): Promise<string | null> {
+  async function uploadAudio(recording: RunRecording): Promise<string | null> {
     const audio = await files.getRecordingUpload(getPath(recording.id));
     if (!audio) return null;
     const { audioKey } = await uploadRecording(client, recording.id, audio);
@@ -49,7 +49,7 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
 
   async function scoreRecording(recording: RunRecording): Promise<RunRecording> {
     try {
-      const audioKey = recording.audioKey ?? (await upload(recording));
+      const audioKey = recording.audioKey ?? (await uploadAudio(recording));
       if (audioKey === null) return { ...recording, status: 'failed' };
       const attempt = await createAttempt(client, { audioKey, ...recording.target });
       return { ...recording, status: attempt.outcome, attempt };

@@ -1,4 +1,4 @@
-/** Stands in for the expo-audio module, which throws on import outside a phone. */
+/** A fake of the expo-audio module, which throws on import outside a phone. */
 class FakeNativeRecorder {
   isPermitted = true;
   prepareDelayMs = 0;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** Stands in for the expo-video module. Its player reaches the end as soon as it plays. */
+/** A fake of the expo-video module. Its player reaches the end as soon as it plays. */
 class FakeVideoPlayer {
   private readonly listeners = new Map<string, () => void>();
 

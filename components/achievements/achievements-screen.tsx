@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BadgeCard, BadgeEmblem } from '@/components/rewards/badge';
+import { Icon } from '@/components/ui/icon';
 import { Fill, Row } from '@/components/ui/layout';
 import { ListCell, SectionHeader } from '@/components/ui/list';
 import { ProgressBar } from '@/components/ui/progress';
@@ -12,12 +13,18 @@ import { Sheet } from '@/components/ui/sheet';
 import { QueryFallback } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useBadges } from '@/hooks/use-content';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLocale } from '@/hooks/use-locale';
 import { useProgress } from '@/hooks/use-progress';
-import { type BadgeProgress, findNextBadge, getBadgeProgress, groupBadgeRows } from '@/lib/progress/rewards';
+import {
+  type BadgeFamily,
+  type BadgeProgress,
+  getBadgeProgress,
+  groupBadgeRows,
+  listUpcomingBadges,
+} from '@/lib/progress/rewards';
 
 const GRID_SKELETON = [96, 250, 250];
 
@@ -76,16 +83,55 @@ function BadgeSheet({ progress, onClose }: { progress: BadgeProgress; onClose: (
   );
 }
 
+function EarnedCount({ badges }: { badges: BadgeProgress[] }): ReactNode {
+  const { t } = useTranslation();
+  const earnedCount = badges.filter(({ earnedAt }) => earnedAt).length;
+  return (
+    <Text variant="detail" tint="neutral">
+      {t('common.position', { position: earnedCount, total: badges.length })}
+    </Text>
+  );
+}
+
+interface FamilyHeaderProps {
+  family: BadgeFamily;
+  badges: BadgeProgress[];
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+function FamilyHeader({ family, badges, isExpanded, onPress }: FamilyHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.heading}>
+      <SectionHeader title={t(`achievements.family.${family}`)}>
+        <Row gap="xs">
+          <EarnedCount badges={badges} />
+          <Icon name={isExpanded ? 'expand-less' : 'expand-more'} tint="accent" />
+        </Row>
+      </SectionHeader>
+    </Touchable>
+  );
+}
+
 function BadgeGrid({ badges }: { badges: BadgeProgress[] }): ReactNode {
   const { t } = useTranslation();
   const [openBadge, setOpenBadge] = useState<BadgeProgress>();
   const columnCount = useIsLargeText() ? 2 : 3;
-  const nextBadge = findNextBadge(badges);
+  const [expandedFamilies, setExpandedFamilies] = useState<BadgeFamily[]>([]);
+  const [nextBadge] = listUpcomingBadges(badges);
+
+  function toggleFamily(family: BadgeFamily): void {
+    const others = expandedFamilies.filter((other) => other !== family);
+    setExpandedFamilies(expandedFamilies.includes(family) ? others : [...others, family]);
+  }
+
   return (
     <>
       <FlashList
-        data={groupBadgeRows(badges, columnCount)}
+        data={groupBadgeRows(badges, columnCount, expandedFamilies)}
         keyExtractor={({ family, index }) => `${family}-${index}`}
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
           nextBadge && (
@@ -97,9 +143,12 @@ function BadgeGrid({ badges }: { badges: BadgeProgress[] }): ReactNode {
         renderItem={({ item: row }) => (
           <>
             {row.index === 0 && (
-              <View style={styles.heading}>
-                <SectionHeader title={t(`achievements.family.${row.family}`)} />
-              </View>
+              <FamilyHeader
+                family={row.family}
+                badges={badges.filter(({ badge }) => badge.family === row.family)}
+                isExpanded={expandedFamilies.includes(row.family)}
+                onPress={() => toggleFamily(row.family)}
+              />
             )}
             <ListCell index={row.index} count={row.rowCount}>
               <View style={styles.row}>
@@ -124,16 +173,7 @@ export function AchievementsScreen(): ReactNode {
   const query = useBadges();
   const badges = query.data?.map((badge) => getBadgeProgress(progress, badge));
   const header = (
-    <ScreenHeader title={t('achievements.title')}>
-      {badges && (
-        <Text variant="detail" tint="neutral">
-          {t('common.position', {
-            position: badges.filter(({ earnedAt }) => earnedAt).length,
-            total: badges.length,
-          })}
-        </Text>
-      )}
-    </ScreenHeader>
+    <ScreenHeader title={t('achievements.title')}>{badges && <EarnedCount badges={badges} />}</ScreenHeader>
   );
   return (
     <Screen header={header} isScrollable={!badges}>
@@ -147,7 +187,7 @@ export function AchievementsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingVertical: SPACING.sm },
+  heading: { minHeight: TOUCH_TARGET, paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', paddingHorizontal: SPACING.xs },
   cell: {
     alignItems: 'center',

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/icon';
 import { Screen, ScreenHeader } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { MAX_HEADING_FONT_SCALE } from '@/constants/theme';
 import { useHardwareBack } from '@/hooks/use-back';
 import { useRequestCode, useVerifyCode } from '@/hooks/use-email-sign-in';
 import { normalizeCode } from '@/lib/text/normalize';
@@ -52,7 +53,7 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
     </>
   );
   return (
-    <Screen header={<ScreenHeader onBack={onBack} />} footer={footer}>
+    <Screen header={<ScreenHeader onBack={onBack} />} footer={footer} isPinnedToEnd>
       <IconTile name="mark-email-unread" tint="accent" size={56} />
       <Text variant="title">{t('signIn.codeTitle')}</Text>
       <Text tint="neutral">{t('signIn.codeMessage', { email })}</Text>
@@ -64,6 +65,7 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         style={styles.code}
       />
     </Screen>

@@ -23,19 +23,20 @@ export function EmailForm({ email, onChangeEmail, onCodeSent }: EmailFormProps):
   const errorKey = request.isError ? getSignInErrorKey(request.error) : undefined;
   const address = normalizeEmail(email);
 
-  function submit(): void {
+  function sendCode(): void {
     if (address !== '' && !request.isPending) request.mutate(address, { onSuccess: onCodeSent });
   }
 
   return (
     <Screen
+      isPinnedToEnd
       header={<ScreenHeader />}
       footer={
         <Button
           label={t(errorKey === UNREACHABLE_KEY ? 'common.tryAgain' : 'signIn.sendCode')}
           isDisabled={address === ''}
           isBusy={request.isPending}
-          onPress={submit}
+          onPress={sendCode}
         />
       }
     >
@@ -50,7 +51,7 @@ export function EmailForm({ email, onChangeEmail, onCodeSent }: EmailFormProps):
           if (request.isError) request.reset();
           onChangeEmail(text);
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={sendCode}
         autoFocus
         autoCapitalize="none"
         autoComplete="email"

@@ -29,12 +29,13 @@ const GREETING = [
 ] as const;
 
 const BUBBLE_HEIGHT = 48;
+const TEXT_AND_BUTTONS_HEIGHT = 460;
 
 function WelcomeScene(): ReactNode {
   const styles = useStyles();
-  const windowHeight = useWindowDimensions().height;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const top = useSafeAreaInsets().top + SPACING.lg;
-  const height = Math.max(190, windowHeight - 460);
+  const height = Math.max(190, windowHeight - TEXT_AND_BUTTONS_HEIGHT * fontScale);
   return (
     <Scene height={height} figureHeight={Math.min(290, height - top - BUBBLE_HEIGHT)}>
       <View aria-hidden style={[styles.bubble, { marginTop: top }]}>

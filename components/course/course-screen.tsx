@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useLearner } from '@/hooks/use-app-context';
 import { useCourses, useCurrentCourse } from '@/hooks/use-content';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useLocale } from '@/hooks/use-locale';
 import { useProgress } from '@/hooks/use-progress';
 import type { Course } from '@/lib/api/types';
@@ -63,12 +64,14 @@ function CourseMap({ course }: { course: Course }): ReactNode {
     })),
   );
   const currentIndex = rows.findIndex(({ state }) => state === 'available');
+  const isShortScreen = useIsShortScreen();
+  const isCurrentInView = currentIndex <= (isShortScreen ? 0 : 2);
   return (
     <FlashList
       data={rows}
       keyExtractor={({ mission }) => mission.id}
       getItemType={({ state }) => state}
-      initialScrollIndex={currentIndex > 2 ? currentIndex - 1 : undefined}
+      initialScrollIndex={isCurrentInView ? undefined : currentIndex - (isShortScreen ? 0 : 1)}
       contentContainerStyle={LIST_CONTENT_STYLE}
       renderItem={({ item: { heading, ...node } }) => (
         <>

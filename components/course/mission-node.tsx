@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { COLORS, DECORATIVE_TINTS, RADIUS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLocale } from '@/hooks/use-locale';
 import { useProgress } from '@/hooks/use-progress';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -46,6 +47,7 @@ export function MissionNode(props: MissionNodeProps): ReactNode {
   const styles = useStyles();
   const progress = useProgress();
   const score = progress.roleplays.find(({ roleplayId }) => roleplayId === mission.roleplayId)?.score;
+  const isLargeText = useIsLargeText();
   const isCurrent = state === 'available';
   const subtitle = {
     done: typeof score === 'number' ? t('course.doneWithScore', { score }) : t('common.done'),
@@ -72,11 +74,13 @@ export function MissionNode(props: MissionNodeProps): ReactNode {
                 {subtitle}
               </Text>
             </Fill>
-            <IconTile
-              name={parseIconName(mission.icon)}
-              tint={DECORATIVE_TINTS[mission.order % DECORATIVE_TINTS.length] ?? 'blue'}
-              size={36}
-            />
+            {!isLargeText && (
+              <IconTile
+                name={parseIconName(mission.icon)}
+                tint={DECORATIVE_TINTS[mission.order % DECORATIVE_TINTS.length] ?? 'blue'}
+                size={36}
+              />
+            )}
           </Row>
           {isCurrent && (
             <ProgressBar

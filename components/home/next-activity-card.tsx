@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { DARK_THEME, RADIUS, SPACING } from '@/constants/theme';
 import { useActivityLink } from '@/hooks/use-activity-link';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useLocale } from '@/hooks/use-locale';
 import { useProgress } from '@/hooks/use-progress';
 import { useResumableRun } from '@/hooks/use-run';
@@ -35,7 +36,7 @@ function HeroCard({
 }: HeroCardProps): ReactNode {
   return (
     <View style={styles.card}>
-      <Scene height={190} unitId={unitId} speakers={speakers} />
+      <Scene height={useIsShortScreen() ? 140 : 190} unitId={unitId} speakers={speakers} />
       <View style={styles.body}>
         <Text variant="overline" style={styles.overline}>
           {overline}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/button';
 import { Screen, TabHeader } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { SearchField } from '@/components/ui/text-field';
+import { SearchField, SearchToggle } from '@/components/ui/text-field';
 
 import { ReadList } from './read-list';
 import { TemplateList } from './template-list';
@@ -26,11 +26,7 @@ export function LibraryScreen(): ReactNode {
           label={t('notebook.title')}
           onPress={() => router.push('/notebook')}
         />
-        <IconButton
-          icon={query === null ? 'search' : 'close'}
-          label={t(query === null ? 'common.search' : 'common.close')}
-          onPress={() => setQuery(query === null ? '' : null)}
-        />
+        <SearchToggle query={query} onChange={setQuery} />
       </TabHeader>
       <SegmentedControl
         options={SECTIONS.map((value) => ({ value, label: t(`library.section.${value}`) }))}

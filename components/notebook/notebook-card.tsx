@@ -69,5 +69,5 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: RADIUS.tile,
     backgroundColor: theme.inset,
   },
-  source: { minHeight: TOUCH_TARGET },
+  source: { minHeight: TOUCH_TARGET, paddingVertical: SPACING.sm },
 }));

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Scene } from '@/components/ui/artwork';
-import { IconTile } from '@/components/ui/icon';
+import { IconTile, RadioIcon } from '@/components/ui/icon';
+import { Fill, Row } from '@/components/ui/layout';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -69,15 +69,18 @@ export function CourseOptions({
       style={[styles.course, course.id === value && styles.chosenCourse]}
     >
       <Scene height={110} unitId={course.units[0]?.id} speakers={[index % 2 === 0 ? 'maya' : 'daniel']} />
-      <View style={styles.courseText}>
-        <Text variant="overline" tint="accent">
-          {course.level} · {t('course.missionCount', { count: listMissions(course).length })}
-        </Text>
-        <Text variant="label">{getTitle(course.title)}</Text>
-        <Text variant="detail" tint="neutral">
-          {getTitle(course.description)}
-        </Text>
-      </View>
+      <Row style={styles.courseBody}>
+        <Fill style={styles.courseText}>
+          <Text variant="overline" tint="accent">
+            {course.level} · {t('course.missionCount', { count: listMissions(course).length })}
+          </Text>
+          <Text variant="label">{getTitle(course.title)}</Text>
+          <Text variant="detail" tint="neutral">
+            {getTitle(course.description)}{' '}
+          </Text>
+        </Fill>
+        <RadioIcon isChecked={course.id === value} />
+      </Row>
     </Touchable>
   ));
 }
@@ -140,5 +143,6 @@ const useStyles = createThemedStyles((theme) => ({
     overflow: 'hidden',
   },
   chosenCourse: { borderColor: COLORS.primary },
-  courseText: { gap: 2, padding: SPACING.md },
+  courseBody: { padding: SPACING.md },
+  courseText: { gap: 2 },
 }));

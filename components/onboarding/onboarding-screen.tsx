@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Fill, Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress';
-import { Screen } from '@/components/ui/screen';
+import { ScreenBody, ScreenFrame } from '@/components/ui/screen';
 import { QueryFallback } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { TOUCH_TARGET } from '@/constants/theme';
@@ -46,14 +47,14 @@ export function OnboardingScreen(): ReactNode {
     if (uiLang !== 'en') void i18n.changeLanguage(language);
   }
 
-  async function finish(): Promise<void> {
+  async function saveProfile(): Promise<void> {
     if (reminderTime && !(await push.requestPermission())) showToast({ message: t('reminder.denied') });
     const changes = { explanationLang, uiLang, courseId, reminderTime };
     await learner.progress.recordEvents({ type: 'profileUpdated', changes });
   }
 
   const header = (
-    <Row style={{ minHeight: TOUCH_TARGET }}>
+    <Row style={[styles.header, goToPreviousStep && styles.headerWithBack]}>
       {goToPreviousStep && (
         <IconButton icon="arrow-back" label={t('common.back')} onPress={goToPreviousStep} />
       )}
@@ -67,7 +68,7 @@ export function OnboardingScreen(): ReactNode {
   );
   const footer =
     step === 'reminder' ? (
-      <Button label={t('onboarding.finish')} onPress={() => void finish()} />
+      <Button label={t('onboarding.finish')} onPress={() => void saveProfile()} />
     ) : (
       <Button
         label={t('common.continue')}
@@ -77,30 +78,37 @@ export function OnboardingScreen(): ReactNode {
     );
 
   return (
-    <Screen header={header} footer={footer}>
-      <Text variant="title">{t(`onboarding.${step}Title`)}</Text>
-      <Text tint="neutral">{t(`onboarding.${step}Message`)}</Text>
-      {step === 'explanation' && (
-        <LanguageOptions
-          languages={EXPLANATION_LANGUAGES}
-          value={explanationLang}
-          onChange={chooseExplanationLanguage}
-        />
-      )}
-      {step === 'interface' && explanationLang && (
-        <LanguageOptions<InterfaceLanguage>
-          languages={[explanationLang, 'en']}
-          value={uiLang}
-          onChange={(language) => void i18n.changeLanguage(language)}
-        />
-      )}
-      {step === 'course' &&
-        (courses.data ? (
-          <CourseOptions courses={courses.data} value={courseId} onChange={setChosenCourseId} />
-        ) : (
-          <QueryFallback query={courses} skeletonHeights={COURSE_SKELETON} />
-        ))}
-      {step === 'reminder' && <ReminderOptions value={reminderTime} onChange={setReminderTime} />}
-    </Screen>
+    <ScreenFrame header={header}>
+      <ScreenBody key={step} footer={footer}>
+        <Text variant="title">{t(`onboarding.${step}Title`)}</Text>
+        <Text tint="neutral">{t(`onboarding.${step}Message`)}</Text>
+        {step === 'explanation' && (
+          <LanguageOptions
+            languages={EXPLANATION_LANGUAGES}
+            value={explanationLang}
+            onChange={chooseExplanationLanguage}
+          />
+        )}
+        {step === 'interface' && explanationLang && (
+          <LanguageOptions<InterfaceLanguage>
+            languages={[explanationLang, 'en']}
+            value={uiLang}
+            onChange={(language) => void i18n.changeLanguage(language)}
+          />
+        )}
+        {step === 'course' &&
+          (courses.data ? (
+            <CourseOptions courses={courses.data} value={courseId} onChange={setChosenCourseId} />
+          ) : (
+            <QueryFallback query={courses} skeletonHeights={COURSE_SKELETON} />
+          ))}
+        {step === 'reminder' && <ReminderOptions value={reminderTime} onChange={setReminderTime} />}
+      </ScreenBody>
+    </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { minHeight: TOUCH_TARGET },
+  headerWithBack: { marginLeft: -10 },
+});

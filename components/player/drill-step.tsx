@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Fill, Row } from '@/components/ui/layout';
 import { ScreenBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { usePhonemeTips } from '@/hooks/use-content';
 import type { DrillExercise } from '@/lib/lesson/exercises';
 
@@ -29,7 +30,9 @@ export function DrillStep({ run, exercise }: ExerciseProps<DrillExercise>): Reac
           <Row gap="md">
             <Text variant="display" tint="violet">{`/${tip.ipa}/`}</Text>
             <Fill>
-              <Text variant="label">{t('sounds.asIn', { word: tip.exampleWord })}</Text>
+              <Text variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                {t('sounds.asIn', { word: tip.exampleWord })}
+              </Text>
             </Fill>
             <PlayButton url={tip.exampleAudioUrl} text={tip.exampleWord} />
           </Row>

@@ -17,6 +17,7 @@ import { usePlayback } from '@/hooks/use-playback';
 import type { HearExercise } from '@/lib/lesson/exercises';
 
 import type { ExerciseProps } from './exercise-props';
+import { StepTitle } from './step-title';
 
 const SPEEDS = ['normal', 'slow'] as const;
 type Speed = (typeof SPEEDS)[number];
@@ -66,7 +67,7 @@ export function HearStep({ run, exercise: { step }, onComplete }: ExerciseProps<
 
   return (
     <ScreenBody footer={footer}>
-      <Text variant="heading">{t('lesson.hearTitle')}</Text>
+      <StepTitle title={t('lesson.hearTitle')} />
       <Card style={styles.card}>
         <Scene height={sceneHeight} unitId={unitId} speakers={[step.speaker]} />
         <View style={styles.text}>

@@ -14,6 +14,7 @@ import { getSpeakingProgress } from '@/lib/lesson/run';
 
 import type { ExerciseProps } from './exercise-props';
 import { SentenceRow } from './sentence-row';
+import { StepTitle } from './step-title';
 
 /** Free recall. The English appears after the first scored recording, or on a hint, which counts as a miss. */
 export function OwnStep({ run, exercise }: ExerciseProps<OwnExercise>): ReactNode {
@@ -41,7 +42,7 @@ export function OwnStep({ run, exercise }: ExerciseProps<OwnExercise>): ReactNod
   );
   return (
     <ScreenBody panel={panel}>
-      <Text variant="heading">{t('lesson.ownTitle')}</Text>
+      <StepTitle title={t('lesson.ownTitle')} />
       <Card>
         <Text variant="sentence">{exercise.step.prompt}</Text>
       </Card>

@@ -11,6 +11,8 @@ import type { ReactStep } from '@/lib/api/types';
 
 import { OverlayCaption, SideCaption } from './question-caption';
 
+/** In a lower frame the caption would cover the face, so the video becomes a portrait beside it. */
+const MIN_FRAME_HEIGHT = 190;
 const PORTRAIT_SIZE = { width: 88, height: 104 };
 const PROGRESS_INTERVAL_SECONDS = 1;
 
@@ -21,15 +23,14 @@ export interface QuestionVideoHandle {
 interface QuestionVideoProps {
   step: ReactStep;
   unitId: string | undefined;
-  /** Shrinks the video to a portrait beside its caption, which leaves room for the replies. */
-  isCompact: boolean;
+  maxHeight: number;
   /** Called when the question has played to its end, has stalled, or cannot be played. */
   onAsked: () => void;
   ref: Ref<QuestionVideoHandle>;
 }
 
-/** Plays the question. A still scene covers the wait, and the audio stands in if the video fails. */
-export function QuestionVideo({ step, unitId, isCompact, onAsked, ref }: QuestionVideoProps): ReactNode {
+/** Plays the question. A still scene covers the wait, and the audio is the fallback if the video fails. */
+export function QuestionVideo({ step, unitId, maxHeight, onAsked, ref }: QuestionVideoProps): ReactNode {
   const { downloads } = useLearner();
   const { audioPlayer } = useServices();
   const { play: playAudio } = usePlayback();
@@ -39,9 +40,10 @@ export function QuestionVideo({ step, unitId, isCompact, onAsked, ref }: Questio
   const [position, setPosition] = useState(0);
   const [hasSource, setHasSource] = useState(false);
   const [isReady, setIsReady] = useState(false);
-  const window = useWindowDimensions();
-  const fullHeight = Math.min((window.width - 2 * GUTTER) * 0.75, window.height * 0.32);
-  const height = isCompact ? PORTRAIT_SIZE.height : fullHeight;
+  const { width, fontScale } = useWindowDimensions();
+  const frameHeight = Math.min((width - 2 * GUTTER) * 0.75, maxHeight);
+  const isCompact = frameHeight < MIN_FRAME_HEIGHT * fontScale;
+  const height = isCompact ? PORTRAIT_SIZE.height : frameHeight;
 
   useImperativeHandle(ref, () => ({ pause: () => player.pause() }), [player]);
   const finishQuestion = useEffectEvent(onAsked);
@@ -82,7 +84,7 @@ export function QuestionVideo({ step, unitId, isCompact, onAsked, ref }: Questio
     return () => clearTimeout(timer);
   }, [position]);
 
-  function replay(): void {
+  function replayQuestion(): void {
     if (!isReady) return void playAudio({ url: step.audioUrl });
     audioPlayer.stop();
     player.replay();
@@ -94,7 +96,7 @@ export function QuestionVideo({ step, unitId, isCompact, onAsked, ref }: Questio
     void playAudio({ url: step.slowAudioUrl }).then(onAsked);
   }
 
-  const captionProps = { step, onReplay: replay, onPlaySlowly: playSlowly };
+  const captionProps = { step, onReplay: replayQuestion, onPlaySlowly: playSlowly };
 
   return (
     <View style={isCompact ? styles.compactFrame : [styles.frame, { minHeight: height }]}>

@@ -19,6 +19,7 @@ export function ReactStep({ run, exercise }: ExerciseProps<ReactExercise>): Reac
   const video = useRef<QuestionVideoHandle>(null);
   const unitId = useMissionOf(run.contentId)?.unitId;
   const [isAsked, setIsAsked] = useState(false);
+  const [availableHeight, setAvailableHeight] = useState(Infinity);
   const isShortScreen = useIsShortScreen();
   const { name } = CHARACTERS[step.speaker];
 
@@ -31,12 +32,12 @@ export function ReactStep({ run, exercise }: ExerciseProps<ReactExercise>): Reac
     </SpeakSheet>
   );
   return (
-    <ScreenBody panel={panel}>
+    <ScreenBody panel={panel} onHeightChange={setAvailableHeight}>
       <QuestionVideo
         ref={video}
         step={step}
         unitId={unitId}
-        isCompact={isAsked && isShortScreen}
+        maxHeight={availableHeight}
         onAsked={() => setIsAsked(true)}
       />
       {!panel && (

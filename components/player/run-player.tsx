@@ -52,7 +52,7 @@ export function RunPlayer({ run }: { run: Run }): ReactNode {
   useHardwareBack(confirmClose);
   useMediaPreload(run);
 
-  function close(): void {
+  function leaveRun(): void {
     setIsConfirmingClose(false);
     void runs.closeRun(run.id);
     goBack();
@@ -78,7 +78,7 @@ export function RunPlayer({ run }: { run: Run }): ReactNode {
           message={t(isResumable(run) ? 'lesson.leaveResumable' : 'lesson.leaveAnswersKept')}
           confirmLabel={t('lesson.leave')}
           cancelLabel={t('lesson.keepGoing')}
-          onConfirm={close}
+          onConfirm={leaveRun}
           onClose={() => setIsConfirmingClose(false)}
         />
       )}

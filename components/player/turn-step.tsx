@@ -12,16 +12,19 @@ import { Text } from '@/components/ui/text';
 import { CHARACTERS } from '@/constants/artwork';
 import { SPACING } from '@/constants/theme';
 import { useMissionOf } from '@/hooks/use-content';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useLocale } from '@/hooks/use-locale';
 import type { TurnExercise } from '@/lib/lesson/exercises';
 
 import type { ExerciseProps } from './exercise-props';
+import { StepTitle } from './step-title';
 import { Transcript } from './transcript';
 
 export function TurnStep({ run, exercise }: ExerciseProps<TurnExercise>): ReactNode {
   const { t } = useTranslation();
   const { getTitle } = useLocale();
   const mission = useMissionOf(run.contentId);
+  const sceneHeight = useIsShortScreen() ? 110 : 170;
   const { speaker, text, translation, audioUrl, slowAudioUrl } = exercise.turn;
 
   const panel = (
@@ -44,10 +47,10 @@ export function TurnStep({ run, exercise }: ExerciseProps<TurnExercise>): ReactN
   );
   return (
     <ScreenBody panel={panel} isPinnedToEnd={run.index > 0}>
-      {mission && <Text variant="heading">{getTitle(mission.title)}</Text>}
+      {mission && <StepTitle title={getTitle(mission.title)} />}
       {run.index === 0 && (
         <Card style={styles.introduction}>
-          <Scene height={170} unitId={mission?.unitId} />
+          <Scene height={sceneHeight} unitId={mission?.unitId} />
           <Text tint="neutral" style={styles.instructions}>
             {t('roleplay.instructions')}
           </Text>

@@ -15,6 +15,7 @@ import { CorrectPanel, HintPanel } from './challenge-feedback';
 import { GapSentence, OptionList, OrderBoard } from './challenge-inputs';
 import type { ExerciseProps } from './exercise-props';
 import { SpeechBubble } from './speech-bubble';
+import { StepTitle } from './step-title';
 
 /** A challenge. It has no way forward other than the right answer. */
 export function UseStep({ run, exercise, onComplete }: ExerciseProps<UseExercise>): ReactNode {
@@ -34,7 +35,7 @@ export function UseStep({ run, exercise, onComplete }: ExerciseProps<UseExercise
     void runs.answerExercise(run.id, exercise.id, result.isCorrect);
   }
 
-  function retry(): void {
+  function retryChallenge(): void {
     setSelection(check?.isCorrect === false ? selection.slice(0, check.wrongIndex) : []);
     setCheck(undefined);
   }
@@ -44,7 +45,7 @@ export function UseStep({ run, exercise, onComplete }: ExerciseProps<UseExercise
   ) : (
     <HintPanel
       hint={challenge.hint ?? `${concept.text}: ${concept.meaning}\n${concept.explanation}`}
-      onRetry={retry}
+      onRetry={retryChallenge}
     />
   );
   const footer = (
@@ -56,9 +57,7 @@ export function UseStep({ run, exercise, onComplete }: ExerciseProps<UseExercise
   );
   return (
     <ScreenBody panel={check && panel} footer={!check && footer}>
-      <Text role="heading" variant={isShortScreen ? 'label' : 'heading'}>
-        {t(`lesson.challengeTitle.${challenge.type}`)}
-      </Text>
+      <StepTitle title={t(`lesson.challengeTitle.${challenge.type}`)} />
       {cue !== null && (
         <SpeechBubble speaker="maya">
           <Text variant={isShortScreen ? 'body' : 'large'}>{cue}</Text>

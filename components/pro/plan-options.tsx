@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/icon';
+import { RadioIcon } from '@/components/ui/icon';
 import { Fill } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -35,10 +35,7 @@ export function PlanOptions({ products, selectedId, onSelect }: PlanOptionsProps
         onPress={() => onSelect(product.id)}
         style={[styles.plan, isSelected && styles.selected]}
       >
-        <Icon
-          name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
-          tint={isSelected ? 'accent' : 'neutral'}
-        />
+        <RadioIcon isChecked={isSelected} />
         <Fill>
           <Text variant="label">{t(`pro.period.${period}`)}</Text>
           {saving && saving.savedPercent > 0 && (

@@ -1,11 +1,11 @@
 import { memo, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Text, View } from 'react-native';
+import { Platform, Text, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { COLORS, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { COLORS, MAX_HEADING_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { ReadParagraph, Token } from '@/lib/api/types';
 import { joinTokens } from '@/lib/library/reads';
@@ -35,7 +35,7 @@ function Word({ token, sentence, selection, variant }: WordProps): ReactNode {
       ref={view}
       role="button"
       suppressHighlighting
-      maxFontSizeMultiplier={variant === 'titleWord' ? 1.5 : 2}
+      maxFontSizeMultiplier={variant === 'titleWord' ? MAX_HEADING_FONT_SCALE : 2}
       onPress={() =>
         selection.setState({ word: isSelected ? null : { token, sentence, view: view.current } })
       }
@@ -74,8 +74,10 @@ export const Paragraph = memo(function Paragraph(props: ParagraphProps): ReactNo
   const { paragraph, index, isPlaying, selection, onPlay } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  // The words' padding does not scale with the font, so a gap supplies the rest of each space.
+  const columnGap = 2 * WORD_PADDING * Math.max(0, Math.min(2, useWindowDimensions().fontScale) - 1);
   return (
-    <View style={[styles.words, styles.paragraph]}>
+    <View style={[styles.words, styles.paragraph, { columnGap }]}>
       {isPlaying && <View style={styles.playingMarker} />}
       {paragraph.sentences.map((sentence) =>
         sentence.map((token, tokenIndex) => (

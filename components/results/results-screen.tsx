@@ -75,23 +75,23 @@ function Results({ run, finish }: { run: Run; finish: RunFinish }): ReactNode {
   const isPro = useIsPro();
   const { activeRecordingId, toggle: togglePlayback } = useConversationPlayback(run);
 
-  function leave(next?: string): void {
+  function closeResults(next?: string): void {
     if (run.kind === 'lesson' && isAdDue(progress, isPro))
       router.replace({ pathname: '/ad', params: { next } });
     else leaveResults(next);
   }
-  useHardwareBack(leave);
+  useHardwareBack(closeResults);
 
   const footer = nextLink ? (
     <>
       <Button
         label={t(nextActivity?.lesson ? 'results.nextLesson' : 'roleplay.start')}
-        onPress={() => leave(nextLink)}
+        onPress={() => closeResults(nextLink)}
       />
-      <Button variant="plain" label={t('results.doneForToday')} onPress={() => leave()} />
+      <Button variant="plain" label={t('results.doneForToday')} onPress={() => closeResults()} />
     </>
   ) : (
-    <Button label={t('common.done')} onPress={() => leave()} />
+    <Button label={t('common.done')} onPress={() => closeResults()} />
   );
   return (
     <Screen footer={footer}>

@@ -4,14 +4,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { ListCell, SectionHeader } from '@/components/ui/list';
 import { LIST_CONTENT_STYLE, Screen, TabHeader } from '@/components/ui/screen';
 import { EmptyState, QueryFallback } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { SearchField } from '@/components/ui/text-field';
+import { SearchField, SearchToggle } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { useConcepts } from '@/hooks/use-content';
 import { useNow, useProgress } from '@/hooks/use-progress';
@@ -121,11 +120,7 @@ export function KnowledgeBankScreen(): ReactNode {
   const header = (
     <>
       <TabHeader title={t('review.title')}>
-        <IconButton
-          icon={query === null ? 'search' : 'close'}
-          label={t(query === null ? 'common.search' : 'common.close')}
-          onPress={() => setQuery(query === null ? '' : null)}
-        />
+        <SearchToggle query={query} onChange={setQuery} />
       </TabHeader>
       {query !== null && (
         <SearchField autoFocus label={t('review.search')} value={query} onChangeText={setQuery} />

@@ -10,10 +10,11 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
+import { useNow } from '@/hooks/use-progress';
 import { useTheme } from '@/hooks/use-theme';
 import type { ConceptSummary, KnowledgeItem } from '@/lib/api/types';
 import { countCalendarDays } from '@/lib/dates';
-import { getKnowledgeGroup, MAX_STRENGTH } from '@/lib/progress/knowledge';
+import { getKnowledgeGroup, isItemDue, MAX_STRENGTH } from '@/lib/progress/knowledge';
 
 import { GROUP_COLORS } from './knowledge-summary';
 
@@ -43,10 +44,10 @@ function StrengthMeter({ item }: { item: KnowledgeItem }): ReactNode {
   );
 }
 
-function DueLabel({ dueAt, now }: { dueAt: string; now: number }): ReactNode {
+function DueLabel({ item, now }: { item: KnowledgeItem; now: number }): ReactNode {
   const { t } = useTranslation();
-  const isDue = Date.parse(dueAt) <= now;
-  const dayCount = countCalendarDays(now, Date.parse(dueAt));
+  const isDue = isItemDue(item, now);
+  const dayCount = countCalendarDays(now, Date.parse(item.dueAt));
   const upcomingLabel =
     [t('review.laterToday'), t('review.tomorrow')][dayCount] ?? t('review.inDays', { count: dayCount });
   return (
@@ -68,7 +69,7 @@ export function KnowledgeRow({
   const trailing = (
     <View style={styles.trailing}>
       <StrengthMeter item={item} />
-      <DueLabel dueAt={item.dueAt} now={now} />
+      <DueLabel item={item} now={now} />
     </View>
   );
   return <ListRow title={concept.text} subtitle={concept.meaning} trailing={trailing} onPress={onPress} />;
@@ -84,6 +85,7 @@ export function KnowledgeSheet({
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const group = getKnowledgeGroup(item);
+  const isDue = isItemDue(item, useNow());
   return (
     <Sheet onClose={onClose}>
       <Row>
@@ -104,8 +106,9 @@ export function KnowledgeSheet({
         <Text variant="chip" tint={GROUP_COLORS[group].tint}>
           {t(`review.group.${group}`)}
         </Text>
-        <Text variant="detail" tint="neutral">
-          {t('review.nextReview', { date: formatDate(item.dueAt) })}
+        <Text variant="detail" tint={isDue ? 'accent' : 'neutral'}>
+          {' '}
+          {isDue ? t('review.due') : t('review.nextReview', { date: formatDate(item.dueAt) })}
         </Text>
       </Row>
     </Sheet>

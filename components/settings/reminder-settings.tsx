@@ -5,7 +5,7 @@ import { ReminderOptions } from '@/components/onboarding/onboarding-options';
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon';
 import { ListGroup, ListRow } from '@/components/ui/list';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet, SheetOptions } from '@/components/ui/sheet';
 import { useLearner, useServices } from '@/hooks/use-app-context';
 import { useLocale } from '@/hooks/use-locale';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
@@ -26,7 +26,9 @@ function ReminderSheet({
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={() => onSave(time)} />}
     >
-      <ReminderOptions value={time} onChange={setTime} />
+      <SheetOptions>
+        <ReminderOptions value={time} onChange={setTime} />
+      </SheetOptions>
     </Sheet>
   );
 }

@@ -78,12 +78,7 @@ export function RecordButton({ recorder, onStart }: RecordButtonProps): ReactNod
   );
   const waveform = status === 'recording' && <Waveform getLevel={getLevel} />;
   const cue = (
-    <Text
-      variant="detail"
-      tint="neutral"
-      isCentered={!isShortScreen}
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-    >
+    <Text variant="detail" tint="neutral" isCentered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
       {status === 'recording' ? (
         <RecordingCue isHeld={isHeld} />
       ) : (
@@ -94,11 +89,11 @@ export function RecordButton({ recorder, onStart }: RecordButtonProps): ReactNod
 
   return isShortScreen ? (
     <Row gap="lg">
-      {button}
-      <Fill>
+      <Fill style={styles.feedback}>
         {waveform}
         {cue}
       </Fill>
+      {button}
     </Row>
   ) : (
     <View style={styles.container}>
@@ -111,6 +106,7 @@ export function RecordButton({ recorder, onStart }: RecordButtonProps): ReactNod
 
 const useStyles = createThemedStyles((theme) => ({
   container: { alignItems: 'center', gap: SPACING.sm, marginTop: -SPACING.md },
+  feedback: { alignItems: 'flex-end' },
   waveform: { height: WAVEFORM_HEIGHT },
   target: { width: 92, height: 92, padding: 9 },
   compactTarget: { width: 72, height: 72, padding: 6 },

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { PanelHeading } from '@/components/ui/panel-heading';
 import { BottomPanel } from '@/components/ui/sheet';
 import { Notice } from '@/components/ui/states';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import type { Sentence } from '@/lib/api/types';
 import { canLeaveSpeakingExercise, type ScoredRecording, type SpeakingProgress } from '@/lib/lesson/run';
 import { hasMeaningError, isPassingScore } from '@/lib/speech/grading';
@@ -42,6 +43,7 @@ export function ScorePanel({
   const [selectedIndex, setSelectedIndex] = useState(
     attempt.words.findIndex((word) => word.tipPhoneme !== null),
   );
+  const isShortScreen = useIsShortScreen();
   const selectedWord = attempt.words[selectedIndex];
   const canContinue = canLeaveSpeakingExercise(progress);
   const isMeaningChanged = hasMeaningError(attempt.words);
@@ -75,7 +77,7 @@ export function ScorePanel({
       />
       <ScoredWords
         words={attempt.words}
-        variant="sentence"
+        variant={isShortScreen ? 'label' : 'sentence'}
         selectedIndex={selectedIndex}
         onSelect={(index) => setSelectedIndex(index === selectedIndex ? -1 : index)}
       />

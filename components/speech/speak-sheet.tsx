@@ -56,7 +56,7 @@ export function SpeakSheet({ run, exercise, onRecord, children }: SpeakSheetProp
     recorder.start();
   }
 
-  function skip(): void {
+  function skipExercise(): void {
     void runs.skipExercise(run.id, exercise.id);
     if (run.kind !== 'roleplay' && run.kind !== 'drill') return;
     void runs.closeRun(run.id);
@@ -66,7 +66,7 @@ export function SpeakSheet({ run, exercise, onRecord, children }: SpeakSheetProp
   if (scoredRecording) return <ScorePanel recording={scoredRecording} progress={progress} {...actions} />;
   if (recording?.status === 'pending') return <PendingPanel recordingId={recording.id} {...actions} />;
   if (permission === 'denied' || (permission === 'undetermined' && isSkippedToday)) {
-    return <MicrophoneDeniedPanel onSkip={skip} />;
+    return <MicrophoneDeniedPanel onSkip={skipExercise} />;
   }
 
   const problem = recorder.problem ?? (recording?.status === 'scored' ? undefined : recording?.status);

@@ -25,6 +25,14 @@ export function Icon({ name, size = 22, tint, color }: IconProps): ReactNode {
   return <MaterialIcons aria-hidden name={name} size={size} color={color ?? themeColor} />;
 }
 
+export function RadioIcon({ isChecked }: { isChecked: boolean }): ReactNode {
+  return isChecked ? (
+    <Icon name="check-circle" tint="accent" />
+  ) : (
+    <Icon name="radio-button-unchecked" tint="neutral" />
+  );
+}
+
 interface IconTileProps {
   name: IconName;
   tint: TintName;

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RadioIcon } from '@/components/ui/icon';
 import { RADIUS, SPACING, type TintName } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -66,10 +67,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const isLargeText = useIsLargeText();
   const isRadio = isChecked !== undefined;
   const defaultTrailing = isRadio ? (
-    <Icon
-      name={isChecked ? 'check-circle' : 'radio-button-unchecked'}
-      tint={isChecked ? 'accent' : 'neutral'}
-    />
+    <RadioIcon isChecked={isChecked} />
   ) : (
     onPress && !action && <Icon name="chevron-right" tint="neutral" />
   );
@@ -118,13 +116,12 @@ export function ListRow(props: ListRowProps): ReactNode {
 }
 
 export function SectionHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
+  const styles = useStyles();
   return (
-    <Row style={useStyles().sectionHeader}>
-      <Fill>
-        <Text role="heading" variant="overline" tint="neutral">
-          {title}
-        </Text>
-      </Fill>
+    <Row isWrapping style={styles.sectionHeader}>
+      <Text role="heading" variant="overline" tint="neutral" style={styles.sectionTitle}>
+        {title}
+      </Text>
       {children}
     </Row>
   );
@@ -149,4 +146,5 @@ const useStyles = createThemedStyles((theme) => ({
   action: { paddingHorizontal: SPACING.xs },
   value: { maxWidth: '45%', textAlign: 'right' },
   sectionHeader: { paddingTop: SPACING.sm },
+  sectionTitle: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, MAX_COMPACT_FONT_SCALE, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { GUTTER, MAX_HEADING_FONT_SCALE, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { goBack } from '@/hooks/use-back';
 import { useBlockGap } from '@/hooks/use-is-short-screen';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -50,15 +50,18 @@ interface ScreenBodyProps {
   isScrollable?: boolean;
   /** Keeps the end of the content in view as it grows. */
   isPinnedToEnd?: boolean;
+  /** Receives the height that the content can fill without scrolling. */
+  onHeightChange?: (height: number) => void;
   /** The tab bar already covers the bottom inset. */
   isTab?: boolean;
   children?: ReactNode;
 }
 
+const CONTENT_PADDING_BOTTOM = SPACING.lg;
 export const LIST_CONTENT_STYLE = { paddingHorizontal: GUTTER, paddingBottom: SPACING.xxl };
 
 export function ScreenBody(props: ScreenBodyProps): ReactNode {
-  const { hero, footer, panel, isScrollable = true, isPinnedToEnd, isTab, children } = props;
+  const { hero, footer, panel, isScrollable = true, isPinnedToEnd, onHeightChange, isTab, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollView = useRef<ScrollView>(null);
@@ -70,7 +73,10 @@ export function ScreenBody(props: ScreenBodyProps): ReactNode {
         <ScrollView
           ref={scrollView}
           keyboardShouldPersistTaps="handled"
-          onLayout={scrollToEnd}
+          onLayout={({ nativeEvent }) => {
+            onHeightChange?.(nativeEvent.layout.height - CONTENT_PADDING_BOTTOM);
+            scrollToEnd?.();
+          }}
           onContentSizeChange={scrollToEnd}
           style={styles.fill}
           contentContainerStyle={styles.scroll}
@@ -118,7 +124,7 @@ export function ScreenHeader({
       <Fill>
         {center}
         {title !== undefined && (
-          <Text role="heading" variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          <Text role="heading" variant="label" maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}>
             {title}
           </Text>
         )}
@@ -144,7 +150,7 @@ const useStyles = createThemedStyles((theme) => ({
   fill: { flex: 1 },
   header: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   scroll: { flexGrow: 1 },
-  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: CONTENT_PADDING_BOTTOM },
   contentAfterHero: { paddingTop: SPACING.lg },
   footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   screenHeader: { marginLeft: -10 },

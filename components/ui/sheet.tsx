@@ -9,7 +9,7 @@ import { useBlockGap } from '@/hooks/use-is-short-screen';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { Button } from './button';
-import { ListRow } from './list';
+import { ListGroup, ListRow } from './list';
 import { Text } from './text';
 
 /** Leaves room for the header of the screen behind the panel. */
@@ -113,6 +113,15 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
   );
 }
 
+/** Aligns a list of radio rows with the sheet's title. */
+export function SheetOptions({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View role="radiogroup" style={useStyles().options}>
+      {children}
+    </View>
+  );
+}
+
 interface OptionSheetProps<Value> {
   title: string;
   options: readonly { value: Value; label: string }[];
@@ -128,22 +137,23 @@ export function OptionSheet<Value>({
   onChange,
   onClose,
 }: OptionSheetProps<Value>): ReactNode {
-  const styles = useStyles();
   return (
     <Sheet title={title} onClose={onClose}>
-      <View role="radiogroup" style={styles.options}>
-        {options.map((option) => (
-          <ListRow
-            key={option.label}
-            title={option.label}
-            isChecked={option.value === value}
-            onPress={() => {
-              onClose();
-              onChange(option.value);
-            }}
-          />
-        ))}
-      </View>
+      <SheetOptions>
+        <ListGroup>
+          {options.map((option) => (
+            <ListRow
+              key={option.label}
+              title={option.label}
+              isChecked={option.value === value}
+              onPress={() => {
+                onClose();
+                onChange(option.value);
+              }}
+            />
+          ))}
+        </ListGroup>
+      </SheetOptions>
     </Sheet>
   );
 }

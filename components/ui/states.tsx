@@ -19,9 +19,9 @@ const LIST_SKELETON = [68, 68, 68, 68, 68, 68];
 /** Pulsing blocks of the given heights, which stand for the content that is loading. */
 export function Skeleton({ heights = LIST_SKELETON }: { heights?: readonly number[] }): ReactNode {
   const { t } = useTranslation();
-  const backgroundColor = useTheme().surfaceVariant;
-  const opacity = useSharedValue(1);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
+  const backgroundColor = useTheme().border;
+  const opacity = useSharedValue(0.7);
+  useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: 800 }), -1, true)), [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View

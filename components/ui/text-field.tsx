@@ -89,6 +89,22 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
   );
 }
 
+/** Opens and closes a screen's search. `query` is null while the search is closed. */
+export function SearchToggle({
+  query,
+  onChange,
+}: {
+  query: string | null;
+  onChange: (query: string | null) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return query === null ? (
+    <IconButton icon="search" label={t('common.search')} onPress={() => onChange('')} />
+  ) : (
+    <IconButton icon="close" label={t('common.close')} onPress={() => onChange(null)} />
+  );
+}
+
 const useStyles = createThemedStyles((theme) => ({
   field: { gap: 6 },
   text: { ...TYPOGRAPHY.large, color: theme.text, outlineWidth: 0, outlineStyle: 'solid' },

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type TintName, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_HEADING_FONT_SCALE, type TintName, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 export interface TextProps extends NativeTextProps {
@@ -30,7 +30,7 @@ export function Text({ variant = 'body', tint, isCentered, style, ...props }: Te
   return (
     <NativeText
       role={isHeader ? 'heading' : undefined}
-      maxFontSizeMultiplier={isHeader ? 1.5 : 2}
+      maxFontSizeMultiplier={isHeader || variant === 'sentence' ? MAX_HEADING_FONT_SCALE : 2}
       style={[
         typography,
         {

@@ -1,6 +1,6 @@
 import type { FileStorage } from '@/services/file-storage';
 
-// The browser's Cache Storage stands in for the document directory: it survives a reload and works offline.
+// The browser's Cache Storage replaces the document directory: it survives a reload and works offline.
 function openCache(): Promise<Cache> {
   return caches.open('files');
 }

@@ -4,7 +4,7 @@ import { getErrorStatus } from './errors';
 
 export type ApiClient = AxiosInstance;
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export function createApiClient(apiUrl: string): ApiClient {
   return createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });

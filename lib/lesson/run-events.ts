@@ -23,7 +23,7 @@ export function listFirstAnswerEvents(exercise: Exercise, correct: boolean): Lea
   }));
 }
 
-/** Makes the concepts of a weak or skipped exercise due now. A review's own answer schedules its concept. */
+/** Makes the concepts of a failed or skipped exercise due now. A review's own answer schedules its concept. */
 export function listNeedsReviewEvents(
   run: Run,
   recordings: readonly RunRecording[],

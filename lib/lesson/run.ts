@@ -54,7 +54,7 @@ export interface SpeakingProgress {
   isPending: boolean;
 }
 
-export const MAX_ATTEMPT_COUNT = 3;
+const MAX_ATTEMPT_COUNT = 3;
 const RETRIED_CHALLENGE_SCORE = 50;
 const MAX_PRACTICE_WORD_COUNT = 6;
 
@@ -99,7 +99,7 @@ export function canLeaveSpeakingExercise(progress: SpeakingProgress): boolean {
   return progress.isPassed || progress.isPending || progress.attemptCount >= MAX_ATTEMPT_COUNT;
 }
 
-export function hasPendingRecordings(run: Run, recordings: readonly RunRecording[]): boolean {
+function hasPendingRecordings(run: Run, recordings: readonly RunRecording[]): boolean {
   return recordings.some((recording) => recording.runId === run.id && recording.status === 'pending');
 }
 

@@ -30,11 +30,11 @@ export function getBadgeProgress(state: LearnerState, badge: Badge): BadgeProgre
   };
 }
 
-/** The unearned badge that is closest to its threshold. */
-export function findNextBadge(badges: readonly BadgeProgress[]): BadgeProgress | undefined {
+/** The unearned badges, closest to their threshold first. */
+export function listUpcomingBadges(badges: readonly BadgeProgress[]): BadgeProgress[] {
   return badges
     .filter(({ earnedAt }) => earnedAt === undefined)
-    .sort((first, second) => second.value / second.threshold - first.value / first.threshold)[0];
+    .sort((first, second) => second.value / second.threshold - first.value / first.threshold);
 }
 
 /** What a finished run earned, by the amounts that the server sent. */
@@ -51,24 +51,41 @@ export function calculateRunReward(
   return { coins: rules.roleplayCoins, xp: rules.roleplayXp };
 }
 
+export type BadgeFamily = Badge['family'];
+
 export interface BadgeRow {
-  family: Badge['family'];
+  family: BadgeFamily;
   /** The row's index among the rows of its family. */
   index: number;
   rowCount: number;
   badges: BadgeProgress[];
 }
 
-export function groupBadgeRows(badges: readonly BadgeProgress[], columnCount: number): BadgeRow[] {
+/** The latest earned badges and the closest unearned one. Either kind fills in for a shortage of the other. */
+function selectPreviewBadges(badges: readonly BadgeProgress[], count: number): BadgeProgress[] {
+  const earned = badges
+    .filter(({ earnedAt }) => earnedAt !== undefined)
+    .sort((first, second) => Date.parse(first.earnedAt ?? '') - Date.parse(second.earnedAt ?? ''));
+  const upcoming = listUpcomingBadges(badges).slice(0, Math.max(1, count - earned.length));
+  return [...earned, ...upcoming].slice(-count);
+}
+
+/** A family that is not in `expandedFamilies` takes one row. */
+export function groupBadgeRows(
+  badges: readonly BadgeProgress[],
+  columnCount: number,
+  expandedFamilies: readonly BadgeFamily[],
+): BadgeRow[] {
   const families = [...new Set(badges.map(({ badge }) => badge.family))];
   return families.flatMap((family) => {
     const members = badges.filter(({ badge }) => badge.family === family);
-    const rowCount = Math.ceil(members.length / columnCount);
+    const shown = expandedFamilies.includes(family) ? members : selectPreviewBadges(members, columnCount);
+    const rowCount = Math.ceil(shown.length / columnCount);
     return Array.from({ length: rowCount }, (_, index) => ({
       family,
       index,
       rowCount,
-      badges: members.slice(index * columnCount, (index + 1) * columnCount),
+      badges: shown.slice(index * columnCount, (index + 1) * columnCount),
     }));
   });
 }

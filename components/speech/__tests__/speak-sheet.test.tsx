@@ -72,7 +72,7 @@ it.each([
   expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
 });
 
-it('lets the learner continue after three failed tries, and marks the concept for review', async () => {
+it('lets the learner continue after three failed attempts, and marks the concept for review', async () => {
   await openSpeakSheet();
   await failAttempts(3);
 
