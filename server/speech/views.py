@@ -26,13 +26,17 @@ class RecordingListView(APIView):
     throttle_classes = [HourlyThrottle]
     throttle_scope = "recording"
 
+    def check_throttles(self, request: Request) -> None:
+        # Checked first, so that retries during an overload do not use up the hourly limit.
+        check_scoring_capacity(is_uploaded=False)
+        super().check_throttles(request)
+
     @extend_schema(
         operation_id="uploadRecording",
         request=serializers.RecordingUploadSerializer,
         responses=serializers.RecordingSerializer,
     )
     def post(self, request: Request) -> Response:
-        check_scoring_capacity(is_uploaded=False)
         upload = parse_body(serializers.RecordingUploadSerializer, request)
         audio = upload["audio"]
         recording = save_recording(

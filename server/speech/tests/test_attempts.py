@@ -135,6 +135,15 @@ def test_full_queue_refuses_upload(api_client, settings):
     assert (response.status_code, get_error_code(response)) == (503, "overloaded")
 
 
+def test_refused_upload_does_not_count_toward_the_hourly_limit(api_client, settings):
+    settings.HOURLY_REQUEST_LIMITS = {"recording": 1}
+    settings.MAX_SCORING_QUEUE_LENGTH = 0
+    upload_recording(api_client)
+    settings.MAX_SCORING_QUEUE_LENGTH = 1
+
+    assert upload_recording(api_client).status_code == 200
+
+
 def test_uploaded_recording_is_queued_past_the_upload_limit(api_client, settings, monkeypatch):
     monkeypatch.setattr(attempts, "SCORING_TIMEOUT_SECONDS", 0.05)
     settings.MAX_SCORING_QUEUE_LENGTH = 1
