@@ -26,10 +26,10 @@ class RecordingListView(APIView):
     throttle_classes = [HourlyThrottle]
     throttle_scope = "recording"
 
-    def check_throttles(self, request: Request) -> None:
-        # Checked first, so that retries during an overload do not use up the hourly limit.
+    def perform_authentication(self, request: Request) -> None:
+        # Checked first, so that a refusal costs no query and none of the learner's hourly limit.
         check_scoring_capacity(is_uploaded=False)
-        super().check_throttles(request)
+        super().perform_authentication(request)
 
     @extend_schema(
         operation_id="uploadRecording",
