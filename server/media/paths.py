@@ -11,7 +11,7 @@ from media.layers import compute_artwork_digest
 from media.voices.studio import compute_recording_digest, find_studio_recording
 
 # Increment when a change to the normalizer, an engine or an encoder should replace stored files.
-RENDERER_VERSION = "1"
+RENDERER_VERSION = "2"
 VARIANT_LENGTH = 12
 
 

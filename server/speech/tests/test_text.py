@@ -29,6 +29,7 @@ from speech.text.targets import parse_target
         ("Dr. Lee met Mr. Kim.", "doctor Lee met mister Kim."),
         ("Write to ana@example.com.", "Write to ana at example dot com."),
         ("“I’ll call,” she said.", "I'll call, she said."),
+        ("I haven't seen the email.", "I havvant seen the e-mail."),
     ],
 )
 def test_normalizer_spells_out_text(text, expected):

@@ -11,11 +11,21 @@ from speech.text.tokens import Token, tokenize
 VOICE_RESPELLINGS = {
     "a.": "ay",
     "a.'s": "ays",
-    "we're": "weer",
-    "ms": "miz",
+    "email": "e-mail",
+    "emailed": "e-mailed",
+    "emailing": "e-mailing",
+    "emails": "e-mails",
+    "february": "febyuary",
+    "hasn't": "hazzent",
+    "haven't": "havvant",
     "i'm": "ime",
+    "isn't": "izzent",
+    "ms": "miz",
     "nina": "neena",
     "nina's": "neenas",
+    "takeaway": "take-away",
+    "takeaways": "take uh ways",
+    "we're": "weer",
 }
 
 
