@@ -1,11 +1,10 @@
 """Operations on mono samples at SAMPLE_RATE."""
 
 from pathlib import Path
+from typing import Any
 
 import av
 import numpy as np
-import parselmouth
-from parselmouth.praat import call
 
 from media.errors import RenderError
 from media.voices.interface import SAMPLE_RATE, Samples
@@ -59,6 +58,7 @@ def normalize_loudness(samples: Samples) -> Samples:
 
 def raise_final_pitch(samples: Samples, end_time: float) -> Samples:
     """Make the pitch rise until `end_time`, in seconds, and stay high. The duration is kept."""
+    call = _import_parselmouth().praat.call
     manipulation = call(_create_sound(samples), "To Manipulation", 0.01, *PITCH_RANGE_HZ)
     pitch_tier = call(manipulation, "Extract pitch tier")
     if call(pitch_tier, "Get number of points") == 0:
@@ -84,12 +84,20 @@ def measure_final_pitch_change(samples: Samples) -> float:
 
 def change_tempo(samples: Samples, rate: float) -> Samples:
     """Play `samples` at `rate` times their tempo, at the same pitch."""
+    call = _import_parselmouth().praat.call
     sound = call(_create_sound(samples), "Lengthen (overlap-add)", *PITCH_RANGE_HZ, 1 / rate)
     return np.asarray(sound.values[0], dtype=np.float32)
 
 
-def _create_sound(samples: Samples) -> parselmouth.Sound:
-    return parselmouth.Sound(samples.astype(np.float64), sampling_frequency=SAMPLE_RATE)
+def _create_sound(samples: Samples) -> Any:
+    return _import_parselmouth().Sound(samples.astype(np.float64), sampling_frequency=SAMPLE_RATE)
+
+
+def _import_parselmouth() -> Any:
+    """Import on first use: Praat takes 76 MB, and scoring workers never render."""
+    import parselmouth
+
+    return parselmouth
 
 
 def _compute_frame_powers(samples: Samples) -> Samples:
