@@ -6,6 +6,7 @@ from pathlib import Path
 from typing import Any
 
 from django.conf import settings
+from django.core.files.storage import default_storage
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 from tqdm import tqdm
 
@@ -14,8 +15,9 @@ from content.compilation.missions import MissionCompiler
 from content.compilation.tiles import TileFormatter
 from content.pipeline.loading import load_content
 from content.source.schema import MissionSource
-from media.rendering import render_media
+from media.paths import build_media_path
 from media.services import MediaRequest
+from media.storage import render_if_missing
 from speech.scoring.audio import decode_audio
 from speech.scoring.results import YELLOW_CONFIDENCE, Scorer, Target
 from speech.tasks import load_scorer
@@ -31,7 +33,7 @@ class CourseSentence:
 
 
 class Command(BaseCommand):
-    help = "Render each spoken course sentence, score it against its text, and list red words."
+    help = "Score the stored audio of each course sentence against its text, and list red words."
     requires_system_checks = []
 
     def add_arguments(self, parser: CommandParser) -> None:
@@ -53,12 +55,14 @@ class Command(BaseCommand):
             raise CommandError(f"{content_directory} has no valid mission.")
 
         check = partial(describe_fault, load_scorer(settings.SPEECH_SCORER))
+        fault_count = 0
         with ThreadPoolExecutor(os.cpu_count()) as executor:
             results = tqdm(executor.map(check, sentences), total=len(sentences), disable=None)
-            faults = [fault for fault in results if fault]
-        clean_share = 1 - len(faults) / len(sentences)
-        summary = f"{clean_share:.2%} of {len(sentences)} sentences have no red word."
-        self.stdout.write("\n".join([*faults, summary]))
+            for fault in filter(None, results):
+                fault_count += 1
+                self.stdout.write(fault)
+        clean_share = 1 - fault_count / len(sentences)
+        self.stdout.write(f"{clean_share:.2%} of {len(sentences)} sentences have no red word.")
         if clean_share < MIN_CLEAN_SHARE:
             raise CommandError(f"At least {MIN_CLEAN_SHARE:.0%} must have no red word.")
 
@@ -78,7 +82,9 @@ def list_sentences(mission_id: str, mission: MissionSource) -> list[CourseSenten
 
 def describe_fault(scorer: Scorer, sentence: CourseSentence) -> str | None:
     request = sentence.request
-    samples = decode_audio(render_media(request))
+    render_if_missing(request)
+    with default_storage.open(build_media_path(request)) as audio_file:
+        samples = decode_audio(audio_file.read())
     result = scorer.score_samples(samples, Target([request.text], sentence.pronunciations))
     red_words = [
         word.word or "(extra word)" for word in result.words if word.confidence < YELLOW_CONFIDENCE
