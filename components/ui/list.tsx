@@ -1,12 +1,11 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RadioIcon } from '@/components/ui/icon';
 import { RADIUS, SPACING, type TintName } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-import { Icon } from './icon';
+import { Icon, RadioIcon } from './icon';
 import { Fill, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
