@@ -19,6 +19,8 @@ import { FakePurchaseService } from './fakes/fake-purchase-service';
 import { FakePushService } from './fakes/fake-push-service';
 
 const isBrowser = Platform.OS === 'web';
+/** Long enough to see the Paywall's loading state. */
+const STORE_LATENCY_MS = 300;
 
 /** The API runs on the computer that serves the bundle, unless a browser test names its own. */
 function getApiUrl(): string {
@@ -33,7 +35,10 @@ export function createDevServices(): Services {
   return {
     apiUrl,
     ...createFakeIdentityProviders(apiUrl),
-    purchases: new FakePurchaseService(isBrowser ? chooseOutcomeInBrowser : chooseOutcomeOnPhone),
+    purchases: new FakePurchaseService(
+      isBrowser ? chooseOutcomeInBrowser : chooseOutcomeOnPhone,
+      STORE_LATENCY_MS,
+    ),
     audioPlayer: createAudioPlayer(),
     tokenStorage: isBrowser ? browserTokenStorage : deviceTokenStorage,
     files: isBrowser ? browserFileStorage : deviceFileStorage,

@@ -28,9 +28,13 @@ export class FakePurchaseService implements PurchaseService {
   finishedCount = 0;
   private readonly listeners = new Set<(receipt: Receipt) => void>();
 
-  constructor(public chooseOutcome: () => Promise<FakeOutcome>) {}
+  constructor(
+    public chooseOutcome: () => Promise<FakeOutcome>,
+    private readonly latencyMs = 0,
+  ) {}
 
   async getProducts(): Promise<Product[]> {
+    if (this.latencyMs) await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
     if (!onlineManager.isOnline()) throw new Error('The store is unreachable while offline.');
     return PRODUCTS;
   }

@@ -1,9 +1,10 @@
-import { getReferenceSentence } from '@/lib/lesson/exercises';
+import type { DrillItem } from '@/lib/api/types';
+import { buildDrillExercises, getReferenceSentence } from '@/lib/lesson/exercises';
 import { EXPLANATION_LANGUAGES, type InterfaceLanguage, LANGUAGES } from '@/lib/languages';
 import { solveChallenge } from '@/test/solve-challenge';
 
 import { Account, createEmail } from '../support/account';
-import { findExercise, loadLesson, unlockRoleplay } from '../support/content';
+import { findExercise, loadLesson, makeItemsDue, unlockRoleplay } from '../support/content';
 import { expect, test } from '../support/fixtures';
 import { tapOpeningWord } from '../support/library';
 import { takeSignInCode } from '../support/mailbox';
@@ -220,18 +221,20 @@ for (const { name: variant, uiLang, options } of VARIANTS) {
       await capture('roleplay');
       await phone.playExercises(roleplay.exercises.slice(3));
       await capture('roleplay-summary');
-      await account.send([
-        {
-          type: 'conceptsFlagged',
-          conceptIds: roleplay.exercises.flatMap(({ conceptIds }) => conceptIds).slice(0, 3),
-        },
-      ]);
+      const reviews = await makeItemsDue(account, 2);
       await phone.launchAs(account, '/review-now');
       await phone.expectText(t('common.check'));
       await capture('review-now');
+      await phone.playExercises(reviews);
+      await phone.expectText(t('results.title.review'));
+      await capture('review-results');
+      const drill = buildDrillExercises(await account.getContent<DrillItem[]>('/sounds/M/drill'));
       await phone.launchAs(account, '/drill/M');
       await phone.expectText(t('sounds.saySentence'));
       await capture('drill');
+      await phone.playExercises(drill);
+      await phone.expectText(t('results.title.drill'));
+      await capture('drill-results');
     });
   });
 }

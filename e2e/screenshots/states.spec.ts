@@ -134,6 +134,16 @@ test('sign-in and the Paywall offline', async ({ phone, page, account, apiUrl })
   await captureScreen(page, 'offline', 'paywall');
 });
 
+test('the Paywall while its prices load', async ({ phone, page, account }) => {
+  await page.clock.install();
+  await phone.launchAs(account);
+  await phone.expectText('Start your first mission');
+  await page.clock.pauseAt(Date.now() + 5000);
+  await phone.tap(/^Free plan/);
+  await page.clock.runFor(200);
+  await captureScreen(page, 'loading', 'paywall');
+});
+
 test('the microphone denied', async ({ phone, page, context, account }) => {
   await context.clearPermissions();
   await phone.launchAs(account, (await unlockRoleplay(account)).route);
