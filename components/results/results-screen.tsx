@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FollowUpTemplateRow } from '@/components/course/follow-up-template-row';
 import { Transcript } from '@/components/player/transcript';
+import { RecordingCard } from '@/components/speech/recording-card';
 import { ScoreRing } from '@/components/speech/score-ring';
 import { ScoredWords } from '@/components/speech/scored-words';
 import { Button } from '@/components/ui/button';
@@ -22,7 +23,13 @@ import { useIsPro } from '@/hooks/use-is-pro';
 import { useLocale } from '@/hooks/use-locale';
 import { useProgress } from '@/hooks/use-progress';
 import { useRecordings, useRun } from '@/hooks/use-run';
-import { calculateRunScore, listPracticeWords, type Run, type RunFinish } from '@/lib/lesson/run';
+import {
+  calculateRunScore,
+  getSpeakingProgress,
+  listPracticeWords,
+  type Run,
+  type RunFinish,
+} from '@/lib/lesson/run';
 import { isAdDue } from '@/lib/progress/entitlement';
 import { findNextActivity } from '@/lib/progress/unlocking';
 
@@ -62,6 +69,14 @@ function ResultsHeading({ run }: { run: Run }): ReactNode {
       )}
     </View>
   );
+}
+
+function BestRecordings({ run }: { run: Run }): ReactNode {
+  const recordings = useRecordings();
+  return run.exercises.map(({ id }) => {
+    const { best } = getSpeakingProgress(run, recordings, id);
+    return best && <RecordingCard key={id} recording={best} />;
+  });
 }
 
 function Results({ run, finish }: { run: Run; finish: RunFinish }): ReactNode {
@@ -114,6 +129,7 @@ function Results({ run, finish }: { run: Run; finish: RunFinish }): ReactNode {
           <ScoredWords words={practiceWords} />
         </Card>
       )}
+      {run.kind === 'drill' && <BestRecordings run={run} />}
       {run.kind === 'roleplay' && (
         <>
           {mission && <FollowUpTemplateRow mission={mission} />}

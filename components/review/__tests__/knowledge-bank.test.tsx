@@ -70,7 +70,7 @@ it('counts only the first answer to a due item', async () => {
   expect(server.listEvents('reviewAnswered')).toMatchObject([{ correct: false }]);
 });
 
-it('drills a weak sound with a course sentence', async () => {
+async function recordDrillSentence() {
   server.routes['GET /sounds'] = () => [{ phoneme: 'TH', ipa: 'θ', score: 40, sampleCount: 9 }];
   server.routes['GET /sounds/TH/drill'] = () => [
     { refId: 'own-step', sentence: createSentence('Thanks for Thursday.') },
@@ -80,6 +80,10 @@ it('drills a weak sound with a course sentence', async () => {
 
   await press(/Practice the sound θ/);
   await record();
+}
+
+it('drills a weak sound with a course sentence', async () => {
+  await recordDrillSentence();
 
   expect(server.routes['POST /attempts']).toHaveBeenCalledWith({
     audioKey: 'audio-key',
@@ -94,4 +98,13 @@ it('offers a retry when an item is due but the course cannot be loaded', async (
   await renderApp('/review-now');
 
   expect(await screen.findByText("That didn't load")).toBeOnTheScreen();
+});
+
+it("offers a drill's recordings for playback on Results", async () => {
+  await recordDrillSentence();
+
+  await press('Continue');
+
+  expect(await screen.findByText('Practice complete')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'My voice' })).toBeOnTheScreen();
 });
