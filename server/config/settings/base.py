@@ -66,6 +66,9 @@ DATABASES: dict[str, dict[str, Any]] = {
 }
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     connect_timeout=3,
+    # PostgreSQL plans each repeated statement once. A statement takes at most 65,535 parameters.
+    server_side_binding=True,
+    prepare_threshold=1,
     pool={
         "min_size": 1,
         "max_size": env.int("DATABASE_POOL_SIZE", 10),
