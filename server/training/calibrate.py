@@ -1,7 +1,8 @@
 """Choose the scorer's thresholds from cross-validated predictions on the training split."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import product
 
 import numpy as np
 
@@ -12,7 +13,7 @@ from training.edits import ErrorType
 from training.labels import Example
 
 # Shares of correctly pronounced words, phonemes or sentences that each threshold may reject.
-RED_ACCURACY_SHARE = 0.01
+RED_ACCURACY_SHARE = 0.016
 RED_MISMATCH_SHARE = 0.024
 NOT_GREEN_ACCURACY_SHARE = 0.13
 NOT_GREEN_MISMATCH_SHARE = 0.125
@@ -21,6 +22,8 @@ FALSE_INSERTION_SHARE = 0.02
 REFUSED_CLEAN_SHARE = 0.003
 REFUSED_NOISY_SHARE = 0.05
 RED_PHONEME_ACCURACY = 0.5
+MAX_CONFIDENCES = (0.9, 0.92, 0.94, 0.96, 0.98, 1.0)
+CONFIDENCE_SLOPES = (1.0, 1.2, 1.4, 1.6, 1.8)
 
 
 @dataclass(frozen=True)
@@ -60,11 +63,13 @@ def fit_calibration(predictions: list[Prediction]) -> Calibration:
         item.phoneme_accuracies[item.example.labels.phoneme_accuracies == 1] for item in clean
     ]
     insertions = [item.max_insertion for item in clean]
-    return Calibration(
+    thresholds = Calibration(
         red_accuracy=compute_quantile(accuracies, RED_ACCURACY_SHARE),
         green_accuracy=compute_quantile(accuracies, NOT_GREEN_ACCURACY_SHARE),
         green_mismatch=compute_quantile(mismatches, 1 - NOT_GREEN_MISMATCH_SHARE),
         red_mismatch=compute_quantile(mismatches, 1 - RED_MISMATCH_SHARE),
+        max_confidence=1,
+        confidence_slope=1,
         red_phoneme_accuracy=RED_PHONEME_ACCURACY,
         green_phoneme_accuracy=compute_quantile(phonemes, NOT_GREEN_PHONEME_SHARE),
         insertion_probability=compute_quantile(insertions, 1 - FALSE_INSERTION_SHARE),
@@ -73,6 +78,11 @@ def fit_calibration(predictions: list[Prediction]) -> Calibration:
             compute_quantile([item.example.snr_decibels for item in noisy], REFUSED_NOISY_SHARE),
         ),
     )
+    candidates = (
+        replace(thresholds, max_confidence=maximum, confidence_slope=slope)
+        for maximum, slope in product(MAX_CONFIDENCES, CONFIDENCE_SLOPES)
+    )
+    return max(candidates, key=lambda item: np.corrcoef(*collect_words(clean, item))[0, 1])
 
 
 def collect_words(

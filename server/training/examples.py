@@ -3,7 +3,7 @@
 import argparse
 import pickle
 import random
-from dataclasses import replace
+from collections.abc import Iterator
 from multiprocessing import Pool
 from pathlib import Path
 
@@ -12,22 +12,19 @@ from tqdm import tqdm
 
 from speech.scoring.acoustics import AcousticModel, Acoustics
 from speech.scoring.alignment import AlignmentGraph
-from speech.scoring.audio import FloatArray
-from speech.scoring.features import HOP_LENGTH
 from speech.scoring.segments import extract_segments
 from speech.text.lexicon import load_dictionary
 from speech.text.targets import parse_target
-from training.corpus import ACOUSTIC_FOLD_COUNT, Utterance, read_corpus
+from training.corpus import ACOUSTIC_FOLD_COUNT, read_corpus
 from training.edits import Edit, ErrorType, TextEditor
 from training.labels import Example, create_labels
 from training.noise import NOISE_TYPES, add_noise
+from training.substitutions import substitute_phoneme
+from training.variants import Variant, create_variants
 
-BENCHMARK_SNR_DECIBELS = 10.0
-SNR_RANGE_DECIBELS = (4, 28)
-EXCERPT_WORD_COUNTS = (1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 12, 14)
-MARGIN_FRAME_COUNTS = (10, 20, 30, 100)
 BABBLE_POOL_SIZE = 60
-ERROR_TYPES = (*ErrorType, ErrorType.MINIMAL_PAIR, ErrorType.OMISSION)
+CORPUS_EDITOR_SHARE = 0.6
+PLACEHOLDER_WORD = "placeholderword"
 
 
 class ExampleBuilder:
@@ -50,82 +47,65 @@ class ExampleBuilder:
         self._voices = [item.read_samples(corpus_directory) for item in voices]
 
     def build_examples(self, index: int) -> list[Example]:
-        """Cover one utterance clean, in noise and as an excerpt, each with every error type."""
         utterance = self.utterances[index]
         if utterance.acoustic_fold is None:
             return []
         model = self._models[utterance.acoustic_fold]
-        samples = utterance.read_samples(self._corpus_directory)
         generator, noise_generator = random.Random(index), np.random.default_rng(index)
-        random_snr = generator.uniform(*SNR_RANGE_DECIBELS)
-        variants: list[tuple[Utterance, FloatArray, float | None, bool]] = []
-        if utterance.source == "learner":
-            for snr in (None, BENCHMARK_SNR_DECIBELS if index % 2 else random_snr):
-                variants.append((utterance, samples, snr, False))
-        if utterance.segments:
-            for snr in (None, random_snr) if utterance.source == "native" else (None,):
-                variants.append((*cut_excerpt(utterance, samples, generator), snr, True))
-
-        examples = []
-        for variant, signal, snr, is_excerpt in variants:
-            noisy_signal = signal
-            if snr is not None:
+        samples = utterance.read_samples(self._corpus_directory)
+        examples: list[Example] = []
+        for variant in create_variants(utterance, samples, bool(index % 2), generator):
+            signal = variant.samples
+            if (snr := variant.snr_decibels) is not None:
                 noise_type = generator.choice(NOISE_TYPES)
-                noisy_signal = add_noise(signal, noise_type, snr, self._voices, noise_generator)
-            if acoustics := model.analyze_samples(noisy_signal):
-                is_reference = not is_excerpt and snr != random_snr
-                examples += [
-                    replace(example, added_snr_decibels=snr, is_reference=is_reference)
-                    for example in self._edit_text(variant, acoustics, is_reference, generator)
-                ]
+                signal = add_noise(signal, noise_type, snr, self._voices, noise_generator)
+            if acoustics := model.analyze_samples(signal):
+                examples += self._edit_text(variant, acoustics, generator)
         return examples
 
     def _edit_text(
-        self,
-        utterance: Utterance,
-        acoustics: Acoustics,
-        is_reference: bool,
-        generator: random.Random,
-    ) -> list[Example]:
+        self, variant: Variant, acoustics: Acoustics, generator: random.Random
+    ) -> Iterator[Example]:
+        """Yield the correct text, then one text for each of the variant's error types."""
+        utterance = variant.utterance
         words = [word.text for word in utterance.words]
+        indices: list[int | None] = [*range(len(words))]
+        yield create_example(variant, acoustics, None, Edit(words, indices))
+
         correct_indices = [i for i, word in enumerate(utterance.words) if word.accuracy == 10]
-        edits: list[tuple[ErrorType | None, Edit]] = [(None, Edit(words, [*range(len(words))]))]
-        for error_type in ERROR_TYPES:
-            uses_corpus = is_reference or generator.random() < 0.6
+        for error_type in variant.error_types:
+            uses_corpus = variant.is_reference or generator.random() < CORPUS_EDITOR_SHARE
             editor = self._corpus_editor if uses_corpus else self._dictionary_editor
             if edit := editor.simulate_error(error_type, words, correct_indices, generator):
-                edits.append((error_type, edit))
-        examples = []
-        for edit_type, edit in edits:
-            target = parse_target(" ".join(edit.words))
-            alignment = AlignmentGraph(target).align_frames(acoustics.state_scores)
-            examples.append(
-                Example(
-                    source=utterance.source,
-                    fold=utterance.fold,
-                    error_type=edit_type,
-                    snr_decibels=acoustics.snr_decibels,
-                    segments=extract_segments(acoustics, alignment),
-                    labels=create_labels(utterance, edit, alignment),
-                )
-            )
-        return examples
+                yield create_example(variant, acoustics, error_type, edit)
+
+        if not variant.is_reference and (change := substitute_phoneme(utterance.words, generator)):
+            index, phonemes = change
+            words[index], indices[index] = PLACEHOLDER_WORD, None
+            lexicon = {PLACEHOLDER_WORD: " ".join(phonemes)}
+            edit = Edit(words, indices)
+            yield create_example(variant, acoustics, ErrorType.MINIMAL_PAIR, edit, lexicon)
 
 
-def cut_excerpt(
-    utterance: Utterance, samples: FloatArray, generator: random.Random
-) -> tuple[Utterance, FloatArray]:
-    """Cut out consecutive words. Where the cut is inside the speech, silence replaces the rest."""
-    margin = generator.choice(MARGIN_FRAME_COUNTS) * HOP_LENGTH
-    word_count = min(generator.choice(EXCERPT_WORD_COUNTS), len(utterance.words))
-    if utterance.source == "synthetic":
-        return utterance, np.pad(samples, margin)
-    if utterance.source == "learner":
-        word_count = min(word_count, generator.randint(1, 3))
-    first = generator.randint(0, len(utterance.words) - word_count)
-    words = utterance.words[first : first + word_count]
-    excerpt = samples[words[0].start_frame * HOP_LENGTH : (words[-1].end_frame + 1) * HOP_LENGTH]
-    return replace(utterance, words=words), np.pad(excerpt, margin)
+def create_example(
+    variant: Variant,
+    acoustics: Acoustics,
+    error_type: ErrorType | None,
+    edit: Edit,
+    pronunciations: dict[str, str] | None = None,
+) -> Example:
+    target = parse_target(" ".join(edit.words), pronunciations)
+    alignment = AlignmentGraph(target).align_frames(acoustics.state_scores)
+    return Example(
+        source=variant.utterance.source,
+        fold=variant.utterance.fold,
+        error_type=error_type,
+        snr_decibels=acoustics.snr_decibels,
+        segments=extract_segments(acoustics, alignment),
+        labels=create_labels(variant.utterance, edit, alignment),
+        added_snr_decibels=variant.snr_decibels,
+        is_reference=variant.is_reference,
+    )
 
 
 _builder: ExampleBuilder

@@ -17,8 +17,8 @@ from training.corpus import Source, Utterance
 
 SOURCE_SHARES: dict[Source, float] = {"learner": 0.42, "native": 0.42, "synthetic": 0.16}
 MARGIN_FRAME_COUNT = 30
-SHUFFLED_COPY_COUNT = 1
-ORDERED_COPY_COUNT = 2
+SHUFFLED_COPY_COUNT = 3
+ORDERED_COPY_COUNT = 4
 
 
 @dataclass(frozen=True)

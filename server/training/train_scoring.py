@@ -4,6 +4,7 @@ import argparse
 import json
 import pickle
 import random
+from concurrent.futures import ProcessPoolExecutor
 from dataclasses import asdict, dataclass
 from functools import partial
 from pathlib import Path
@@ -46,32 +47,32 @@ class Dataset:
         counts = self.segment_counts[rows].unsqueeze(-1)
         length = int(counts.max())
         word_indices = self.word_indices[rows, :length]
-        words = torch.arange(int(word_indices.max()) + 1, device=rows.device)
+        words = torch.arange(int(word_indices.max()) + 1)
         return (
             self.features[rows, :length].float(),
             self.phoneme_ids[rows, :length],
             (word_indices.unsqueeze(-2) == words[:, None]).float(),
-            (torch.arange(length, device=rows.device) < counts).float(),
+            (torch.arange(length) < counts).float(),
         )
 
 
-def create_dataset(examples: list[Example], device: torch.device) -> Dataset:
+def create_dataset(examples: list[Example]) -> Dataset:
     def pad(arrays: list[np.ndarray], value: float) -> Tensor:
         tensors = [torch.from_numpy(array) for array in arrays]
-        return pad_sequence(tensors, batch_first=True, padding_value=value).to(device)
+        return pad_sequence(tensors, batch_first=True, padding_value=value)
 
     segments, labels = [item.segments for item in examples], [item.labels for item in examples]
     return Dataset(
         features=pad([item.features.astype(np.float16) for item in segments], 0),
         phoneme_ids=pad([item.phoneme_ids for item in segments], 0),
         word_indices=pad([item.word_indices for item in segments], NO_WORD),
-        segment_counts=torch.tensor([len(item.phoneme_ids) for item in segments], device=device),
+        segment_counts=torch.tensor([len(item.phoneme_ids) for item in segments]),
         labels=[
             pad([item.accuracies for item in labels], np.nan),
             pad([item.mismatches for item in labels], np.nan),
             pad([item.phoneme_accuracies for item in labels], np.nan),
             pad([item.insertions for item in labels], np.nan),
-            torch.tensor([[item.sentence_accuracy] for item in labels], device=device),
+            torch.tensor([[item.sentence_accuracy] for item in labels]),
         ],
     )
 
@@ -94,9 +95,11 @@ def compute_loss(logits: Logits, labels: list[Tensor], rows: Tensor) -> Tensor:
     return torch.stack(losses).sum()
 
 
-def train_networks(dataset: Dataset, sampling_weights: Tensor) -> list[ScoringNetwork]:
+def train_networks(dataset: Dataset, sampling_weights: Tensor, seed: int) -> list[ScoringNetwork]:
     """Train one network for each row of `sampling_weights`, vectorized over the networks."""
-    networks = [ScoringNetwork().to(sampling_weights.device) for _ in sampling_weights]
+    random.seed(seed)
+    torch.manual_seed(seed)
+    networks = [ScoringNetwork() for _ in sampling_weights]
     parameters, _ = torch.func.stack_module_state(networks)
     run_networks = torch.vmap(
         partial(torch.func.functional_call, networks[0]), randomness="different"
@@ -122,11 +125,11 @@ def train_networks(dataset: Dataset, sampling_weights: Tensor) -> list[ScoringNe
 def cross_validate(
     dataset: Dataset, examples: list[Example], seed_count: int
 ) -> tuple[list[ScoringNetwork], list[Prediction]]:
-    device = dataset.features.device
-    weights = torch.tensor([get_sampling_weight(item) for item in examples], device=device)
-    folds = torch.tensor([item.fold for item in examples], device=device)
-    held_out_folds = torch.arange(FOLD_COUNT, device=device).repeat(seed_count)
-    networks = train_networks(dataset, weights * (folds != held_out_folds[:, None]))
+    weights = torch.tensor([get_sampling_weight(item) for item in examples])
+    folds = torch.tensor([item.fold for item in examples])
+    train = partial(train_networks, dataset, weights * (folds != torch.arange(FOLD_COUNT)[:, None]))
+    with ProcessPoolExecutor(seed_count) as executor:
+        networks = [item for group in executor.map(train, range(seed_count)) for item in group]
     predictions = []
     for fold in range(FOLD_COUNT):
         indices = [i for i, item in enumerate(examples) if item.fold == fold and item.is_reference]
@@ -139,10 +142,10 @@ def predict_examples(
     networks: list[ScoringNetwork], dataset: Dataset, examples: list[Example], indices: list[int]
 ) -> list[Prediction]:
     predictions = []
-    for rows in torch.tensor(indices, device=dataset.features.device).split(PREDICTION_BATCH_SIZE):
+    for rows in torch.tensor(indices).split(PREDICTION_BATCH_SIZE):
         inputs = dataset.get_inputs(rows)
         outputs = zip(*(network(*inputs) for network in networks), strict=True)
-        means = [torch.stack(logits).sigmoid().mean(dim=0).cpu().numpy() for logits in outputs]
+        means = [torch.stack(logits).sigmoid().mean(dim=0).numpy() for logits in outputs]
         for position, index in enumerate(rows.tolist()):
             labels = examples[index].labels
             words = [values[position, : len(labels.accuracies)] for values in means[:2]]
@@ -167,14 +170,13 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("examples_path", type=Path)
     parser.add_argument("output_directory", type=Path)
-    parser.add_argument("--seed-count", type=int, default=2)
+    parser.add_argument("--seed-count", type=int, default=3)
     arguments = parser.parse_args()
-    random.seed(0)
-    torch.manual_seed(0)
-    device = torch.device("cuda" if torch.cuda.is_available() else "cpu")
+    # The networks are too small for threads to help, so each seed has a process.
+    torch.set_num_threads(1)
     examples: list[Example] = pickle.loads(arguments.examples_path.read_bytes())
     examples = [example for example in examples if len(example.labels.accuracies)]
-    dataset = create_dataset(examples, device)
+    dataset = create_dataset(examples)
     networks, predictions = cross_validate(dataset, examples, arguments.seed_count)
     calibration = fit_calibration(predictions)
     print(json.dumps(summarize_predictions(predictions, calibration), indent=2))

@@ -41,7 +41,7 @@ def decode_audio(data: bytes) -> FloatArray:
         signal = fifo.read()
         if signal is None:
             raise InvalidAudioError("The audio stream has no samples.")
-        resampler = av.AudioResampler(format="flt", layout="mono", rate=SAMPLE_RATE)
+        resampler = av.AudioResampler(format="flt", layout="mono", rate=SAMPLE_RATE, threads=1)
         frames = [*resampler.resample(signal), *resampler.resample(None)]
     except (AudioTooLongError, InvalidAudioError):
         raise

@@ -70,7 +70,11 @@ class NeuralScorer:
                 "membership": membership.astype(np.float32),
             },
         )
-        confidences = self._calibration.compute_word_confidences(accuracies, mismatches)
+        target_indices = [word.target_index for word in alignment.words]
+        part_counts = np.bincount(target_indices)[target_indices]
+        confidences = self._calibration.compute_word_confidences(
+            accuracies, mismatches, part_counts
+        )
         phoneme_confidences = self._calibration.compute_phoneme_confidences(phoneme_accuracies)
         inserted_words = self._find_insertions(
             alignment, insertions[segments.phoneme_ids == GAP_ID]

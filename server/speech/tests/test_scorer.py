@@ -113,6 +113,8 @@ def test_missing_negation_is_red_and_changes_meaning(score_speech):
         ("I sent two report", "I sent two reports", "reports"),
         ("fifty", "fifteen", "fifteen"),
         ("We need fifty chairs", "We need 15 chairs", "15"),
+        ("We need one hundred fifty chairs", "We need 115 chairs", "115"),
+        ("Call five five five, oh one four three", "Call 555-0142", "555-0142"),
         ("Please collect it", "Please correct it", "correct"),
     ],
 )
@@ -125,12 +127,7 @@ def test_similar_word_is_not_green(score_speech, spoken_text, text, word, voice)
     [
         ("I tink so", "I think so", [None, "TH", None]),
         ("That is light", "That is right", [None, None, "R"]),
-        pytest.param(
-            "I sink we can start",
-            "I think we can start",
-            [None, "TH", None, None, None],
-            marks=pytest.mark.xfail(reason="An initial S for TH is under the tip's certainty."),
-        ),
+        ("I sink we can start", "I think we can start", [None, "TH", None, None, None]),
     ],
 )
 def test_tip_names_mispronounced_phoneme(score_speech, spoken_text, text, expected_tips):

@@ -11,6 +11,15 @@ from speech.text.phonemes import Pronunciation
 
 SIBILANTS = frozenset({"S", "Z", "SH", "ZH", "CH", "JH"})
 VOICELESS_CONSONANTS = frozenset({"P", "T", "K", "F", "TH", "S", "SH", "CH"})
+# Standard variants that CMUdict lacks: a syllabic N, as it lists for "didn't", and a lax vowel.
+ADDITIONAL_PRONUNCIATIONS = {
+    "couldn't": "K UH1 D N T",
+    "hadn't": "HH AE1 D N T",
+    "shouldn't": "SH UH1 D N T",
+    "wouldn't": "W UH1 D N T",
+    "hear": "HH IH1 R",
+    "here": "HH IH1 R",
+}
 SPELLING_RULES = {
     "tion": "SH AH0 N", "igh": "AY1", "ch": "CH", "sh": "SH", "th": "TH", "ph": "F", "ng": "NG",
     "ck": "K", "qu": "K W", "ee": "IY1", "ea": "IY1", "oo": "UW1", "ou": "AW1", "ow": "OW1",
@@ -31,6 +40,8 @@ def load_dictionary() -> dict[str, str]:
         headword, _, phonemes = line.partition(" #")[0].partition(" ")
         word = headword.partition("(")[0]
         dictionary[word] = f"{dictionary[word]}|{phonemes}" if word in dictionary else phonemes
+    for word, phonemes in ADDITIONAL_PRONUNCIATIONS.items():
+        dictionary[word] += f"|{phonemes}"
     return dictionary
 
 

@@ -25,6 +25,7 @@ VOICE_RESPELLINGS = {
     "nina's": "neenas",
     "takeaway": "take-away",
     "takeaways": "take uh ways",
+    "they're": "there",
     "we're": "weer",
 }
 
