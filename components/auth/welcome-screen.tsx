@@ -50,7 +50,6 @@ function WelcomeScene(): ReactNode {
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { hasExpired } = useSession();
-
   const isShortScreen = useIsShortScreen();
   const footer = (
     <>

@@ -76,7 +76,7 @@ export function CourseOptions({
           </Text>
           <Text variant="label">{getTitle(course.title)}</Text>
           <Text variant="detail" tint="neutral">
-            {getTitle(course.description)}{' '}
+            {getTitle(course.description)}
           </Text>
         </Fill>
         <RadioIcon isChecked={course.id === value} />

@@ -41,14 +41,14 @@ export function HearStep({ run, exercise: { step }, onComplete }: ExerciseProps<
     });
   }, [play, url, request]);
 
-  function playAt(speed: Speed): void {
+  function playAtSpeed(speed: Speed): void {
     setProblem(undefined);
     setRequest({ speed });
   }
 
   const action =
     problem && !isHeard ? (
-      <Button icon="refresh" label={t('common.tryAgain')} onPress={() => playAt(request.speed)} />
+      <Button icon="refresh" label={t('common.tryAgain')} onPress={() => playAtSpeed(request.speed)} />
     ) : (
       <Button label={t('common.continue')} isDisabled={!isHeard} onPress={onComplete} />
     );
@@ -82,7 +82,7 @@ export function HearStep({ run, exercise: { step }, onComplete }: ExerciseProps<
                   icon={activeKey && speed === request.speed ? 'graphic-eq' : idleIcon}
                   label={t(`common.${speed}`)}
                   isSelected={speed === request.speed}
-                  onPress={() => playAt(speed)}
+                  onPress={() => playAtSpeed(speed)}
                 />
               );
             })}

@@ -17,7 +17,6 @@ const UNDERLINES = {
 interface GradedTextProps extends Pick<TextProps, 'variant' | 'maxFontSizeMultiplier'> {
   text: string;
   color: WordColor;
-
   isSelected?: boolean;
 }
 
