@@ -17,7 +17,7 @@ import { expectTotals, NO_WORK } from '../support/totals';
 // In parallel, these tests would each make the server render the same clips.
 test.describe.configure({ mode: 'default' });
 
-const FILE_SIZE = /^[\d.]+\sMB$/;
+const FILE_SIZE = /^[\d.]+\u00A0MB$/;
 
 test('a mission downloads with its progress and size, and Profile deletes it', async ({
   phone,
